@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_applications(context: SeedContext) -> None:
+    pass

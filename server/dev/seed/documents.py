@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_documents(context: SeedContext) -> None:
+    pass

@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_progress(context: SeedContext) -> None:
+    pass

@@ -1,0 +1,3 @@
+export const applicationsTab = {};
+
+export const applicationScreens = {};

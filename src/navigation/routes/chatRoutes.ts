@@ -1,0 +1,3 @@
+export const messagesTab = {};
+
+export const chatScreens = {};

@@ -1,0 +1,5 @@
+export const homeTab = {};
+
+export const clientsTab = {};
+
+export const homeScreens = {};

@@ -1,0 +1,3 @@
+export const scheduleTab = {};
+
+export const scheduleScreens = {};
