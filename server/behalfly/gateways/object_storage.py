@@ -1,0 +1,72 @@
+"""File storage in a local directory (`file://`) or an S3-compatible bucket (`s3://`)."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from datetime import timedelta
+from pathlib import Path
+
+from obstore.exceptions import BaseError
+from obstore.store import LocalStore, S3Store
+
+from behalfly.gateways.errors import StorageUnavailableError
+
+SAVE_TIMEOUT_SECONDS = 10
+RESPONSE_TIMEOUT_SECONDS = 5
+DOWNLOAD_CHUNK_BYTES = 64 * 1024
+# A save buffers whole parts, and S3 accepts no part under 5 MiB, so this bounds memory.
+MAX_CONCURRENT_SAVES = 2
+
+
+class ObjectStorage:
+    def __init__(self, storage_url: str) -> None:
+        """An `s3://` URL takes its endpoint, region and credentials from the `AWS_*` variables."""
+        self._store = _create_store(storage_url)
+        self._save_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SAVES)
+
+    async def save_object(self, key: str, source_path: Path) -> None:
+        async with _translate_errors(key, SAVE_TIMEOUT_SECONDS), self._save_semaphore:
+            await self._store.put_async(key, source_path, max_concurrency=1)
+
+    async def open_object(self, key: str) -> AsyncIterator[bytes]:
+        async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):
+            response = await self._store.get_async(key)
+        return _read_chunks(key, response.stream(min_chunk_size=DOWNLOAD_CHUNK_BYTES))
+
+    async def delete_object(self, key: str) -> None:
+        async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):
+            with suppress(FileNotFoundError):
+                await self._store.delete_async(key)
+
+
+def _create_store(storage_url: str) -> LocalStore | S3Store:
+    if storage_url.startswith("file://"):
+        return LocalStore.from_url(storage_url, mkdir=True)
+    if storage_url.startswith("s3://"):
+        return S3Store.from_url(
+            storage_url,
+            # This timeout spans a whole download, which runs at the speed of the phone's network.
+            client_options={"timeout": timedelta(hours=1), "allow_http": True},
+            retry_config={"max_retries": 2},
+        )
+    raise ValueError("STORAGE_URL must start with file:// or s3://")
+
+
+async def _read_chunks(key: str, stream: AsyncIterator[bytes]) -> AsyncIterator[bytes]:
+    while True:
+        async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):
+            chunk = await anext(stream, None)
+        if chunk is None:
+            return
+        yield bytes(chunk)
+
+
+@asynccontextmanager
+async def _translate_errors(key: str, timeout_seconds: float) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(timeout_seconds):
+            yield
+    except (BaseError, OSError) as error:
+        raise StorageUnavailableError(
+            f"File store request failed: key={key}, error={type(error).__name__}"
+        ) from error
