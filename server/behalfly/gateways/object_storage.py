@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
-from pathlib import Path
+from typing import BinaryIO
 
 from obstore.exceptions import BaseError
 from obstore.store import LocalStore, S3Store
@@ -24,9 +24,9 @@ class ObjectStorage:
         self._store = _create_store(storage_url)
         self._save_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SAVES)
 
-    async def save_object(self, key: str, source_path: Path) -> None:
+    async def save_object(self, key: str, content: BinaryIO) -> None:
         async with _translate_errors(key, SAVE_TIMEOUT_SECONDS), self._save_semaphore:
-            await self._store.put_async(key, source_path, max_concurrency=1)
+            await self._store.put_async(key, content, max_concurrency=1)
 
     async def open_object(self, key: str) -> AsyncIterator[bytes]:
         async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):

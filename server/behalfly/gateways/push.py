@@ -10,9 +10,9 @@ class DevicePlatform(StrEnum):
 
 
 class ApnsEnvironment(StrEnum):
-    """The `aps-environment` entitlement of the build that obtained an iOS token."""
+    """The APNs server that issued an iOS token. Development builds use the sandbox."""
 
-    DEVELOPMENT = "development"
+    SANDBOX = "sandbox"
     PRODUCTION = "production"
 
 
