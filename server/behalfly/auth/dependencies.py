@@ -1,0 +1,63 @@
+"""Route parameters that authenticate the caller and check their role."""
+
+from collections.abc import Awaitable, Callable
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+
+from behalfly.auth.models import AuthSession
+from behalfly.auth.tokens import AccessClaims, decode_access_token
+from behalfly.core.database import DatabaseSession
+from behalfly.core.errors import ForbiddenError, UnauthorizedError
+from behalfly.users.models import Role, User
+
+# Built once, because every authenticated request executes it.
+SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(AuthSession.id == bindparam("session_id"), User.is_active)
+)
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_claims(request: Request, credentials: BearerCredentials) -> AccessClaims:
+    if credentials is None:
+        raise UnauthorizedError("invalid_token", "Authorization header has no bearer token")
+    return decode_access_token(request.app.state.settings, credentials.credentials)
+
+
+# Proves only that the token is authentic. `CurrentUser` also checks that it is not revoked.
+CurrentClaims = Annotated[AccessClaims, Depends(get_claims)]
+
+
+async def get_current_user(claims: CurrentClaims, session: DatabaseSession) -> User:
+    user = await session.scalar(SELECT_SESSION_USER, {"session_id": claims.session_id})
+    if user is None:
+        raise UnauthorizedError(
+            "invalid_token", f"Session is revoked: session_id={claims.session_id}"
+        )
+    return user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+def require_role(*roles: Role) -> Callable[[User], Awaitable[User]]:
+    async def check_role(user: CurrentUser) -> User:
+        if user.role not in roles:
+            raise ForbiddenError(
+                "forbidden", f"Role is not allowed: role={user.role}, allowed={','.join(roles)}"
+            )
+        return user
+
+    return check_role
+
+
+ClientUser = Annotated[User, Depends(require_role(Role.CLIENT))]
+StaffUser = Annotated[User, Depends(require_role(Role.TEAM, Role.ADMIN))]
+AdminUser = Annotated[User, Depends(require_role(Role.ADMIN))]

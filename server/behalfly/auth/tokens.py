@@ -1,0 +1,42 @@
+"""Access tokens."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+
+from behalfly.core.dates import get_now
+from behalfly.core.errors import UnauthorizedError
+from behalfly.core.settings import Settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True, slots=True)
+class AccessClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
+    payload = {
+        "sub": str(claims.user_id),
+        "sid": str(claims.session_id),
+        "exp": get_now() + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
+def decode_access_token(settings: Settings, token: str) -> AccessClaims:
+    try:
+        payload = jwt.decode(
+            token,
+            settings.jwt_secret.get_secret_value(),
+            algorithms=[ALGORITHM],
+            options={"require": ["sub", "sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("invalid_token", "Access token is invalid or expired") from error
+    return AccessClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))

@@ -1,0 +1,54 @@
+"""Conversion of exceptions to `{code, detail}` responses."""
+
+from collections.abc import Mapping
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import Request
+from fastapi.encoders import jsonable_encoder
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic.alias_generators import to_camel
+from starlette.exceptions import HTTPException
+
+from behalfly.core.errors import ApiError, FieldError
+
+MAX_REPORTED_FIELD_COUNT = 20
+
+
+def create_error_response(
+    status_code: int, code: str, detail: str, headers: Mapping[str, str] | None = None, **extra: Any
+) -> JSONResponse:
+    extra_fields = {to_camel(name): jsonable_encoder(value) for name, value in extra.items()}
+    return JSONResponse({"code": code, "detail": detail, **extra_fields}, status_code, headers)
+
+
+async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+    return create_error_response(
+        error.status_code, error.code, error.detail, error.headers, **error.extra
+    )
+
+
+def to_field_error(error: Mapping[str, Any]) -> FieldError:
+    source, *path = error["loc"]
+    # The path of a JSON syntax error is a character offset, not a field.
+    has_field = path and error["type"] != "json_invalid"
+    return FieldError(field=".".join(map(str, path)) if has_field else source, detail=error["msg"])
+
+
+async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+    fields = [to_field_error(item) for item in error.errors()[:MAX_REPORTED_FIELD_COUNT]]
+    detail = "; ".join(f"{item.field}: {item.detail}" for item in fields)
+    return create_error_response(422, "invalid_input", detail, fields=fields)
+
+
+async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+    code = HTTPStatus(error.status_code).name.lower()
+    return create_error_response(error.status_code, code, error.detail, error.headers)
+
+
+EXCEPTION_HANDLERS: dict[Any, Any] = {
+    ApiError: handle_api_error,
+    RequestValidationError: handle_validation_error,
+    HTTPException: handle_http_exception,
+}

@@ -1,0 +1,23 @@
+from datetime import datetime
+from uuid import UUID
+
+from behalfly.core.schemas import Schema
+from behalfly.users.models import Role, TeamType
+
+
+class UserSummary(Schema):
+    """A user as other users see them."""
+
+    id: UUID
+    name: str
+    role: Role
+    team_type: TeamType | None
+
+
+class UserProfile(UserSummary):
+    """The signed-in user's own record."""
+
+    email: str
+    timezone: str
+    region: str
+    deletion_requested_at: datetime | None
