@@ -1,0 +1,108 @@
+"""Identify a job posting from the text of its URL, without fetching it."""
+
+import re
+from dataclasses import dataclass
+from urllib.parse import parse_qsl, unquote, urlencode, urlsplit
+
+_TRACKING_PARAMETER = re.compile(
+    r"utm_.*|mc_[ce]id|_hs(enc|mi)|_g[al]|(g|d|fb|ms|tt|tw|y)cl(id|kid)|[gw]braid|gad_source"
+    r"|igshid|li_fat_id|trk|trkinfo|trackingid|gh_src|lever-(source|origin).*|iisn?"
+    r"|source|src|referr?er"
+)
+_NUMERIC_ID = re.compile(r"[0-9]+")
+_LINKEDIN_PATH = re.compile(r"(?:/comm)?/jobs/view/(?:[^/]*-)?([0-9]+)(?:/|$)")
+_INDEED_HOST = re.compile(r"(?:.+\.)?indeed\.(?:com|(?:com?\.)?[a-z]{2})")
+_GREENHOUSE_PATH = re.compile(r"/[^/]+/jobs/([0-9]+)(?:/|$)")
+_COMPANY_UUID_PATH = re.compile(r"/[^/]+/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:/|$)")
+# The title slug has no underscore, but a requisition id may: Designer_JR_123.
+_WORKDAY_PATH = re.compile(r".*?/(?:job|details)/(?:[^/]+/)?[^/_]*_([^/]+)(?:/apply.*)?$")
+
+
+@dataclass(frozen=True)
+class _JobUrl:
+    host: str
+    path: str
+    parameters: list[tuple[str, str]]
+    fragment: str
+
+    def has_domain(self, domain: str) -> bool:
+        return self.host == domain or self.host.endswith(f".{domain}")
+
+    def get_parameter(self, name: str) -> str | None:
+        return dict(self.parameters).get(name)
+
+    def get_numeric_parameter(self, name: str) -> str | None:
+        value = self.get_parameter(name)
+        return value if value and _NUMERIC_ID.fullmatch(value) else None
+
+    def match_path(self, pattern: re.Pattern[str]) -> str | None:
+        match = pattern.match(self.path.lower())
+        return match[1] if match else None
+
+
+def normalize_job_url(job_url: str) -> str:
+    """Return a key that is equal for every URL of one posting. `job_url` is a valid http(s) URL."""
+    url = _parse_job_url(job_url)
+    for board, extract_id in _ID_EXTRACTORS.items():
+        if posting_id := extract_id(url):
+            return f"{board}:{posting_id}"
+    return f"//{url.host}{url.path}?{urlencode(url.parameters)}#{url.fragment}"
+
+
+def _parse_job_url(job_url: str) -> _JobUrl:
+    parts = urlsplit(job_url)
+    host = (parts.hostname or "").removeprefix("www.")
+    parameters = [
+        (name.lower(), value)
+        for name, value in parse_qsl(parts.query, keep_blank_values=True)
+        if not _TRACKING_PARAMETER.fullmatch(name.lower())
+    ]
+    return _JobUrl(host, unquote(parts.path).rstrip("/"), sorted(parameters), parts.fragment)
+
+
+def _extract_linkedin_id(url: _JobUrl) -> str | None:
+    if not url.has_domain("linkedin.com"):
+        return None
+    return url.match_path(_LINKEDIN_PATH) or url.get_numeric_parameter("currentjobid")
+
+
+def _extract_indeed_id(url: _JobUrl) -> str | None:
+    if not _INDEED_HOST.fullmatch(url.host):
+        return None
+    return url.get_parameter("jk") or url.get_parameter("vjk")
+
+
+def _extract_greenhouse_id(url: _JobUrl) -> str | None:
+    embedded_id = url.get_numeric_parameter("gh_jid")
+    if not url.has_domain("greenhouse.io"):
+        return embedded_id
+    return url.match_path(_GREENHOUSE_PATH) or url.get_numeric_parameter("token") or embedded_id
+
+
+def _extract_lever_id(url: _JobUrl) -> str | None:
+    return url.match_path(_COMPANY_UUID_PATH) if url.has_domain("lever.co") else None
+
+
+def _extract_ashby_id(url: _JobUrl) -> str | None:
+    if url.has_domain("ashbyhq.com"):
+        return url.match_path(_COMPANY_UUID_PATH)
+    return url.get_parameter("ashby_jid")
+
+
+def _extract_workday_id(url: _JobUrl) -> str | None:
+    if not url.has_domain("myworkdayjobs.com"):
+        return None
+    requisition_id = url.match_path(_WORKDAY_PATH)
+    # Requisition ids are unique only within one employer's tenant.
+    tenant = url.host.partition(".")[0]
+    return requisition_id and f"{tenant}:{requisition_id}"
+
+
+_ID_EXTRACTORS = {
+    "linkedin": _extract_linkedin_id,
+    "indeed": _extract_indeed_id,
+    "greenhouse": _extract_greenhouse_id,
+    "lever": _extract_lever_id,
+    "ashby": _extract_ashby_id,
+    "workday": _extract_workday_id,
+}
