@@ -1,0 +1,7 @@
+module.exports = (api) => {
+  api.cache.forever();
+
+  return {
+    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+  };
+};

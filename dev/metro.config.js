@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
+
+const nativeWindOptions = require('../nativewind.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = withNativeWind(config, nativeWindOptions);
