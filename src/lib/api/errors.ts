@@ -1,0 +1,71 @@
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+
+import type { Schema } from './types';
+
+/** Some errors add properties, such as the record that a request conflicts with. */
+export type ErrorBody = Schema<'ErrorResponse'> & Record<string, unknown>;
+
+export class ApiError extends Error {
+  /** The HTTP status, or 0 when no response arrived. */
+  readonly status: number;
+  readonly code: string;
+  readonly body: ErrorBody;
+
+  constructor(status: number, body: ErrorBody) {
+    super(`API request failed: status=${status}, code=${body.code}, detail=${body.detail}`);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = body.code;
+    this.body = body;
+  }
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {
+  return error instanceof ApiError && statuses.includes(error.status);
+}
+
+/** Whether the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 0 || error.status >= 500);
+}
+
+/** The user's words for each error `code`. */
+export type ErrorMessages = Readonly<Record<string, string>>;
+
+const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+const INVALID_FIELD_MESSAGE = "This isn't valid. Check it and try again.";
+
+const STATUS_MESSAGES: Readonly<Record<number, string>> = {
+  0: "You're offline. Check your connection and try again.",
+  401: 'Please sign in again.',
+  403: "You don't have access to this.",
+  404: "This isn't available any more.",
+  413: 'This is too large to send.',
+  422: "Some of these details aren't valid. Check them and try again.",
+  429: 'Too many attempts. Wait a few minutes and try again.',
+  503: "Behalfly isn't available right now. Try again in a moment.",
+};
+
+export function getErrorMessage(error: unknown, messages: ErrorMessages = {}): string {
+  if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
+  return messages[error.code] ?? STATUS_MESSAGES[error.status] ?? DEFAULT_MESSAGE;
+}
+
+/** Shows a 422's errors on the form fields that they name, and any other error as `errors.root`. */
+export function applyServerErrors<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  error: unknown,
+  messages: ErrorMessages = {},
+): void {
+  const values = form.getValues();
+  const fieldErrors = hasStatus(error, 422) ? (error.body.fields ?? []) : [];
+  const visibleErrors = fieldErrors.filter(({ field }) => field in values);
+
+  for (const { field } of visibleErrors) {
+    const message = messages[(error as ApiError).code] ?? INVALID_FIELD_MESSAGE;
+    form.setError(field as FieldPath<Values>, { type: 'server', message });
+  }
+  if (visibleErrors.length === 0) {
+    form.setError('root', { type: 'server', message: getErrorMessage(error, messages) });
+  }
+}

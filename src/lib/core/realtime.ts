@@ -1,0 +1,59 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { create } from 'zustand';
+
+import { discardAccessToken, getAccessToken } from '@/lib/api/accessToken';
+import { addListener } from '@/lib/device/listeners';
+
+import { useIsForeground } from './appState';
+import { getAppConfig } from './config';
+import { useIsOnline } from './network';
+import { refreshQueries } from './queryClient';
+import { RealtimeConnection, type ServerFrame } from './realtimeConnection';
+
+export type RealtimeEvent<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>;
+
+const frameListeners = new Set<(frame: ServerFrame) => void>();
+
+const useConnectionStore = create(() => ({ isConnected: false }));
+
+/** Holds the socket open while the app is online and in the foreground. Mount it once. */
+export function useRealtimeConnection(): void {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (!isOnline || !isForeground) return;
+
+    const connection = new RealtimeConnection({
+      url: `${getAppConfig().apiUrl.replace(/^http/, 'ws')}/ws`,
+      getToken: getAccessToken,
+      onTokenRejected: discardAccessToken,
+      onFrame: (frame) => frameListeners.forEach((listener) => listener(frame)),
+      onDisconnect: () => useConnectionStore.setState({ isConnected: false }),
+    });
+    return () => connection.close();
+  }, [isOnline, isForeground]);
+
+  // A fetch that starts after `ready` sees every change for which no event will arrive.
+  useRealtimeEvent('ready', () => {
+    useConnectionStore.setState({ isConnected: true });
+    void refreshQueries(queryClient);
+  });
+}
+
+export function useRealtimeEvent<Type extends ServerFrame['type']>(
+  type: Type,
+  handler: (event: RealtimeEvent<Type>) => unknown,
+): void {
+  const handleFrame = useEffectEvent((frame: ServerFrame) => {
+    if (frame.type === type) handler(frame as RealtimeEvent<Type>);
+  });
+
+  useEffect(() => addListener(frameListeners, (frame) => handleFrame(frame)), []);
+}
+
+export function useIsRealtimeConnected(): boolean {
+  return useConnectionStore((state) => state.isConnected);
+}

@@ -1,0 +1,95 @@
+import type { Schema } from '@/lib/api/types';
+
+export type ServerFrame = Schema<'ServerFrame'>;
+
+export const HEARTBEAT_INTERVAL_MS = 20_000;
+export const RESPONSE_TIMEOUT_MS = 10_000;
+const MIN_BACKOFF_MS = 1_000;
+export const MAX_BACKOFF_MS = 30_000;
+const UNAUTHORIZED_CLOSE_CODE = 4401;
+
+export interface RealtimeConnectionOptions {
+  url: string;
+  getToken: () => Promise<string>;
+  onTokenRejected: (token: string) => void;
+  onFrame: (frame: ServerFrame) => void;
+  onDisconnect: () => void;
+}
+
+/** Keeps an authenticated WebSocket open, with heartbeats and reconnection, until `close`. */
+export class RealtimeConnection {
+  private socket: WebSocket | undefined;
+  // The connection waits for one thing at a time: a response, the next heartbeat or a retry.
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private failureCount = 0;
+  private isClosed = false;
+
+  constructor(private readonly options: RealtimeConnectionOptions) {
+    this.connect();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.disconnect();
+  }
+
+  private connect(): void {
+    this.options.getToken().then(
+      (token) => this.openSocket(token),
+      () => this.reconnect(),
+    );
+  }
+
+  private openSocket(token: string): void {
+    if (this.isClosed) return;
+
+    const socket = new WebSocket(this.options.url);
+    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
+    socket.onmessage = ({ data }) => this.handleFrame(JSON.parse(data));
+    socket.onclose = ({ code }) => {
+      if (code === UNAUTHORIZED_CLOSE_CODE) this.options.onTokenRejected(token);
+      this.reconnect();
+    };
+    this.socket = socket;
+    this.setTimer(() => this.reconnect(), RESPONSE_TIMEOUT_MS);
+  }
+
+  private handleFrame(frame: ServerFrame): void {
+    if (frame.type === 'ready' || frame.type === 'pong') {
+      this.failureCount = 0;
+      this.setTimer(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
+    }
+    this.options.onFrame(frame);
+  }
+
+  private sendHeartbeat(): void {
+    this.socket?.send(JSON.stringify({ type: 'ping' }));
+    this.setTimer(() => this.reconnect(), RESPONSE_TIMEOUT_MS);
+  }
+
+  private reconnect(): void {
+    if (this.isClosed) return;
+
+    this.disconnect();
+    const backoffMs = Math.min(MIN_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
+    this.failureCount += 1;
+    // The jitter spreads out the clients that a server restart disconnected at once.
+    this.setTimer(() => this.connect(), backoffMs * Math.random());
+  }
+
+  private disconnect(): void {
+    clearTimeout(this.timer);
+    if (this.socket) {
+      // A half-open socket reports its closure late or never, so nothing waits for it.
+      this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
+      this.socket.close();
+      this.socket = undefined;
+    }
+    this.options.onDisconnect();
+  }
+
+  private setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(callback, delayMs);
+  }
+}
