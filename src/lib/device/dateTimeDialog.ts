@@ -8,3 +8,9 @@ export interface DateTimeDialogProps {
   onConfirm: (value: Date) => void;
   onCancel: () => void;
 }
+
+export function clampDate(date: Date, minimumDate?: Date, maximumDate?: Date): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  if (maximumDate && date > maximumDate) return maximumDate;
+  return date;
+}
