@@ -1,0 +1,9 @@
+import type { IconName } from '../display/Icon';
+
+/** A labelled command that a shared component renders as a button or a menu row. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  disabled?: boolean;
+}

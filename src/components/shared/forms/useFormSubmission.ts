@@ -1,0 +1,98 @@
+import { createContext, useRef, useState } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { applyServerErrors, type ErrorMessages } from '@/lib/api/errors';
+import { requestConfirmation } from '@/lib/core/confirmation';
+import { useIsOnline } from '@/lib/core/network';
+
+export interface SubmitAction<Output> {
+  label: string;
+  /** Receives valid values. If it rejects, the error is shown and the input is kept. */
+  onSubmit: (values: Output) => unknown;
+}
+
+export interface FormSubmissionOptions<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  onSubmit: SubmitAction<Output>['onSubmit'];
+  /** A second way to submit, such as "Save and add another". */
+  secondaryAction?: SubmitAction<Output>;
+  /** The domain's wording for the server's error codes. */
+  errorMessages?: ErrorMessages;
+  isSubmitDisabled?: boolean;
+  canSubmitOffline?: boolean;
+}
+
+export interface FormSubmission {
+  primaryButton: SubmitButton;
+  secondaryButton: SubmitButton | undefined;
+  errorMessage: string | undefined;
+  hasUnsavedChanges: boolean;
+}
+
+interface SubmitButton {
+  label: string;
+  onPress: () => void;
+  isLoading: boolean;
+  disabled: boolean;
+}
+
+/** Lets a field's return key submit the form around it. */
+export const SubmitFormContext = createContext<(() => void) | undefined>(undefined);
+
+export function useFormSubmission<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  secondaryAction,
+  errorMessages,
+  isSubmitDisabled = false,
+  canSubmitOffline = false,
+}: FormSubmissionOptions<Values, Output>): FormSubmission {
+  const isOnline = useIsOnline();
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const [runningLabel, setRunningLabel] = useState<string | null>(null);
+  // A second tap can arrive before the render that disables the button.
+  const isRunningRef = useRef(false);
+  const isBlocked = isSubmitDisabled || !(isOnline || canSubmitOffline);
+
+  async function runAction(action: SubmitAction<Output>): Promise<void> {
+    if (isBlocked || isRunningRef.current) return;
+    isRunningRef.current = true;
+    setRunningLabel(action.label);
+    try {
+      await form.handleSubmit((values) => action.onSubmit(values))();
+    } catch (error) {
+      applyServerErrors(form, error, errorMessages);
+    } finally {
+      isRunningRef.current = false;
+      setRunningLabel(null);
+    }
+  }
+
+  function createButton(action: SubmitAction<Output>): SubmitButton {
+    return {
+      label: action.label,
+      onPress: () => void runAction(action),
+      isLoading: runningLabel === action.label,
+      disabled: isBlocked,
+    };
+  }
+
+  return {
+    primaryButton: createButton({ label: submitLabel, onSubmit }),
+    secondaryButton: secondaryAction && createButton(secondaryAction),
+    errorMessage: errors.root?.message,
+    hasUnsavedChanges: isDirty && runningLabel === null,
+  };
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  });
+}

@@ -1,0 +1,95 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { TextButton } from '../buttons/TextButton';
+import { useScrollBottomPadding } from '../layout/useBottomInset';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { getVisibleData } from './getVisibleData';
+import { QueryFallback } from './QueryFallback';
+import { Skeleton } from './Skeleton';
+
+interface PaginatedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  renderItem: ListRenderItem<Item>;
+  /** Scrolls with the rows, and stays mounted in every state. */
+  header?: ReactNode;
+  empty: ReactElement;
+  hasFloatingAction?: boolean;
+}
+
+/** A list of cards that loads the next page near its end and refreshes on a pull. */
+export function PaginatedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  empty,
+  hasFloatingAction = false,
+}: PaginatedListProps<Item>) {
+  const refreshControl = useRefreshControl(query.refetch);
+  const paddingBottom = useScrollBottomPadding(hasFloatingAction);
+  const data = getVisibleData(query);
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemId}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={header ? <View className="gap-3 py-3">{header}</View> : <RowSeparator />}
+      ListEmptyComponent={data ? empty : <QueryFallback query={query} skeleton={<Skeleton />} />}
+      ListFooterComponent={
+        data && query.hasNextPage ? (
+          <NextPageFooter
+            isLoading={query.isFetching}
+            hasFailed={query.isFetchNextPageError}
+            onLoad={loadNextPage}
+          />
+        ) : null
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // By default FlashList keeps the first row in position, which hides a row added above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+function getItemId(item: { id: string }): string {
+  return item.id;
+}
+
+function RowSeparator() {
+  return <View className="h-3" />;
+}
+
+interface NextPageFooterProps {
+  isLoading: boolean;
+  hasFailed: boolean;
+  onLoad: () => void;
+}
+
+function NextPageFooter({ isLoading, hasFailed, onLoad }: NextPageFooterProps) {
+  return (
+    <View className="min-h-14 items-center justify-center">
+      {isLoading ? (
+        <ActivityIndicator aria-label="Loading more" />
+      ) : (
+        <TextButton
+          label={hasFailed ? 'Couldn’t load more. Retry' : 'Load more'}
+          onPress={onLoad}
+        />
+      )}
+    </View>
+  );
+}
