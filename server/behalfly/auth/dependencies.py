@@ -5,20 +5,12 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, select
 
-from behalfly.auth.models import AuthSession
+from behalfly.auth.sessions import load_session_user
 from behalfly.auth.tokens import AccessClaims, decode_access_token
 from behalfly.core.database import DatabaseSession
 from behalfly.core.errors import ForbiddenError, UnauthorizedError
 from behalfly.users.models import Role, User
-
-# Built once, because every authenticated request executes it.
-SELECT_SESSION_USER = (
-    select(User)
-    .join(AuthSession, AuthSession.user_id == User.id)
-    .where(AuthSession.id == bindparam("session_id"), User.is_active)
-)
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -36,12 +28,7 @@ CurrentClaims = Annotated[AccessClaims, Depends(get_claims)]
 
 
 async def get_current_user(claims: CurrentClaims, session: DatabaseSession) -> User:
-    user = await session.scalar(SELECT_SESSION_USER, {"session_id": claims.session_id})
-    if user is None:
-        raise UnauthorizedError(
-            "invalid_token", f"Session is revoked: session_id={claims.session_id}"
-        )
-    return user
+    return await load_session_user(session, claims.session_id)
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

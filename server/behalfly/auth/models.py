@@ -22,7 +22,7 @@ class AuthSession(Base):
 
 
 class LoginFailure(Base):
-    """Consecutive failed sign-ins. Keyed by email, so that an unknown one locks like a known one."""
+    """Consecutive failed sign-ins. Keyed by email, so an unknown one locks like a known one."""
 
     __tablename__ = "login_failures"
 

@@ -1,5 +1,6 @@
-"""Access tokens."""
+"""Values that are signed with the JWT secret."""
 
+import hmac
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -21,10 +22,12 @@ class AccessClaims:
 
 
 def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
+    now = get_now()
     payload = {
         "sub": str(claims.user_id),
         "sid": str(claims.session_id),
-        "exp": get_now() + ACCESS_TOKEN_LIFETIME,
+        "iat": now,
+        "exp": now + ACCESS_TOKEN_LIFETIME,
     }
     return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
 
@@ -35,8 +38,14 @@ def decode_access_token(settings: Settings, token: str) -> AccessClaims:
             token,
             settings.jwt_secret.get_secret_value(),
             algorithms=[ALGORITHM],
-            options={"require": ["sub", "sid", "exp"]},
+            # The issuing host's clock can be ahead of this one's, which puts `iat` in the future.
+            options={"require": ["sub", "sid", "exp"], "verify_iat": False},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("invalid_token", "Access token is invalid or expired") from error
     return AccessClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+
+
+def compute_keyed_hash(settings: Settings, purpose: str, value: str) -> str:
+    key = settings.jwt_secret.get_secret_value().encode()
+    return hmac.new(key, f"{purpose}:{value}".encode(), "sha256").hexdigest()

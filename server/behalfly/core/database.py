@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -22,6 +22,9 @@ CONNECTION_PARAMETERS: dict[str, Any] = {
     "keepalives_idle": 5,
     "keepalives_interval": 1,
 }
+
+# A failed or lost connection, and an exhausted pool.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

@@ -1,9 +1,9 @@
 """Conversion of exceptions to `{code, detail}` responses."""
 
 from collections.abc import Mapping
-from http import HTTPStatus
 from typing import Any
 
+import structlog
 from fastapi import Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
@@ -11,9 +11,14 @@ from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
 from starlette.exceptions import HTTPException
 
+from behalfly.core.database import DATABASE_OUTAGE_ERRORS
 from behalfly.core.errors import ApiError, FieldError
+from behalfly.core.logs import describe_exception
 
 MAX_REPORTED_FIELD_COUNT = 20
+HTTP_ERROR_CODES = {404: "not_found", 405: "method_not_allowed", 413: "content_too_large"}
+
+logger = structlog.get_logger()
 
 
 def create_error_response(
@@ -43,11 +48,19 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
-    code = HTTPStatus(error.status_code).name.lower()
+    code = HTTP_ERROR_CODES.get(error.status_code, "bad_request")
     return create_error_response(error.status_code, code, error.detail, error.headers)
 
 
+async def handle_outage(request: Request, error: Exception) -> JSONResponse:
+    logger.warning("service_unavailable", error=describe_exception(error))
+    return create_error_response(
+        503, "service_unavailable", "A backing service is unavailable", {"Retry-After": "2"}
+    )
+
+
 EXCEPTION_HANDLERS: dict[Any, Any] = {
+    **dict.fromkeys(DATABASE_OUTAGE_ERRORS, handle_outage),
     ApiError: handle_api_error,
     RequestValidationError: handle_validation_error,
     HTTPException: handle_http_exception,

@@ -1,8 +1,12 @@
 """Errors that the API reports to its callers."""
 
+from datetime import datetime
+from math import ceil
 from typing import Any, ClassVar
 
 from pydantic import BaseModel
+
+from behalfly.core.dates import get_now
 
 
 class FieldError(BaseModel):
@@ -54,6 +58,14 @@ class ConflictError(ApiError):
     status_code = 409
 
 
+class ContentTooLargeError(ApiError):
+    status_code = 413
+
+
+class UnsupportedMediaTypeError(ApiError):
+    status_code = 415
+
+
 class InvalidFieldError(ApiError):
     """A value that its schema accepts and a rule rejects. `field` is the name in the request."""
 
@@ -62,3 +74,17 @@ class InvalidFieldError(ApiError):
     def __init__(self, field: str, detail: str, code: str = "invalid_input", **extra: Any) -> None:
         fields = [FieldError(field=field, detail=detail)]
         super().__init__(code, f"{field}: {detail}", fields=fields, **extra)
+
+
+class RetryLaterError(ApiError):
+    def __init__(self, code: str, detail: str, retry_at: datetime) -> None:
+        super().__init__(code, detail)
+        self.headers["Retry-After"] = str(max(1, ceil((retry_at - get_now()).total_seconds())))
+
+
+class LockedError(RetryLaterError):
+    status_code = 423
+
+
+class TooManyRequestsError(RetryLaterError):
+    status_code = 429

@@ -1,6 +1,5 @@
 """Settings, read from the environment."""
 
-from pathlib import Path
 from typing import Annotated, cast
 
 from fastapi import Depends, Request
@@ -18,23 +17,16 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
+    """The settings of an API process."""
+
     database_pool_size: int = Field(default=20, ge=1)
     jwt_secret: SecretStr = Field(min_length=32)
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
-
-    broker_url: str = Field(repr=False)
-    smtp_url: str = Field(repr=False)
-    mail_from: str
     storage_url: str = Field(pattern=r"^(file|s3)://")
     public_url: Annotated[
         str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))
     ]
-
-    apns_key_file: Path | None = None
-    apns_key_id: str | None = None
-    apns_team_id: str | None = None
-    apns_topic: str | None = None
-    fcm_credentials_file: Path | None = None
+    max_messages_per_minute: int = Field(default=3000, ge=1)
 
 
 async def get_settings(request: Request) -> Settings:

@@ -1,3 +1,23 @@
 from fastapi import APIRouter
 
+from behalfly.auth.dependencies import CurrentUser
+from behalfly.core.database import DatabaseSession
+from behalfly.profile.schemas import ProfileUpdate
+from behalfly.users.schemas import UserProfile
+from behalfly.users.service import load_profile
+
 router = APIRouter(tags=["profile"])
+
+
+@router.get("/me")
+async def get_profile(session: DatabaseSession, user: CurrentUser) -> UserProfile:
+    return await load_profile(session, user)
+
+
+@router.patch("/me")
+async def update_profile(
+    body: ProfileUpdate, session: DatabaseSession, user: CurrentUser
+) -> UserProfile:
+    for name, value in body.get_changes().items():
+        setattr(user, name, value)
+    return await load_profile(session, user)

@@ -1,11 +1,11 @@
 """Publication of events through PostgreSQL NOTIFY, which delivers them when the write commits."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, JSON, ColumnElement, SQLColumnExpression, Text, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.realtime.events import RealtimeEvent
@@ -16,6 +16,12 @@ EVENT_CHANNEL = "realtime_events"
 # An id takes 39 bytes of NOTIFY's 8,000.
 MAX_RECIPIENTS_PER_ENVELOPE = 150
 
+NOTIFY_PAYLOADS = select(
+    func.pg_notify(
+        EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))).column_valued()
+    )
+)
+
 
 class Envelope(BaseModel):
     """The NOTIFY payload. `user_ids` is None for an event that every user receives."""
@@ -24,19 +30,43 @@ class Envelope(BaseModel):
     event: dict[str, Any]
 
 
-async def send_envelope(
-    session: AsyncSession, user_ids: list[UUID] | None, event: RealtimeEvent
+def build_notify_call(
+    user_ids: SQLColumnExpression[Sequence[UUID]], event_json: SQLColumnExpression[str]
+) -> ColumnElement[None]:
+    """Build the SQL that publishes an `Envelope` from within the statement that writes."""
+    envelope = func.json_build_object("user_ids", user_ids, "event", cast(event_json, JSON))
+    return func.pg_notify(EVENT_CHANNEL, cast(envelope, Text))
+
+
+def build_envelopes(user_ids: Iterable[UUID] | None, event: RealtimeEvent) -> list[Envelope]:
+    event_fields = event.model_dump(mode="json")
+    if user_ids is None:
+        return [Envelope(user_ids=None, event=event_fields)]
+    unique_ids = list(set(user_ids))
+    size = MAX_RECIPIENTS_PER_ENVELOPE
+    return [
+        Envelope(user_ids=unique_ids[start : start + size], event=event_fields)
+        for start in range(0, len(unique_ids), size)
+    ]
+
+
+async def publish_batch(
+    session: AsyncSession, batch: Iterable[tuple[Iterable[UUID] | None, RealtimeEvent]]
 ) -> None:
-    envelope = Envelope(user_ids=user_ids, event=event.model_dump(mode="json"))
-    await session.execute(select(func.pg_notify(EVENT_CHANNEL, envelope.model_dump_json())))
+    """Publish each `(user_ids, event)` pair of `batch` with one statement."""
+    payloads = [
+        envelope.model_dump_json()
+        for user_ids, event in batch
+        for envelope in build_envelopes(user_ids, event)
+    ]
+    if payloads:
+        await session.execute(NOTIFY_PAYLOADS, {"payloads": payloads})
 
 
 async def publish_to_users(
     session: AsyncSession, user_ids: Iterable[UUID], event: RealtimeEvent
 ) -> None:
-    unique_ids = list(set(user_ids))
-    for start in range(0, len(unique_ids), MAX_RECIPIENTS_PER_ENVELOPE):
-        await send_envelope(session, unique_ids[start : start + MAX_RECIPIENTS_PER_ENVELOPE], event)
+    await publish_batch(session, [(user_ids, event)])
 
 
 async def publish_to_client(session: AsyncSession, client_id: UUID, event: RealtimeEvent) -> None:
@@ -45,4 +75,4 @@ async def publish_to_client(session: AsyncSession, client_id: UUID, event: Realt
 
 
 async def publish_to_all(session: AsyncSession, event: RealtimeEvent) -> None:
-    await send_envelope(session, None, event)
+    await publish_batch(session, [(None, event)])

@@ -1,3 +1,35 @@
-from fastapi import APIRouter
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+
+from behalfly.core.database import DATABASE_OUTAGE_ERRORS
+from behalfly.core.errors import UnauthorizedError
+from behalfly.rate_limits.dependencies import RemoteAddress
+from behalfly.realtime.connection import CloseCode, SocketCloseError
+from behalfly.realtime.protocol import serve_socket
+
+CLOSE_TIMEOUT_SECONDS = 1
 
 router = APIRouter(tags=["realtime"])
+
+
+@router.websocket("/ws")
+async def open_socket(websocket: WebSocket, address: RemoteAddress) -> None:
+    await websocket.accept()
+    try:
+        close_code = await serve_socket(websocket, address)
+    except WebSocketDisconnect:
+        return
+    except SocketCloseError as error:
+        close_code = error.code
+    except UnauthorizedError:
+        close_code = CloseCode.UNAUTHORIZED
+    except TimeoutError:
+        close_code = CloseCode.TIMEOUT
+    except DATABASE_OUTAGE_ERRORS:
+        close_code = CloseCode.TRY_AGAIN_LATER
+    # The close frame cannot be written to a peer that does not read.
+    with suppress(TimeoutError, WebSocketDisconnect):
+        async with asyncio.timeout(CLOSE_TIMEOUT_SECONDS):
+            await websocket.close(close_code, close_code.name.lower())

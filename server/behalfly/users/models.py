@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from behalfly.core.models import Base, CreationTime, UuidPrimaryKey, check_enum
 
 DEFAULT_TIMEZONE = "UTC"
-DEFAULT_REGION = "GB"
+DEFAULT_REGION = "US"
 
 
 class Role(StrEnum):
@@ -44,7 +44,6 @@ class User(Base):
     password_hash: Mapped[str | None]
     timezone: Mapped[str] = mapped_column(default=DEFAULT_TIMEZONE)
     region: Mapped[str] = mapped_column(default=DEFAULT_REGION)
-    last_seen_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     deletion_requested_at: Mapped[datetime | None]
     deactivated_at: Mapped[datetime | None]

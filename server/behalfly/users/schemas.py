@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from behalfly.core.schemas import Schema
 from behalfly.users.models import Role, TeamType
 
@@ -21,3 +23,6 @@ class UserProfile(UserSummary):
     timezone: str
     region: str
     deletion_requested_at: datetime | None
+    client_ids: list[UUID] | None = Field(
+        default=None, description="The accessible clients. Null for an admin, who accesses all."
+    )

@@ -18,7 +18,6 @@ def upgrade() -> None:
         sa.Column("password_hash", sa.Text),
         sa.Column("timezone", sa.Text, nullable=False),
         sa.Column("region", sa.Text, nullable=False),
-        sa.Column("last_seen_at", sa.DateTime(timezone=True)),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True)),
         sa.Column("deactivated_at", sa.DateTime(timezone=True)),
@@ -82,6 +81,7 @@ def upgrade() -> None:
         sa.Column("key", sa.Text, primary_key=True),
         sa.Column("request_count", sa.Integer, nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        prefixes=["UNLOGGED"],
     )
 
 

@@ -1,0 +1,11 @@
+"""The production entry: `uvicorn behalfly.asgi:app`."""
+
+from behalfly.app import create_app
+from behalfly.core.logs import configure_logging
+from behalfly.core.settings import Settings
+from behalfly.gateways import Gateways
+from behalfly.gateways.object_storage import ObjectStorage
+
+settings = Settings()
+app = create_app(settings, Gateways(storage=ObjectStorage(settings.storage_url)))
+configure_logging()

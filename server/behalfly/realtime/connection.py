@@ -1,0 +1,45 @@
+"""The outgoing side of one authenticated socket."""
+
+import asyncio
+from enum import IntEnum
+
+from behalfly.auth.tokens import AccessClaims
+
+MAX_QUEUED_FRAME_COUNT = 1000
+
+
+class CloseCode(IntEnum):
+    """After UNAUTHORIZED the app refreshes its token. After any code it reconnects."""
+
+    INVALID_FRAME = 1008
+    FRAME_TOO_LARGE = 1009
+    TRY_AGAIN_LATER = 1013
+    UNAUTHORIZED = 4401
+    TIMEOUT = 4408
+    TOO_MANY_SOCKETS = 4429
+
+
+class SocketCloseError(Exception):
+    def __init__(self, code: CloseCode) -> None:
+        super().__init__(f"Socket must close: code={code.name}")
+        self.code = code
+
+
+class Connection:
+    def __init__(self, claims: AccessClaims) -> None:
+        self.claims = claims
+        self.frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
+        self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
+
+    def enqueue_frame(self, frame: str) -> None:
+        """Queue `frame` without waiting, so that a peer that does not read delays nobody else."""
+        if self.close_code.done():
+            return
+        try:
+            self.frames.put_nowait(frame)
+        except asyncio.QueueFull:
+            self.close(CloseCode.TRY_AGAIN_LATER)
+
+    def close(self, code: CloseCode) -> None:
+        if not self.close_code.done():
+            self.close_code.set_result(code)

@@ -1,0 +1,59 @@
+"""The sockets of one API process."""
+
+import asyncio
+from collections import Counter
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
+
+MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 200
+
+
+class SocketHub:
+    def __init__(self) -> None:
+        self.listening = asyncio.Event()
+        self.connections_changed = asyncio.Event()
+        self._connections_by_user: dict[UUID, list[Connection]] = {}
+        self._unauthenticated_counts: Counter[str] = Counter()
+
+    def get_connected_user_ids(self) -> set[UUID]:
+        return set(self._connections_by_user)
+
+    def get_connections(self, user_ids: Iterable[UUID] | None = None) -> list[Connection]:
+        """Return the connections of `user_ids`, or of every user if it is None."""
+        return [
+            connection
+            for user_id in (self._connections_by_user if user_ids is None else user_ids)
+            for connection in self._connections_by_user.get(user_id, ())
+        ]
+
+    @contextmanager
+    def count_unauthenticated_socket(self, remote_address: str) -> Iterator[None]:
+        counts = self._unauthenticated_counts
+        if counts[remote_address] >= MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS:
+            raise SocketCloseError(CloseCode.TOO_MANY_SOCKETS)
+        counts[remote_address] += 1
+        try:
+            yield
+        finally:
+            counts[remote_address] -= 1
+            if counts[remote_address] == 0:
+                del counts[remote_address]
+
+    @contextmanager
+    def register_connection(self, connection: Connection) -> Iterator[None]:
+        if not self.listening.is_set():
+            raise SocketCloseError(CloseCode.TRY_AGAIN_LATER)
+        user_id = connection.claims.user_id
+        connections = self._connections_by_user.setdefault(user_id, [])
+        connections.append(connection)
+        self.connections_changed.set()
+        try:
+            yield
+        finally:
+            connections.remove(connection)
+            if not connections:
+                del self._connections_by_user[user_id]
+            self.connections_changed.set()

@@ -1,0 +1,91 @@
+"""Forwarding of PostgreSQL notifications to the sockets of this process."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Collection
+from dataclasses import dataclass
+from typing import Any, cast
+from uuid import UUID
+
+import psycopg
+import structlog
+from pydantic_core import to_json
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from behalfly.auth.sessions import REVOCATION_CHANNEL
+from behalfly.core.database import create_engine
+from behalfly.realtime.connection import CloseCode
+from behalfly.realtime.hub import SocketHub
+from behalfly.realtime.publishing import EVENT_CHANNEL, Envelope
+
+RECONNECT_DELAY_SECONDS = 0.5
+
+logger = structlog.get_logger()
+
+
+@dataclass(frozen=True)
+class FrameLoader:
+    """Adds stored content to events of `event_types`: one JSON frame per event, in order."""
+
+    event_types: Collection[str]
+    load_frames: Callable[[AsyncConnection, list[dict[str, Any]]], Awaitable[list[str]]]
+
+
+@dataclass(frozen=True)
+class Listener:
+    database_url: str
+    hub: SocketHub
+    loader: FrameLoader
+
+    async def run(self) -> None:
+        while True:
+            engine = create_engine(self.database_url, pool_size=1)
+            try:
+                async with engine.connect() as database:
+                    await self._listen(database)
+            except Exception:
+                logger.exception("listener_failed")
+            finally:
+                # Events are lost from here on. Closing the sockets makes their apps refetch.
+                self.hub.listening.clear()
+                for connection in self.hub.get_connections():
+                    connection.close(CloseCode.TRY_AGAIN_LATER)
+                await engine.dispose()
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _listen(self, database: AsyncConnection) -> None:
+        await database.execution_options(isolation_level="AUTOCOMMIT")
+        for channel in (EVENT_CHANNEL, REVOCATION_CHANNEL):
+            await database.exec_driver_sql(f"LISTEN {channel}")
+        pooled_connection = await database.get_raw_connection()
+        driver = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
+        self.hub.listening.set()
+        while True:
+            envelopes = []
+            async for notification in driver.notifies(stop_after=1):
+                if notification.channel == REVOCATION_CHANNEL:
+                    self._close_session(UUID(notification.payload))
+                else:
+                    envelopes.append(Envelope.model_validate_json(notification.payload))
+            await self._forward_events(database, envelopes)
+
+    def _close_session(self, session_id: UUID) -> None:
+        for connection in self.hub.get_connections():
+            if connection.claims.session_id == session_id:
+                connection.close(CloseCode.UNAUTHORIZED)
+
+    async def _forward_events(self, database: AsyncConnection, envelopes: list[Envelope]) -> None:
+        deliveries = [
+            (envelope.event, connections)
+            for envelope in envelopes
+            if (connections := self.hub.get_connections(envelope.user_ids))
+        ]
+        loaded_types = self.loader.event_types
+        events_to_load = [event for event, _ in deliveries if event["type"] in loaded_types]
+        loaded_frames = iter(
+            await self.loader.load_frames(database, events_to_load) if events_to_load else []
+        )
+        for event, connections in deliveries:
+            is_loaded = event["type"] in loaded_types
+            frame = next(loaded_frames) if is_loaded else to_json(event).decode()
+            for connection in connections:
+                connection.enqueue_frame(frame)

@@ -1,0 +1,78 @@
+"""The exchange on one socket: an auth frame, `ready`, then events and heartbeats."""
+
+import asyncio
+from typing import TypeVar
+
+from fastapi import WebSocket, WebSocketDisconnect
+from pydantic import ValidationError
+
+from behalfly.auth.sessions import load_session_user
+from behalfly.auth.tokens import decode_access_token
+from behalfly.core.schemas import Schema
+from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
+from behalfly.realtime.events import Pong, Ready
+from behalfly.realtime.hub import SocketHub
+from behalfly.realtime.schemas import AuthFrame, PingFrame
+
+MAX_FRAME_LENGTH = 4096
+AUTH_TIMEOUT_SECONDS = 10
+
+FrameT = TypeVar("FrameT", bound=Schema)
+
+
+async def receive_frame(websocket: WebSocket, frame_class: type[FrameT]) -> FrameT:
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(message["code"])
+    text = message.get("text") or ""
+    if len(text) > MAX_FRAME_LENGTH:
+        raise SocketCloseError(CloseCode.FRAME_TOO_LARGE)
+    try:
+        return frame_class.model_validate_json(text)
+    except ValidationError as error:
+        raise SocketCloseError(CloseCode.INVALID_FRAME) from error
+
+
+async def answer_pings(websocket: WebSocket, connection: Connection) -> None:
+    while True:
+        await receive_frame(websocket, PingFrame)
+        connection.enqueue_frame(Pong().model_dump_json())
+
+
+async def send_queued_frames(websocket: WebSocket, connection: Connection) -> None:
+    await websocket.send_text(Ready().model_dump_json())
+    while True:
+        await websocket.send_text(await connection.frames.get())
+
+
+async def exchange_frames(websocket: WebSocket, connection: Connection) -> CloseCode:
+    tasks = [
+        asyncio.create_task(send_queued_frames(websocket, connection)),
+        asyncio.create_task(answer_pings(websocket, connection)),
+    ]
+    try:
+        await asyncio.wait([*tasks, connection.close_code], return_when=asyncio.FIRST_COMPLETED)
+    finally:
+        for task in tasks:
+            task.cancel()
+    for result in await asyncio.gather(*tasks, return_exceptions=True):
+        if isinstance(result, Exception):
+            raise result
+    return connection.close_code.result()
+
+
+async def serve_socket(websocket: WebSocket, remote_address: str) -> CloseCode:
+    """Serve an accepted socket, and return the code with which to close it."""
+    state = websocket.app.state
+    hub: SocketHub = state.hub
+    with hub.count_unauthenticated_socket(remote_address):
+        async with asyncio.timeout(AUTH_TIMEOUT_SECONDS):
+            auth_frame = await receive_frame(websocket, AuthFrame)
+            connection = Connection(decode_access_token(state.settings, auth_frame.token))
+            await hub.listening.wait()
+
+    # Registration precedes the session check, so that no revocation falls between the two.
+    with hub.register_connection(connection):
+        async with state.session_factory.begin() as session:
+            await load_session_user(session, connection.claims.session_id)
+        return await exchange_frames(websocket, connection)
