@@ -1,0 +1,39 @@
+"""The application factory."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from behalfly.api import create_api
+from behalfly.core.database import create_engine, create_session_factory
+from behalfly.core.settings import Settings
+from behalfly.gateways import Gateways
+from behalfly.realtime.hub import SocketHub
+from behalfly.realtime.listener import FrameLoader, Listener
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    engine = create_engine(settings.database_url, settings.database_pool_size)
+    session_factory = create_session_factory(engine)
+    hub = SocketHub()
+    message_loader = FrameLoader((), lambda connection, events: asyncio.sleep(0, []))
+
+    @asynccontextmanager
+    async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+        async with asyncio.TaskGroup() as task_group:
+            tasks = [
+                task_group.create_task(Listener(settings.database_url, hub, message_loader).run()),
+            ]
+            yield
+            for task in tasks:
+                task.cancel()
+        await engine.dispose()
+
+    app = create_api(run_background_tasks)
+    app.state.settings = settings
+    app.state.gateways = gateways
+    app.state.session_factory = session_factory
+    app.state.hub = hub
+    return app
