@@ -150,7 +150,9 @@ async def other_client(create_user):
 
 @pytest.fixture
 async def recruiter(create_user, client):
-    return await create_user(name="Priya Nair", role="team", team_type="recruiter", clients=[client])
+    return await create_user(
+        name="Priya Nair", role="team", team_type="recruiter", clients=[client]
+    )
 
 
 @pytest.fixture
