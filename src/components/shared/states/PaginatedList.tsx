@@ -6,7 +6,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { TextButton } from '../buttons/TextButton';
 import { useScrollBottomPadding } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
-import { getVisibleData } from './getVisibleData';
 import { QueryFallback } from './QueryFallback';
 import { Skeleton } from './Skeleton';
 
@@ -29,7 +28,7 @@ export function PaginatedList<Item extends { id: string }>({
 }: PaginatedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
-  const data = getVisibleData(query);
+  const { data } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
   function loadNextPage(): void {

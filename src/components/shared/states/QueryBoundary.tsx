@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getVisibleData } from './getVisibleData';
 import { QueryFallback } from './QueryFallback';
 import { Skeleton } from './Skeleton';
 
@@ -24,6 +23,6 @@ export function QueryBoundary<Data>({
   skeleton = SCREEN_SKELETON,
   children,
 }: QueryBoundaryProps<Data>) {
-  const data = getVisibleData(query);
+  const { data } = query;
   return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }
