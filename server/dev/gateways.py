@@ -1,10 +1,22 @@
 """Stand-ins for SMTP, APNs and FCM."""
 
-from pathlib import Path
+from dataclasses import dataclass, field
 
 from behalfly.gateways.mail import Mail
 from behalfly.gateways.push import Device, DevicePlatform, PushAlert
-from behalfly.gateways.push_payloads import build_apns_payload, build_fcm_payload, encode_payload
+from behalfly.gateways.push_payloads import (
+    Payload,
+    build_apns_payload,
+    build_fcm_payload,
+    encode_payload,
+)
+
+
+def build_payload(device: Device, alert: PushAlert) -> Payload:
+    """Return the request body that APNs or FCM would receive."""
+    if device.platform == DevicePlatform.IOS:
+        return build_apns_payload(alert)
+    return build_fcm_payload(device.token, alert)
 
 
 class ConsoleMailer:
@@ -12,23 +24,23 @@ class ConsoleMailer:
         print(f"Mail to {mail.to}: {mail.subject}\n\n{mail.text}\n", flush=True)
 
 
+class ConsolePushGateway:
+    async def send_push(self, device: Device, alert: PushAlert) -> None:
+        payload = encode_payload(build_payload(device, alert)).decode()
+        print(f"Push to {device.platform}: {payload}", flush=True)
+
+
+@dataclass
+class RecordingMailer:
+    mails: list[Mail] = field(default_factory=list)
+
+    async def send_mail(self, mail: Mail) -> None:
+        self.mails.append(mail)
+
+
+@dataclass
 class RecordingPushGateway:
-    """Appends a JSON line `{platform, token, payload}` per push to `record_path`.
-
-    `payload` is the request body that APNs or FCM would receive.
-    """
-
-    def __init__(self, record_path: Path) -> None:
-        record_path.parent.mkdir(parents=True, exist_ok=True)
-        self._record_path = record_path
+    pushes: list[tuple[Device, PushAlert]] = field(default_factory=list)
 
     async def send_push(self, device: Device, alert: PushAlert) -> None:
-        payload = (
-            build_apns_payload(alert)
-            if device.platform == DevicePlatform.IOS
-            else build_fcm_payload(device.token, alert)
-        )
-        record = {"platform": device.platform, "token": device.token, "payload": payload}
-        with self._record_path.open("ab") as record_file:
-            record_file.write(encode_payload(record) + b"\n")
-        print(f"Push to {device.platform}: {alert.title}: {alert.body}", flush=True)
+        self.pushes.append((device, alert))
