@@ -3,9 +3,11 @@
 import hmac
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from behalfly.core.dates import get_now
 from behalfly.core.errors import UnauthorizedError
@@ -21,6 +23,11 @@ class AccessClaims:
     session_id: UUID
 
 
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
     now = get_now()
     payload = {
@@ -29,14 +36,14 @@ def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
         "iat": now,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings.jwt_secret), ALGORITHM)
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
     try:
         payload = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings.jwt_secret),
             algorithms=[ALGORITHM],
             # The issuing host's clock can be ahead of this one's, which puts `iat` in the future.
             options={"require": ["sub", "sid", "exp"], "verify_iat": False},
