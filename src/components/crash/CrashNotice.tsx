@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/shared/states/EmptyState';
 
 export function CrashNotice({ onRetry }: { onRetry: () => void }): ReactElement {
   return (
-    <View className="flex-1 items-center justify-center gap-4 bg-background p-8">
-      <Text className="text-xl font-bold text-foreground">Something went wrong</Text>
-      <Pressable role="button" className="p-3" onPress={onRetry}>
-        <Text className="text-base font-semibold text-accent">Try again</Text>
-      </Pressable>
+    <View className="flex-1 bg-background">
+      <EmptyState
+        icon="alert-circle-outline"
+        message="Something went wrong. If it happens again, close Behalfly and reopen it."
+        action={{ label: 'Try again', icon: 'refresh', onPress: onRetry }}
+      />
     </View>
   );
 }

@@ -1,1 +1,3 @@
-export const checkInTab = {};
+import { CheckInScreen } from '@/screens/team/CheckInScreen';
+
+export const checkInTab = { CheckIn: CheckInScreen };
