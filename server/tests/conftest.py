@@ -22,6 +22,8 @@ from dev.serving import bind_free_port, serve_app
 from dev.settings import create_dev_settings
 from tests.support.sockets import connect_socket
 
+pytest_plugins = ["tests.support.notifications"]
+
 
 @pytest.fixture(scope="session")
 def database_url():

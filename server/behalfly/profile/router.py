@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from behalfly.auth.dependencies import CurrentUser
 from behalfly.core.database import DatabaseSession
+from behalfly.profile import service
 from behalfly.profile.schemas import ProfileUpdate
 from behalfly.users.schemas import UserProfile
 from behalfly.users.service import load_profile
@@ -20,4 +21,11 @@ async def update_profile(
 ) -> UserProfile:
     for name, value in body.get_changes().items():
         setattr(user, name, value)
+    return await load_profile(session, user)
+
+
+@router.post("/me/deletion-request")
+async def request_account_deletion(session: DatabaseSession, user: CurrentUser) -> UserProfile:
+    """Record the request and mail the admins. A repeated request changes nothing."""
+    await service.request_deletion(session, user)
     return await load_profile(session, user)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint, func
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -58,6 +58,9 @@ class User(Base):
     @classmethod
     def _is_active_expression(cls) -> ColumnElement[bool]:
         return cls.deactivated_at.is_(None)
+
+
+Index("ix_users_lower_name_id", func.lower(User.name), User.id)
 
 
 class Assignment(Base):

@@ -29,6 +29,7 @@ def upgrade() -> None:
             "deleted_at IS NULL OR deactivated_at IS NOT NULL", name="deleted_inactive"
         ),
     )
+    op.create_index("ix_users_lower_name_id", "users", [sa.text("lower(name)"), "id"])
     op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid, primary_key=True),

@@ -1,0 +1,28 @@
+"""The entry type of the route access test. Each domain lists its routes in entries/<domain>.py."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+
+ANONYMOUS = frozenset({"anonymous"})
+OTHER_CLIENT = frozenset({"other_client"})
+UNASSIGNED_MEMBER = frozenset({"unassigned_member"})
+SIGNED_IN = OTHER_CLIENT | UNASSIGNED_MEMBER
+EVERYONE = ANONYMOUS | SIGNED_IN
+
+
+@dataclass(frozen=True)
+class Route:
+    # The method and the OpenAPI path, such as "GET /applications/{application_id}".
+    operation: str
+    # `async def setup(context)` creates records of `context.client` and returns their path
+    # parameters. `context` also has recruiter, admin, client_api, recruiter_api, admin_api and
+    # session_factory. `client_id` needs no setup.
+    setup: Callable | None = None
+    # The httpx arguments of a valid request: json, params, data or files.
+    request: dict = field(default_factory=dict)
+    # The callers that the route does not refuse.
+    open_to: frozenset = frozenset()
+    # The caller for whom the request succeeds, which proves that the refusals concern access.
+    allowed: str = "recruiter"
+    # Whether the route refuses the client whom the records are about.
+    is_staff_only: bool = False
