@@ -7,9 +7,11 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from behalfly.api import create_api
+from behalfly.chat.events import MESSAGE_EVENT_TYPES, load_message_frames
 from behalfly.core.database import create_engine, create_session_factory
 from behalfly.core.settings import Settings
 from behalfly.gateways import Gateways
+from behalfly.presence.tracker import track_presence
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.listener import FrameLoader, Listener
 
@@ -18,13 +20,14 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     engine = create_engine(settings.database_url, settings.database_pool_size)
     session_factory = create_session_factory(engine)
     hub = SocketHub()
-    message_loader = FrameLoader((), lambda connection, events: asyncio.sleep(0, []))
+    message_loader = FrameLoader(MESSAGE_EVENT_TYPES, load_message_frames)
 
     @asynccontextmanager
     async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         async with asyncio.TaskGroup() as task_group:
             tasks = [
                 task_group.create_task(Listener(settings.database_url, hub, message_loader).run()),
+                task_group.create_task(track_presence(hub, session_factory)),
             ]
             yield
             for task in tasks:

@@ -1,8 +1,8 @@
 """The lock that consecutive failed sign-ins put on an email."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete, func, select
+from sqlalchemy import Select, SQLColumnExpression, case, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,16 +14,19 @@ MAX_FAILURE_COUNT = 5
 LOCKOUT_DURATION = timedelta(minutes=15)
 
 
+def select_lockout_start(email: str | SQLColumnExpression[str]) -> Select[datetime]:
+    """Select one row during a lockout, and none otherwise."""
+    return select(LoginFailure.last_failed_at).where(
+        LoginFailure.email == email,
+        LoginFailure.failure_count >= MAX_FAILURE_COUNT,
+        LoginFailure.last_failed_at > get_now() - LOCKOUT_DURATION,
+    )
+
+
 async def require_no_lockout(session: AsyncSession, email: str) -> None:
     """Raise 423 during a lockout. Other calls for `email` wait until this transaction ends."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email, 0))))
-    locked_at = await session.scalar(
-        select(LoginFailure.last_failed_at).where(
-            LoginFailure.email == email,
-            LoginFailure.failure_count >= MAX_FAILURE_COUNT,
-            LoginFailure.last_failed_at > get_now() - LOCKOUT_DURATION,
-        )
-    )
+    locked_at = await session.scalar(select_lockout_start(email))
     if locked_at is not None:
         raise LockedError(
             "account_locked",

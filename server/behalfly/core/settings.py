@@ -16,12 +16,15 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
 
-class Settings(DatabaseSettings):
+class PasswordSettings(DatabaseSettings):
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+
+
+class Settings(PasswordSettings):
     """The settings of an API process."""
 
     database_pool_size: int = Field(default=20, ge=1)
     jwt_secret: SecretStr = Field(min_length=32)
-    password_hash_rounds: int = Field(default=12, ge=4, le=31)
     storage_url: str = Field(pattern=r"^(file|s3)://")
     public_url: Annotated[
         str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))

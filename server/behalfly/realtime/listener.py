@@ -24,10 +24,13 @@ logger = structlog.get_logger()
 
 @dataclass(frozen=True)
 class FrameLoader:
-    """Adds stored content to events of `event_types`: one JSON frame per event, in order."""
+    """Adds stored content to events of `event_types`.
+
+    `load_frames` returns one JSON frame per event, or None where the record no longer exists.
+    """
 
     event_types: Collection[str]
-    load_frames: Callable[[AsyncConnection, list[dict[str, Any]]], Awaitable[list[str]]]
+    load_frames: Callable[[AsyncConnection, list[dict[str, Any]]], Awaitable[list[str | None]]]
 
 
 @dataclass(frozen=True)
@@ -87,5 +90,6 @@ class Listener:
         for event, connections in deliveries:
             is_loaded = event["type"] in loaded_types
             frame = next(loaded_frames) if is_loaded else to_json(event).decode()
-            for connection in connections:
-                connection.enqueue_frame(frame)
+            if frame is not None:
+                for connection in connections:
+                    connection.enqueue_frame(frame)

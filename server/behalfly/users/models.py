@@ -2,7 +2,14 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint, func
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+)
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -10,6 +17,7 @@ from behalfly.core.models import Base, CreationTime, UuidPrimaryKey, check_enum
 
 DEFAULT_TIMEZONE = "UTC"
 DEFAULT_REGION = "US"
+FOLDED_NAME_SQL = r"lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))"
 
 
 class Role(StrEnum):
@@ -27,6 +35,7 @@ class TeamType(StrEnum):
 class User(Base):
     __tablename__ = "users"
     __table_args__ = (
+        Index(None, "folded_name", "id"),
         check_enum("role", Role),
         check_enum("team_type", TeamType),
         CheckConstraint("role <> 'client' OR team_type IS NULL", name="client_has_no_team_type"),
@@ -39,6 +48,10 @@ class User(Base):
     role: Mapped[Role] = mapped_column(index=True)
     team_type: Mapped[TeamType | None]
     name: Mapped[str]
+    # The name in lower case and without accents, for sorting and searching.
+    folded_name: Mapped[str] = mapped_column(
+        Computed(FOLDED_NAME_SQL, persisted=True), deferred=True
+    )
     email: Mapped[str] = mapped_column(unique=True)
     # Null until an invited user sets a password.
     password_hash: Mapped[str | None]
@@ -58,9 +71,6 @@ class User(Base):
     @classmethod
     def _is_active_expression(cls) -> ColumnElement[bool]:
         return cls.deactivated_at.is_(None)
-
-
-Index("ix_users_lower_name_id", func.lower(User.name), User.id)
 
 
 class Assignment(Base):

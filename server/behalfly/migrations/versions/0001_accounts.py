@@ -14,6 +14,15 @@ def upgrade() -> None:
         sa.Column("role", sa.String(32), nullable=False, index=True),
         sa.Column("team_type", sa.String(32)),
         sa.Column("name", sa.Text, nullable=False),
+        sa.Column(
+            "folded_name",
+            sa.Text,
+            sa.Computed(
+                r"lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("email", sa.Text, nullable=False, unique=True),
         sa.Column("password_hash", sa.Text),
         sa.Column("timezone", sa.Text, nullable=False),
@@ -29,7 +38,7 @@ def upgrade() -> None:
             "deleted_at IS NULL OR deactivated_at IS NOT NULL", name="deleted_inactive"
         ),
     )
-    op.create_index("ix_users_lower_name_id", "users", [sa.text("lower(name)"), "id"])
+    op.create_index("ix_users_folded_name_id", "users", ["folded_name", "id"])
     op.create_table(
         "assignments",
         sa.Column("id", sa.Uuid, primary_key=True),
