@@ -14,7 +14,13 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeMocks.ts', '<rootDir>/test/setup/console.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/nativeMocks.ts',
+      '<rootDir>/test/setup/console.ts',
+      '<rootDir>/test/setup/stores.ts',
+    ],
+    globalSetup: '<rootDir>/test/setup/startServer.ts',
+    globalTeardown: '<rootDir>/test/setup/stopServer.ts',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/emptyModule.ts',
       // The React Native build of axios would use Expo's stubbed fetch instead of real HTTP.

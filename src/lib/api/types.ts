@@ -23,7 +23,9 @@ export type UrlParameters<Op> = Op extends { parameters: infer Parameters }
 
 type JsonBody<Op> = Op extends { requestBody: infer Request }
   ? { body: Content<Request, 'application/json'> }
-  : { body?: never };
+  : Op extends { requestBody?: infer Request }
+    ? { body?: Content<NonNullable<Request>, 'application/json'> }
+    : never;
 
 export type RequestOptions<Op> = UrlParameters<Op> & JsonBody<Op> & { signal?: AbortSignal };
 

@@ -2,6 +2,7 @@ export interface AppConfig {
   /** The API's origin and optional path prefix, without a trailing slash. */
   apiUrl: string;
   privacyPolicyUrl: string;
+  supportEmail: string;
 }
 
 let appConfig: AppConfig | undefined;

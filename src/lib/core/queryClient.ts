@@ -7,6 +7,13 @@ export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 // Realtime events keep data current. This limit matters only where the socket cannot connect.
 const STALE_TIME_MS = 60_000;
 
+/** For a query of device state that the user can change in the system settings. */
+export const DEVICE_QUERY_OPTIONS = {
+  networkMode: 'always',
+  refetchOnWindowFocus: 'always',
+  meta: { persist: false },
+} as const;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({

@@ -15,7 +15,7 @@ export type RealtimeEvent<Type extends ServerFrame['type']> = Extract<ServerFram
 
 const frameListeners = new Set<(frame: ServerFrame) => void>();
 
-const useConnectionStore = create(() => ({ isConnected: false }));
+export const useConnectionStore = create(() => ({ isConnected: false }));
 
 /** Holds the socket open while the app is online and in the foreground. Mount it once. */
 export function useRealtimeConnection(): void {

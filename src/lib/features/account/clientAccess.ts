@@ -1,52 +1,33 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 
-interface ClientRecord {
-  clientId: string;
-  id?: string;
+/** Whether `value` has, at any depth, a `clientId` property that is not in `accessibleIds`. */
+export function hasInaccessibleClient(value: unknown, accessibleIds: ReadonlySet<string>): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+
+  return Object.entries(value).some(([name, child]) =>
+    name === 'clientId' && typeof child === 'string'
+      ? !accessibleIds.has(child)
+      : hasInaccessibleClient(child, accessibleIds),
+  );
 }
 
-export interface InaccessibleData {
-  queries: Query[];
-  /** The ids of the inaccessible clients, and of their cached records. */
-  recordIds: Set<unknown>;
-}
-
-/**
- * Finds the cached data of clients outside `accessibleClientIds`. A query is about a client when
- * its key or its data has a `clientId` property at any depth.
- */
-export function findInaccessibleData(
+/** Drops every query whose key or data names a client outside `accessibleClientIds`. */
+export function dropInaccessibleQueries(
   queryClient: QueryClient,
   accessibleClientIds: readonly string[],
-): InaccessibleData {
+): void {
   const accessibleIds = new Set(accessibleClientIds);
-  const result: InaccessibleData = { queries: [], recordIds: new Set() };
+  const queryCache = queryClient.getQueryCache();
 
-  for (const query of queryClient.getQueryCache().getAll()) {
-    const records = findClientRecords([query.queryKey, query.state.data]).filter(
-      ({ clientId }) => !accessibleIds.has(clientId),
-    );
-    if (records.length > 0) result.queries.push(query);
-    for (const { clientId, id = clientId } of records) result.recordIds.add(clientId).add(id);
+  for (const query of queryCache.getAll()) {
+    if (!hasInaccessibleClient([query.queryKey, query.state.data], accessibleIds)) continue;
+
+    if (query.getObserversCount() === 0) {
+      queryCache.remove(query);
+    } else {
+      // resetQueries would bring back the data that the query was restored with.
+      query.setState({ data: undefined, status: 'pending' });
+      void queryClient.refetchQueries({ queryKey: query.queryKey, exact: true });
+    }
   }
-  return result;
-}
-
-/** Removes the unused queries, and refetches from empty those that a screen still observes. */
-export function dropQueries(queryClient: QueryClient, queries: readonly Query[]): void {
-  const droppedQueries = new Set(queries);
-  queryClient.removeQueries({
-    predicate: (query) => droppedQueries.has(query) && query.getObserversCount() === 0,
-  });
-  // resetQueries would bring back the data that a query was restored with.
-  for (const query of queries) query.setState({ data: undefined, status: 'pending' });
-  void queryClient.refetchQueries({ predicate: (query) => droppedQueries.has(query) });
-}
-
-function findClientRecords(value: unknown): ClientRecord[] {
-  if (typeof value !== 'object' || value === null) return [];
-
-  const nestedRecords = Object.values(value).flatMap(findClientRecords);
-  const isClientRecord = 'clientId' in value && typeof value.clientId === 'string';
-  return isClientRecord ? [value as ClientRecord, ...nestedRecords] : nestedRecords;
 }

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Text } from 'react-native';
+
+import { TextButton } from '@/components/shared/buttons/TextButton';
+import { FormScreen } from '@/components/shared/forms/FormScreen';
+import { PasswordField } from '@/components/shared/forms/PasswordField';
+import { TextField } from '@/components/shared/forms/TextField';
+import { getErrorMessage } from '@/lib/api/errors';
+import { showErrorToast, showSuccessToast } from '@/lib/core/toast';
+import { AUTH_ERROR_MESSAGES } from '@/lib/features/auth/errorMessages';
+import { MIN_PASSWORD_LENGTH, resetPasswordSchema } from '@/lib/features/auth/formSchemas';
+import {
+  useRequestResetCodeMutation,
+  useResetPasswordMutation,
+} from '@/lib/features/auth/mutations';
+
+type ResetPasswordScreenProps = StaticScreenProps<{ email: string; isInvited: boolean }>;
+
+export function ResetPasswordScreen({ route }: ResetPasswordScreenProps): ReactElement {
+  const { email, isInvited } = route.params;
+  const navigation = useNavigation();
+  const requestCode = useRequestResetCodeMutation();
+  const resetPassword = useResetPasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(resetPasswordSchema),
+    defaultValues: { code: '', password: '', confirmation: '' },
+  });
+
+  function resendCode(): void {
+    requestCode.mutate(email, {
+      onSuccess: () => showSuccessToast('Check your email for a new code.'),
+      onError: (error) => showErrorToast(getErrorMessage(error)),
+    });
+  }
+
+  return (
+    <FormScreen
+      title={isInvited ? 'Set your password' : 'Reset password'}
+      form={form}
+      submitLabel="Save password"
+      onSubmit={async ({ code, password }) => {
+        await resetPassword.mutateAsync({ email, code, password });
+        showSuccessToast('Your password is saved. Sign in with it now.');
+        navigation.reset({ routes: [{ name: 'Welcome' }, { name: 'SignIn', params: { email } }] });
+      }}
+      errorMessages={AUTH_ERROR_MESSAGES}
+      canSubmitOffline
+      shouldConfirmDiscard={false}
+    >
+      <Text className="text-base text-muted">
+        If <Text className="font-semibold text-foreground">{email}</Text> has an account, its code
+        is in the inbox. A code works for 15 minutes.
+      </Text>
+      <TextField
+        control={form.control}
+        name="code"
+        label="Code"
+        placeholder="6 digits"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        trailing={
+          <TextButton
+            label="Send a new code"
+            disabled={requestCode.isPending}
+            onPress={resendCode}
+          />
+        }
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+        autoComplete="new-password"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('confirmation')}
+      />
+      <PasswordField
+        control={form.control}
+        name="confirmation"
+        label="Confirm password"
+        autoComplete="new-password"
+        returnKeyType="go"
+      />
+    </FormScreen>
+  );
+}
