@@ -3,7 +3,7 @@
 The server runs in the tests' event loop, so `time_machine` moves its clock too.
 """
 
-from contextlib import AsyncExitStack
+from pathlib import Path
 
 import httpx
 import pytest
@@ -14,15 +14,15 @@ from behalfly.auth.tokens import decode_access_token, encode_access_token
 from behalfly.core.database import create_engine, create_session_factory
 from behalfly.gateways import Gateways
 from behalfly.gateways.object_storage import ObjectStorage
-from behalfly.realtime.events import Ready
-from behalfly.realtime.publishing import publish_to_users
 from dev.accounts import create_test_user
 from dev.databases import create_temporary_database
 from dev.serving import bind_free_port, serve_app
 from dev.settings import create_dev_settings
-from tests.support.sockets import connect_socket
 
-pytest_plugins = ["tests.support.notifications"]
+pytest_plugins = [
+    f"tests.support.{path.stem}"
+    for path in sorted(Path(__file__).with_name("support").glob("*.py"))
+]
 
 
 @pytest.fixture(scope="session")
@@ -109,35 +109,6 @@ def create_api(base_url, http_transport, settings, sign_in):
         return api
 
     return create
-
-
-@pytest.fixture
-async def open_socket(base_url, sign_in):
-    async with AsyncExitStack() as stack:
-
-        async def open_ready_socket(user, base_url=base_url, access_token=None):
-            socket = await stack.enter_async_context(connect_socket(base_url))
-            socket.user_id = user.id
-            token = access_token or (await sign_in(user)).access_token
-            await socket.send_frame(type="auth", token=token)
-            await socket.receive_event("ready")
-            return socket
-
-        yield open_ready_socket
-
-
-@pytest.fixture(scope="session")
-def drain_events(session_factory):
-    """Return a socket's unread events of one type. An empty list proves that none was sent."""
-
-    async def drain(socket, event_type):
-        # Events arrive in commit order, so this marker follows every earlier event.
-        async with session_factory.begin() as session:
-            await publish_to_users(session, [socket.user_id], Ready())
-        frames = await socket.receive_until("ready")
-        return [frame for frame in frames if frame["type"] == event_type]
-
-    return drain
 
 
 @pytest.fixture

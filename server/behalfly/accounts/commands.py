@@ -36,7 +36,7 @@ def read_password() -> str:
 @click.option("--region", default=DEFAULT_REGION, show_default=True, help="Region for holidays.")
 @click.option("--password-stdin", is_flag=True, help="Read a password, and send no invitation.")
 @run_in_transaction
-async def create_user(session: AsyncSession, password_stdin: bool, **options: object) -> str:
+async def create_user(session: AsyncSession, /, password_stdin: bool, **options: object) -> str:
     """Create an account and mail an invitation."""
     fields = UserCreate.model_validate(options)
     rounds = PasswordSettings().password_hash_rounds

@@ -20,7 +20,9 @@ BearerCredentials = Annotated[
 async def get_claims(request: Request, credentials: BearerCredentials) -> AccessClaims:
     if credentials is None:
         raise UnauthorizedError("invalid_token", "Authorization header has no bearer token")
-    return decode_access_token(request.app.state.settings, credentials.credentials)
+    claims = decode_access_token(request.app.state.settings, credentials.credentials)
+    request.state.user_id = claims.user_id
+    return claims
 
 
 # Proves only that the token is authentic. `CurrentUser` also checks that it is not revoked.

@@ -53,6 +53,7 @@ class RequestLogMiddleware:
                 # The template, because a path or a query can hold a token or a user's text.
                 route=getattr(scope.get("route"), "path", None),
                 status=status_code,
+                user_id=scope.get("state", {}).get("user_id"),
                 duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
             )
 

@@ -50,13 +50,15 @@ def encode_cursor(values: Sequence[Any]) -> str:
 
 
 @cache
-def get_cursor_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+def get_cursor_adapter(key_types: tuple[Any, ...]) -> TypeAdapter[tuple[Any, ...]]:
     value_types = tuple(CURSOR_VALUE_TYPES.get(key_type, key_type) for key_type in key_types)
-    return TypeAdapter(GenericAlias(tuple, value_types))
+    cursor_type: Any = GenericAlias(tuple, value_types)
+    return TypeAdapter(cursor_type)
 
 
 def decode_cursor(cursor: str, keys: Sequence[SortKey]) -> tuple[Any, ...]:
-    adapter = get_cursor_adapter(tuple(key.type.python_type for key in keys))
+    key_types: tuple[Any, ...] = tuple(key.type.python_type for key in keys)
+    adapter = get_cursor_adapter(key_types)
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))
     except ValueError as error:

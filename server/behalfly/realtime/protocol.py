@@ -1,7 +1,7 @@
 """The exchange on one socket: an auth frame, `ready`, then events and heartbeats."""
 
 import asyncio
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
@@ -50,8 +50,9 @@ async def exchange_frames(websocket: WebSocket, connection: Connection) -> Close
         asyncio.create_task(send_queued_frames(websocket, connection)),
         asyncio.create_task(answer_pings(websocket, connection)),
     ]
+    futures: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
     try:
-        await asyncio.wait([*tasks, connection.close_code], return_when=asyncio.FIRST_COMPLETED)
+        await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         for task in tasks:
             task.cancel()

@@ -3,7 +3,11 @@
 import asyncio
 import json
 
+import pytest
 from websockets.asyncio.client import ClientConnection, connect
+
+from behalfly.realtime.events import Ready
+from behalfly.realtime.publishing import publish_to_users
 
 TIMEOUT_SECONDS = 15
 
@@ -35,3 +39,32 @@ class RealtimeSocket(ClientConnection):
 def connect_socket(base_url, **options):
     url = f"{base_url.replace('http', 'ws', 1)}/ws"
     return connect(url, create_connection=RealtimeSocket, proxy=None, max_queue=None, **options)
+
+
+@pytest.fixture
+async def open_socket(base_url, sign_in):
+    async with AsyncExitStack() as stack:
+
+        async def open_ready_socket(user, base_url=base_url, access_token=None):
+            socket = await stack.enter_async_context(connect_socket(base_url))
+            socket.user_id = user.id
+            token = access_token or (await sign_in(user)).access_token
+            await socket.send_frame(type="auth", token=token)
+            await socket.receive_event("ready")
+            return socket
+
+        yield open_ready_socket
+
+
+@pytest.fixture(scope="session")
+def drain_events(session_factory):
+    """Return a socket's unread events of one type. An empty list proves that none was sent."""
+
+    async def drain(socket, event_type):
+        # Events arrive in commit order, so this marker follows every earlier event.
+        async with session_factory.begin() as session:
+            await publish_to_users(session, [socket.user_id], Ready())
+        frames = await socket.receive_until("ready")
+        return [frame for frame in frames if frame["type"] == event_type]
+
+    return drain
