@@ -8,9 +8,9 @@ from zoneinfo import available_timezones
 
 from pydantic import (
     AfterValidator,
+    AnyHttpUrl,
     AwareDatetime,
     EmailStr,
-    HttpUrl,
     StringConstraints,
     ValidationError,
 )
@@ -48,7 +48,7 @@ def normalize_link(text: str) -> str:
     if not HTTP_URL_PATTERN.fullmatch(link):
         raise ValueError("Expected an http or https URL without whitespace")
     try:
-        HttpUrl(link)
+        AnyHttpUrl(link)
     except ValidationError as error:
         raise ValueError(error.errors()[0]["msg"]) from error
     scheme, remainder = link.split(":", 1)
