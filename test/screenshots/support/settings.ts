@@ -1,0 +1,12 @@
+import path from 'node:path';
+
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../../..');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'output/screenshots');
+
+/** The bundle is built with this fixed host, which Chromium maps to each run's free port. */
+export const API_HOST = 'api.localhost';
+
+export const DEFAULT_WIDTH = 390;
+export const SCREEN_HEIGHT = 844;
+export const WIDTHS = process.env.WIDTHS?.split(',').map(Number) ?? [DEFAULT_WIDTH];
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
