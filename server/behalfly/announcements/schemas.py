@@ -1,10 +1,11 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from behalfly.announcements.models import MAX_TEXT_LENGTH
+from behalfly.core.dates import get_now
 from behalfly.core.fields import Instant, bounded_text
 from behalfly.core.schemas import Schema
 
@@ -21,3 +22,12 @@ class AnnouncementRead(Schema):
     starts_at: datetime
     ends_at: datetime
     created_by: UUID
+
+    @computed_field
+    def state(self) -> Literal["scheduled", "active", "ended", "cancelled"]:
+        now = get_now()
+        if self.starts_at == self.ends_at:
+            return "cancelled"
+        if now < self.starts_at:
+            return "scheduled"
+        return "active" if now < self.ends_at else "ended"

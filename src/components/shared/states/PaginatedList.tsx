@@ -1,11 +1,11 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { TextButton } from '../buttons/TextButton';
 import { useScrollBottomPadding } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
+import { NextPageFooter } from './NextPageFooter';
 import { QueryFallback } from './QueryFallback';
 import { Skeleton } from './Skeleton';
 
@@ -43,15 +43,7 @@ export function PaginatedList<Item extends { id: string }>({
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header ? <View className="gap-3 py-3">{header}</View> : <RowSeparator />}
       ListEmptyComponent={data ? empty : <QueryFallback query={query} skeleton={<Skeleton />} />}
-      ListFooterComponent={
-        data && query.hasNextPage ? (
-          <NextPageFooter
-            isLoading={query.isFetching}
-            hasFailed={query.isFetchNextPageError}
-            onLoad={loadNextPage}
-          />
-        ) : null
-      }
+      ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
@@ -70,25 +62,4 @@ function getItemId(item: { id: string }): string {
 
 function RowSeparator() {
   return <View className="h-3" />;
-}
-
-interface NextPageFooterProps {
-  isLoading: boolean;
-  hasFailed: boolean;
-  onLoad: () => void;
-}
-
-function NextPageFooter({ isLoading, hasFailed, onLoad }: NextPageFooterProps) {
-  return (
-    <View className="min-h-14 items-center justify-center">
-      {isLoading ? (
-        <ActivityIndicator aria-label="Loading more" />
-      ) : (
-        <TextButton
-          label={hasFailed ? 'Couldn’t load more. Retry' : 'Load more'}
-          onPress={onLoad}
-        />
-      )}
-    </View>
-  );
 }

@@ -1,1 +1,49 @@
-export function useHomeSync(): void {}
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+
+import { refreshQueries } from '@/lib/core/queryClient';
+import { useIsRealtimeConnected, useRealtimeEvent } from '@/lib/core/realtime';
+import { CLIENTS_QUERY_KEY } from '@/lib/features/clients/queries';
+import { useCurrentUser } from '@/stores/sessionStore';
+
+import { HOME_QUERY_KEY } from './queries';
+import { throttleTask } from './throttle';
+
+// An admin receives the events of every client, which can be many a second.
+const REFRESH_INTERVAL_MS = 1000;
+
+export function useHomeSync(): void {
+  const queryClient = useQueryClient();
+  const isConnected = useIsRealtimeConnected();
+  const showsMessages = useCurrentUser().role !== 'client';
+
+  const { schedule: scheduleRefresh, cancel } = useMemo(() => {
+    const refreshSummaries = () =>
+      Promise.all([HOME_QUERY_KEY, CLIENTS_QUERY_KEY].map((key) => refreshQueries(queryClient, key)));
+    return throttleTask(refreshSummaries, REFRESH_INTERVAL_MS);
+  }, [queryClient]);
+  useEffect(() => cancel, [cancel]);
+
+  function handleChatEvent(): void {
+    if (showsMessages) scheduleRefresh();
+  }
+
+  useRealtimeEvent('announcement.updated', scheduleRefresh);
+  useRealtimeEvent('application.updated', scheduleRefresh);
+  useRealtimeEvent('applications.imported', scheduleRefresh);
+  useRealtimeEvent('preferences.updated', scheduleRefresh);
+  useRealtimeEvent('event.updated', scheduleRefresh);
+  useRealtimeEvent('planner.updated', scheduleRefresh);
+  useRealtimeEvent('message.new', handleChatEvent);
+  useRealtimeEvent('message.edited', handleChatEvent);
+  useRealtimeEvent('message.deleted', handleChatEvent);
+  useRealtimeEvent('read', handleChatEvent);
+
+  // Without a socket, no event reports the user's own changes.
+  useEffect(() => {
+    if (isConnected) return;
+    return queryClient.getMutationCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'success') scheduleRefresh();
+    });
+  }, [isConnected, queryClient, scheduleRefresh]);
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { Pressable, Text, View } from 'react-native';
+
+import { IconButton } from '@/components/shared/buttons/IconButton';
+import { BottomSheet } from '@/components/shared/overlays/BottomSheet';
+import { formatDay } from '@/lib/core/formatting/dates';
+import type { Announcement } from '@/lib/features/announcements/queries';
+import { useVisibleAnnouncements } from '@/lib/features/announcements/useVisibleAnnouncements';
+import { dismissAnnouncement } from '@/stores/announcementDismissalStore';
+import { useCurrentUser } from '@/stores/sessionStore';
+
+import { BannerText } from './BannerText';
+
+/** Shows the newest of `announcements`. Dismissing it reveals the next, and a tap shows them all. */
+export function AnnouncementBanner({ announcements }: { announcements: Announcement[] }) {
+  const userId = useCurrentUser().id;
+  const [newest, ...others] = useVisibleAnnouncements(announcements, userId);
+  const [expandedId, setExpandedId] = useState<string | null>(null);
+  if (!newest) return null;
+
+  return (
+    <View className="flex-row bg-accent-tint pl-4 pr-1">
+      <Pressable
+        role="button"
+        aria-label={`Announcement: ${newest.text}`}
+        onPress={() => setExpandedId(newest.id)}
+        className="flex-1 flex-row items-center gap-2 active:opacity-60"
+      >
+        <BannerText text={newest.text} />
+        {others.length > 0 && <Text className="text-sm font-bold text-accent">+{others.length}</Text>}
+      </Pressable>
+      <IconButton
+        label="Dismiss announcement"
+        icon="close"
+        iconSize={20}
+        onPress={() => dismissAnnouncement({ userId, announcementId: newest.id })}
+      />
+      <BottomSheet
+        isVisible={expandedId === newest.id}
+        title={others.length > 0 ? 'Announcements' : 'Announcement'}
+        onClose={() => setExpandedId(null)}
+      >
+        {[newest, ...others].map(({ id, text, startsAt }) => (
+          <View key={id} className="gap-1">
+            <Text className="text-sm text-muted">{formatDay(startsAt)}</Text>
+            <Text selectable className="text-base text-foreground">
+              {text}
+            </Text>
+          </View>
+        ))}
+      </BottomSheet>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { keepPreviousData, skipToken, useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+
+import { api } from '@/lib/api/client';
+import type { Schema } from '@/lib/api/types';
+import { useDebouncedValue } from '@/lib/core/useDebouncedValue';
+
+export type ClientSummary = Schema<'ClientSummary'>;
+
+export const CLIENTS_QUERY_KEY = ['clients'] as const;
+const LIST_QUERY_KEY = [...CLIENTS_QUERY_KEY, 'list'] as const;
+
+const PAGE_SIZE = 20;
+// No realtime event marks the end of a client's next meeting, or of their week.
+const LIST_REFETCH_INTERVAL_MS = 5 * 60_000;
+
+export function useClientListQuery(searchText: string) {
+  const search = useDebouncedValue(searchText.trim());
+
+  return useInfiniteQuery({
+    queryKey: [...LIST_QUERY_KEY, { search }],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get('/clients', { query: { search, cursor, limit: PAGE_SIZE }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    refetchInterval: LIST_REFETCH_INTERVAL_MS,
+    meta: { persist: search === '' },
+  });
+}
+
+export function useClientQuery(clientId: string | undefined) {
+  const queryClient = useQueryClient();
+
+  function findInLists(): ClientSummary | undefined {
+    return queryClient
+      .getQueriesData<InfiniteData<{ items: ClientSummary[] }>>({ queryKey: LIST_QUERY_KEY })
+      .flatMap(([, data]) => data?.pages ?? [])
+      .flatMap((page) => page.items)
+      .find((client) => client.id === clientId);
+  }
+
+  return useQuery({
+    queryKey: [...CLIENTS_QUERY_KEY, 'detail', { clientId }],
+    queryFn: clientId
+      ? ({ signal }) => api.get('/clients/{client_id}', { path: { client_id: clientId }, signal })
+      : skipToken,
+    placeholderData: findInLists,
+  });
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Text, View } from 'react-native';
+
+import { AnnouncementPreview } from '@/components/announcements/AnnouncementPreview';
+import { DateField } from '@/components/shared/forms/DateField';
+import { FormScreen } from '@/components/shared/forms/FormScreen';
+import { TextField } from '@/components/shared/forms/TextField';
+import { showSuccessToast } from '@/lib/core/toast';
+import { useCurrentTime } from '@/lib/core/useCurrentTime';
+import {
+  announcementFormSchema,
+  countCharacters,
+  createAnnouncementDefaults,
+  MAX_ANNOUNCEMENT_LENGTH,
+} from '@/lib/features/announcements/form';
+import { useCreateAnnouncementMutation } from '@/lib/features/announcements/queries';
+
+export function AnnouncementComposerScreen(): ReactElement {
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const createMutation = useCreateAnnouncementMutation();
+  const form = useForm({
+    resolver: zodResolver(announcementFormSchema),
+    defaultValues: createAnnouncementDefaults(),
+  });
+  const text = useWatch({ control: form.control, name: 'text' });
+  const characterCount = countCharacters(text);
+
+  return (
+    <FormScreen
+      title="New announcement"
+      form={form}
+      submitLabel="Post announcement"
+      onSubmit={async (body) => {
+        const { state } = await createMutation.mutateAsync(body);
+        showSuccessToast(state === 'scheduled' ? 'Announcement scheduled' : 'Announcement posted');
+        navigation.goBack();
+      }}
+    >
+      <View className="gap-1.5">
+        <TextField control={form.control} name="text" label="Text" placeholder="What should everyone know?" multiline autoFocus />
+        <Text
+          className={clsx(
+            'text-right text-sm',
+            characterCount > MAX_ANNOUNCEMENT_LENGTH ? 'font-bold text-danger' : 'text-muted',
+          )}
+        >
+          {characterCount} of {MAX_ANNOUNCEMENT_LENGTH}
+        </Text>
+      </View>
+      <AnnouncementPreview text={text} />
+      <DateField
+        control={form.control}
+        name="startsAt"
+        label="Start date"
+        mode="datetime"
+        placeholder="Now"
+        hint="Everyone gets a notification when it starts."
+        minimumDate={now}
+        isClearable
+      />
+      <DateField control={form.control} name="endDate" label="End date" hint="It shows until the end of this day." minimumDate={now} />
+    </FormScreen>
+  );
+}
