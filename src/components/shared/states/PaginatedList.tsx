@@ -14,6 +14,8 @@ interface PaginatedListProps<Item> {
   renderItem: ListRenderItem<Item>;
   /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactNode;
+  /** Refetches the header's data on a pull, together with `query`. */
+  onRefresh?: () => Promise<unknown>;
   empty: ReactElement;
   hasFloatingAction?: boolean;
 }
@@ -23,10 +25,11 @@ export function PaginatedList<Item extends { id: string }>({
   query,
   renderItem,
   header,
+  onRefresh,
   empty,
   hasFloatingAction = false,
 }: PaginatedListProps<Item>) {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
   const { data } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);

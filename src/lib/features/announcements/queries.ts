@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 
 import { api } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/errors';
+import { pageParamOptions } from '@/lib/api/pagination';
 import type { Schema } from '@/lib/api/types';
 import { refreshQueries } from '@/lib/core/queryClient';
 import { showErrorToast } from '@/lib/core/toast';
@@ -17,9 +18,8 @@ const LIST_REFETCH_INTERVAL_MS = 60_000;
 export function useAnnouncementListQuery() {
   return useInfiniteQuery({
     queryKey: ANNOUNCEMENTS_QUERY_KEY,
-    queryFn: ({ pageParam: cursor, signal }) => api.get('/announcements', { query: { cursor }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam: cursor, signal }) => api.get('/announcements', { query: { cursor, limit: 20 }, signal }),
+    ...pageParamOptions,
     refetchInterval: LIST_REFETCH_INTERVAL_MS,
   });
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
 import { api } from '@/lib/api/client';
+import { pageParamOptions } from '@/lib/api/pagination';
 import type { Schema } from '@/lib/api/types';
 import { useDebouncedValue } from '@/lib/core/useDebouncedValue';
 
@@ -20,8 +21,7 @@ export function useClientListQuery(searchText: string) {
     queryKey: [...LIST_QUERY_KEY, { search }],
     queryFn: ({ pageParam: cursor, signal }) =>
       api.get('/clients', { query: { search, cursor, limit: PAGE_SIZE }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...pageParamOptions,
     placeholderData: keepPreviousData,
     refetchInterval: LIST_REFETCH_INTERVAL_MS,
     meta: { persist: search === '' },

@@ -9,8 +9,8 @@ export type TeamHome = Schema<'TeamHome'>;
 
 export const HOME_QUERY_KEY = ['home'] as const;
 
-/** The most items of one kind that the server returns. */
-export const MAX_ATTENTION_ITEM_COUNT = 100;
+/** The most items of one kind that the app requests. */
+export const MAX_ATTENTION_ITEM_COUNT = 50;
 
 const MIN_REFETCH_DELAY_MS = 1000;
 const ERROR_REFETCH_DELAY_MS = 30_000;
