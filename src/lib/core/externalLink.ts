@@ -27,9 +27,22 @@ export const optionalLinkSchema = z
       .nullable(),
   );
 
+export function useCopyLink(): (url: string) => Promise<void> {
+  const { copyText } = useDeviceServices();
+
+  return useCallback(
+    async (url: string) => {
+      await copyText(url);
+      showSuccessToast('Link copied');
+    },
+    [copyText],
+  );
+}
+
 /** Returns a function that opens a link outside the app, or offers to copy it if that fails. */
 export function useOpenExternalLink(): (url: string) => Promise<void> {
-  const { links, copyText } = useDeviceServices();
+  const { links } = useDeviceServices();
+  const copyLink = useCopyLink();
 
   return useCallback(
     async (url: string) => {
@@ -42,11 +55,9 @@ export function useOpenExternalLink(): (url: string) => Promise<void> {
           confirmLabel: 'Copy link',
           cancelLabel: 'Close',
         });
-        if (!shouldCopy) return;
-        await copyText(url);
-        showSuccessToast('Link copied');
+        if (shouldCopy) await copyLink(url);
       }
     },
-    [links, copyText],
+    [links, copyLink],
   );
 }

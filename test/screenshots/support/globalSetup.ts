@@ -15,7 +15,7 @@ async function exportPreview(): Promise<void> {
   // Metro caches the inlined API address, so these exports keep a cache of their own.
   const cacheDirectory = path.join(tmpdir(), 'behalfly-screenshots');
   await mkdir(cacheDirectory, { recursive: true });
-  await promisify(execFile)('npx', ['expo', 'export', 'dev', '--no-minify', '--platform', 'web'], {
+  await promisify(execFile)('npx', ['expo', 'export', '--no-minify', '--platform', 'web', 'dev'], {
     cwd: PROJECT_DIRECTORY,
     env: {
       ...process.env,
