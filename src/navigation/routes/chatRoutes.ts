@@ -1,3 +1,6 @@
-export const messagesTab = {};
+import { ChatScreen } from '@/screens/shared/ChatScreen';
+import { MessagesScreen } from '@/screens/shared/MessagesScreen';
 
-export const chatScreens = {};
+export const messagesTab = { Messages: MessagesScreen };
+
+export const chatScreens = { Chat: ChatScreen };

@@ -1,0 +1,39 @@
+import { Text, TextInput, View } from 'react-native';
+
+import { IconButton } from '@/components/shared/buttons/IconButton';
+import { useBottomInset } from '@/components/shared/layout/useBottomInset';
+import { useMessageDraft } from '@/lib/features/chat/useMessageDraft';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { AttachButton } from './AttachButton';
+import { AttachedFileRow } from './AttachedFileRow';
+
+export function MessageComposer({ conversationId }: { conversationId: string }) {
+  const { text, setText, file, setFile, error, canSend, send } = useMessageDraft(conversationId);
+  const colors = useThemeColors();
+  const bottomInset = useBottomInset();
+
+  return (
+    <View className="border-t border-border bg-surface" style={{ paddingBottom: bottomInset }}>
+      {file && <AttachedFileRow file={file} onRemove={() => setFile(undefined)} />}
+      {error !== undefined && (
+        <Text role="alert" className="px-4 pt-2 text-sm text-danger">
+          {error}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-1 py-3 pl-2 pr-3">
+        <AttachButton onAttach={setFile} />
+        <TextInput
+          aria-label="Message"
+          placeholder="Message"
+          placeholderTextColor={colors.secondary}
+          value={text}
+          onChangeText={setText}
+          multiline
+          className="mr-1 max-h-32 min-h-11 flex-1 rounded-[22px] bg-subtle px-4 py-3 text-[16px] text-foreground"
+        />
+        <IconButton label="Send" icon="send" variant="filled" disabled={!canSend} onPress={send} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,149 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, Text, View } from 'react-native';
+
+import { IconButton } from '@/components/shared/buttons/IconButton';
+import { EmptyState } from '@/components/shared/states/EmptyState';
+import { QueryFallback } from '@/components/shared/states/QueryFallback';
+import { formatDayWithWeekday } from '@/lib/core/formatting/dates';
+import {
+  useLoadOlderMessagesMutation,
+  useMessageListQuery,
+} from '@/lib/features/chat/historyQuery';
+import { useOutgoingMessages } from '@/lib/features/chat/outbox';
+import { getSeenSequence } from '@/lib/features/chat/participants';
+import {
+  buildTimeline,
+  hasOlderMessages,
+  type TimelineItem,
+  type TimelineMessage,
+} from '@/lib/features/chat/timeline';
+import type { Conversation, Message } from '@/lib/features/chat/types';
+import { useReadMark } from '@/lib/features/chat/useReadMark';
+import { useOutboxStore } from '@/stores/outboxStore';
+import { useCurrentUser } from '@/stores/sessionStore';
+
+import { MessageRow } from './MessageRow';
+import { MessageSkeleton } from './MessageSkeleton';
+import { OlderMessagesButton } from './OlderMessagesButton';
+
+const NO_MESSAGES: Message[] = [];
+/** Within this fraction of the list's height from its end, the list follows new messages. */
+const END_THRESHOLD = 0.2;
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+};
+
+interface MessageListProps {
+  conversation: Conversation;
+  onOpenMenu: (message: TimelineMessage) => void;
+}
+
+export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
+  const userId = useCurrentUser().id;
+  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const messagesQuery = useMessageListQuery(conversation.id);
+  const olderMessagesMutation = useLoadOlderMessagesMutation(conversation.id);
+  const outgoingMessages = useOutgoingMessages(conversation.id);
+  const messages = messagesQuery.data ?? NO_MESSAGES;
+  const seenSequence = getSeenSequence(conversation, userId);
+  const items = useMemo(
+    () => buildTimeline({ userId, messages, outgoingMessages, seenSequence }),
+    [userId, messages, outgoingMessages, seenSequence],
+  );
+
+  useReadMark(conversation, messages, useIsFocused() && isAtEnd);
+
+  // Sending a message leaves the older ones that the user may have scrolled to.
+  useEffect(
+    () =>
+      useOutboxStore.subscribe((outbox, previousOutbox) => {
+        if (outbox.messages.length > previousOutbox.messages.length) listRef.current?.scrollToEnd();
+      }),
+    [],
+  );
+
+  const renderItem = useCallback<ListRenderItem<TimelineItem>>(
+    ({ item }) =>
+      item.type === 'day' ? (
+        <Text role="heading" className="pt-4 text-center text-sm text-muted">
+          {formatDayWithWeekday(item.date)}
+        </Text>
+      ) : (
+        <MessageRow
+          message={item.message}
+          isOwn={item.isOwn}
+          startsGroup={item.startsGroup}
+          isSeen={item.isSeen}
+          onOpenMenu={onOpenMenu}
+        />
+      ),
+    [onOpenMenu],
+  );
+
+  function loadOlderMessages(): void {
+    if (hasOlderMessages(messages) && !olderMessagesMutation.isPending) {
+      olderMessagesMutation.mutate();
+    }
+  }
+
+  if (items.length === 0) {
+    return messagesQuery.data ? (
+      <EmptyState icon="chatbubbles-outline" message="No messages yet. Say hello." />
+    ) : (
+      <QueryFallback query={messagesQuery} skeleton={<MessageSkeleton />} />
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        ListHeaderComponent={
+          hasOlderMessages(messages) ? (
+            <OlderMessagesButton
+              status={olderMessagesMutation.status}
+              onPress={loadOlderMessages}
+            />
+          ) : null
+        }
+        onStartReached={loadOlderMessages}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => setIsAtEnd(isScrolledToEnd(nativeEvent))}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom: 8 }}
+      />
+      {!isAtEnd && (
+        <IconButton
+          label="Go to the latest message"
+          icon="chevron-down"
+          variant="tinted"
+          onPress={() => listRef.current?.scrollToEnd()}
+          className="absolute bottom-3 right-4 border border-accent-border"
+        />
+      )}
+    </View>
+  );
+}
+
+function getItemKey(item: TimelineItem): string {
+  return item.key;
+}
+
+function getItemType(item: TimelineItem): string {
+  return item.type;
+}
+
+function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceToEnd <= layoutMeasurement.height * END_THRESHOLD;
+}

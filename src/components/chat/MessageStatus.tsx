@@ -1,0 +1,51 @@
+import { Text } from 'react-native';
+
+import { TextButton } from '@/components/shared/buttons/TextButton';
+import { formatTime } from '@/lib/core/formatting/dates';
+import { formatPercent, joinDetails } from '@/lib/core/formatting/text';
+import { useIsOnline } from '@/lib/core/network';
+import type { TimelineMessage } from '@/lib/features/chat/timeline';
+import { useUploadProgressStore } from '@/stores/outboxStore';
+
+interface MessageStatusProps {
+  message: TimelineMessage;
+  isSeen: boolean;
+  onOpenMenu: () => void;
+}
+
+export function MessageStatus({ message, isSeen, onOpenMenu }: MessageStatusProps) {
+  switch (message.state) {
+    case 'pending':
+      return <PendingStatus messageId={message.id} />;
+    case 'failed':
+      return (
+        <TextButton
+          label="Not sent. Tap to retry"
+          icon="refresh"
+          color="danger"
+          onPress={onOpenMenu}
+        />
+      );
+    case 'sent': {
+      const isEdited = message.editedAt !== null && !message.deleted;
+      return (
+        <Text className="text-xs text-muted">
+          {joinDetails(formatTime(message.sentAt), isEdited && 'edited', isSeen && 'Seen')}
+        </Text>
+      );
+    }
+  }
+}
+
+function PendingStatus({ messageId }: { messageId: string }) {
+  const isOnline = useIsOnline();
+  const uploadedFraction = useUploadProgressStore((progress) => progress[messageId]);
+  const progressText =
+    uploadedFraction === undefined ? 'Sending…' : `Uploading ${formatPercent(uploadedFraction)}`;
+
+  return (
+    <Text className="text-xs text-muted">
+      {isOnline ? progressText : 'Will send when you’re online'}
+    </Text>
+  );
+}

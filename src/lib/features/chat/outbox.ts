@@ -1,0 +1,74 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { getServerTime } from '@/lib/core/serverClock';
+import { useDeviceServices } from '@/lib/device';
+import {
+  addOutgoingMessage,
+  type OutgoingMessage,
+  updateOutgoingMessage,
+  useOutboxStore,
+} from '@/stores/outboxStore';
+import { useCurrentUser } from '@/stores/sessionStore';
+
+import { useConversationListQuery } from './queries';
+
+type MessageContent = Pick<OutgoingMessage, 'conversationId' | 'text' | 'file' | 'document'>;
+
+/** Returns a function that adds a message to the outbox. A `file` must already be persisted. */
+export function useEnqueueMessage(): (content: MessageContent) => void {
+  const { generateUuid } = useDeviceServices();
+  const user = useCurrentUser();
+  return (content) =>
+    addOutgoingMessage({
+      ...content,
+      id: generateUuid(),
+      senderId: user.id,
+      sentAt: new Date(getServerTime()).toISOString(),
+      state: 'pending',
+      failureCount: 0,
+    });
+}
+
+/** `conversationId` is undefined, and `send` throws, until the conversation list has loaded. */
+export function useSendToResumeUpdates(clientId: string) {
+  const enqueueMessage = useEnqueueMessage();
+  // The unfiltered list is always cached, so this works offline.
+  const conversationId = useConversationListQuery()
+    .data?.pages.flatMap((page) => page.items)
+    .find((item) => item.clientId === clientId && item.section === 'resume_updates')?.id;
+
+  function send(content: Omit<MessageContent, 'conversationId'>): void {
+    if (!conversationId) throw new Error(`Resume Updates is not loaded: clientId=${clientId}`);
+    enqueueMessage({ ...content, conversationId });
+  }
+
+  return { conversationId, send };
+}
+
+export function retryMessage(messageId: string): void {
+  updateOutgoingMessage(messageId, {
+    state: 'pending',
+    failureCount: 0,
+    failureReason: undefined,
+    // The server deletes an upload that no message has used for a day.
+    attachmentRef: undefined,
+  });
+}
+
+export function useOutgoingMessages(conversationId: string): OutgoingMessage[] {
+  const user = useCurrentUser();
+  return useOutboxStore(
+    useShallow(({ messages }) =>
+      messages.filter(
+        (message) => message.senderId === user.id && message.conversationId === conversationId,
+      ),
+    ),
+  );
+}
+
+export function useUnsentMessageCount(): number {
+  const user = useCurrentUser();
+  return useOutboxStore(
+    ({ messages }) => messages.filter((message) => message.senderId === user.id).length,
+  );
+}
