@@ -2,7 +2,9 @@
 
 import re
 from dataclasses import dataclass
-from urllib.parse import parse_qsl, unquote, urlencode, urlsplit
+from urllib.parse import parse_qsl, unquote, urlencode
+
+from pydantic import AnyHttpUrl
 
 _TRACKING_PARAMETER = re.compile(
     r"utm_.*|mc_[ce]id|_hs(enc|mi)|_g[al]|(g|d|fb|ms|tt|tw|y)cl(id|kid)|[gw]braid|gad_source"
@@ -50,14 +52,15 @@ def normalize_job_url(job_url: str) -> str:
 
 
 def _parse_job_url(job_url: str) -> _JobUrl:
-    parts = urlsplit(job_url)
-    host = (parts.hostname or "").removeprefix("www.")
+    parts = AnyHttpUrl(job_url)
+    host = (parts.host or "").removeprefix("www.")
     parameters = [
         (name.lower(), value)
-        for name, value in parse_qsl(parts.query, keep_blank_values=True)
+        for name, value in parse_qsl(parts.query or "", keep_blank_values=True)
         if not _TRACKING_PARAMETER.fullmatch(name.lower())
     ]
-    return _JobUrl(host, unquote(parts.path).rstrip("/"), sorted(parameters), parts.fragment)
+    path = unquote(parts.path or "").rstrip("/")
+    return _JobUrl(host, path, sorted(parameters), parts.fragment or "")
 
 
 def _extract_linkedin_id(url: _JobUrl) -> str | None:

@@ -1,0 +1,45 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from behalfly.core.fields import bounded_text
+from behalfly.core.schemas import PatchSchema, Schema, omitted
+from behalfly.preferences.normalization import normalize_company
+
+Entry = Annotated[str, bounded_text(200, min_length=1)]
+EntryList = Annotated[list[Entry], Field(max_length=50)]
+
+
+class WorkArrangement(StrEnum):
+    REMOTE = "remote"
+    HYBRID = "hybrid"
+    ON_SITE = "on_site"
+
+
+class SearchPreferencesUpdate(PatchSchema):
+    target_roles: EntryList = omitted()
+    locations: EntryList = omitted()
+    work_arrangements: Annotated[list[WorkArrangement], Field(max_length=3)] = omitted()
+    minimum_salary: Annotated[str, bounded_text(100)] = omitted()
+    excluded_companies: EntryList = omitted()
+    version: int | None = Field(
+        default=None,
+        exclude=True,
+        description="The version that the edit is based on. Any other current version is a 409.",
+    )
+
+
+class SearchPreferencesDetail(Schema):
+    client_id: UUID
+    target_roles: list[str] = Field(default_factory=list)
+    locations: list[str] = Field(default_factory=list)
+    work_arrangements: list[WorkArrangement] = Field(default_factory=list)
+    minimum_salary: str = ""
+    excluded_companies: list[str] = Field(default_factory=list)
+    version: int = 0
+    requires_approval: bool = False
+
+    def excludes_company(self, company: str) -> bool:
+        return normalize_company(company) in map(normalize_company, self.excluded_companies)

@@ -1,0 +1,113 @@
+import pytest
+from sqlalchemy import delete
+
+from behalfly.users.models import User
+
+PDF_CONTENT = b"%PDF-1.7 confirmation"
+
+
+@pytest.fixture
+def upload_document(admin_api, client):
+    async def upload(kind, owner=client):
+        response = await admin_api.post(
+            f"/clients/{owner.id}/documents",
+            data={"kind": kind},
+            files={"file": ("document.pdf", PDF_CONTENT)},
+        )
+        return response.json()["id"]
+
+    return upload
+
+
+@pytest.fixture
+def upload_confirmation(recruiter_api, client):
+    async def upload(api=recruiter_api, owner=client):
+        response = await api.post(
+            f"/clients/{owner.id}/application-confirmations",
+            files={"file": ("receipt.pdf", PDF_CONTENT)},
+        )
+        return response.json()["id"]
+
+    return upload
+
+
+async def test_sending_records_the_sender_and_the_time(create_application, writer_api, writer):
+    application = await create_application()
+
+    response = await writer_api.post(
+        f"/applications/{application['id']}/status-changes", json={"to": "applied"}
+    )
+
+    sent = response.json()
+    assert sent["submission"]["sentBy"]["id"] == str(writer.id)
+    assert sent["submission"]["sentAt"] == sent["statusChanges"][-1]["at"]
+
+
+async def test_resume_defaults_to_the_latest_version_at_sending(
+    upload_document, create_application, change_status, get_application
+):
+    await upload_document("resume")
+    application = await create_application()
+    await upload_document("resume")
+
+    await change_status(application, "applied")
+    await upload_document("resume")
+
+    assert (await get_application(application))["submission"]["resume"]["version"] == 2
+
+
+async def test_chosen_versions_are_recorded(upload_document, create_application):
+    resume_id = await upload_document("resume")
+    cover_letter_id = await upload_document("cover_letter")
+    await upload_document("resume")
+
+    application = await create_application(
+        status="applied", resumeId=resume_id, coverLetterId=cover_letter_id
+    )
+
+    assert application["submission"]["resume"]["id"] == resume_id
+    assert application["submission"]["coverLetter"]["id"] == cover_letter_id
+
+
+async def test_another_clients_resume_is_refused(upload_document, post_application, other_client):
+    response = await post_application(resumeId=await upload_document("resume", other_client))
+
+    assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "resumeId")
+
+
+async def test_resume_is_refused_as_a_cover_letter(upload_document, post_application):
+    response = await post_application(coverLetterId=await upload_document("resume"))
+
+    assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "coverLetterId")
+
+
+async def test_client_downloads_the_confirmation(
+    upload_confirmation, create_application, patch_application, client_api
+):
+    application = await create_application(status="applied")
+    await patch_application(application, confirmationId=await upload_confirmation())
+
+    response = await client_api.get(f"/applications/{application['id']}/confirmation")
+
+    assert response.content == PDF_CONTENT
+
+
+async def test_another_clients_confirmation_is_refused(
+    upload_confirmation, post_application, admin_api, other_client
+):
+    file_id = await upload_confirmation(admin_api, other_client)
+
+    response = await post_application(confirmationId=file_id)
+
+    assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "confirmationId")
+
+
+async def test_deleting_the_client_deletes_an_application_that_references_documents(
+    upload_document, create_application, session_factory, admin_api, client
+):
+    application = await create_application(resumeId=await upload_document("resume"))
+
+    async with session_factory.begin() as session:
+        await session.execute(delete(User).where(User.id == client.id))
+
+    assert (await admin_api.get(f"/applications/{application['id']}")).status_code == 404
