@@ -72,7 +72,10 @@ export const browserFileService: FileService = {
     uri: URL.createObjectURL(await fetchBlob(url, headers)),
   }),
 
-  async clear() {
+  // Downloads belong to the browser, and object URLs end with the page.
+  async clearCache() {},
+
+  async clearPersisted() {
     await caches.delete(CACHE_NAME);
   },
 };

@@ -18,6 +18,10 @@ interface FakeDateTimeDialogProps extends DateTimeDialogProps {
   Input?: ComponentType<DateTimeInputProps>;
 }
 
+function PlainTextInput(props: DateTimeInputProps) {
+  return <TextInput {...props} />;
+}
+
 /** Takes the value as text, in the formats of HTML's date and time inputs. */
 export function FakeDateTimeDialog({
   title,
@@ -27,7 +31,7 @@ export function FakeDateTimeDialog({
   maximumDate,
   onConfirm,
   onCancel,
-  Input = TextInput,
+  Input = PlainTextInput,
 }: FakeDateTimeDialogProps) {
   const textFormat = TEXT_FORMATS[mode];
   const [text, setText] = useState(format(value, textFormat));

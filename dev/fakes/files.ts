@@ -19,7 +19,7 @@ export class FakeFileService implements FileService {
   readonly persistedUris = new Set<string>();
   readonly openedFiles: LocalFile[] = [];
   readonly sharedFiles: LocalFile[] = [];
-  clearCount = 0;
+  cacheClearCount = 0;
 
   async pickImage(): Promise<LocalFile | null> {
     return this.pickedFile;
@@ -66,8 +66,13 @@ export class FakeFileService implements FileService {
     return { uri: url, headers };
   }
 
-  async clear(): Promise<void> {
-    this.persistedUris.clear();
-    this.clearCount += 1;
+  async clearCache(): Promise<void> {
+    this.cacheClearCount += 1;
   }
+
+  async clearPersisted(): Promise<void> {
+    this.persistedUris.clear();
+  }
+
+  async clear(): Promise<void> {}
 }

@@ -141,7 +141,10 @@ describe('downloads', () => {
   });
 });
 
-test('clear deletes picked, persisted and downloaded files', async () => {
+test.each([
+  ['clearCache', [false, true, false]],
+  ['clearPersisted', [true, false, true]],
+] as const)('after %s, [picked, persisted, downloaded] exist: %j', async (method, expected) => {
   const pickedFile = await pickPdf();
   const files = [
     pickedFile,
@@ -149,9 +152,9 @@ test('clear deletes picked, persisted and downloaded files', async () => {
     await download('https://api.test/1', 'cv.pdf'),
   ];
 
-  await fileService.clear();
+  await fileService[method]();
 
-  expect(files.map(({ uri }) => new File(uri).exists)).toEqual([false, false, false]);
+  expect(files.map(({ uri }) => new File(uri).exists)).toEqual(expected);
 });
 
 describePlatform('android', () => {

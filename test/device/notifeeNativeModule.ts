@@ -4,6 +4,7 @@ const triggers = new Map<string, object>();
 
 /** Replaces Notifee's native side only, so that its own validators check every call. */
 export const notifeeNativeModule = {
+  ANDROID_API_LEVEL: 34,
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   createChannels: jest.fn(),

@@ -23,7 +23,7 @@ export interface FileService {
   pickImage(): Promise<LocalFile | null>;
   /** Resolves to null when the user cancels. Some providers ignore `mimeTypes`. */
   pickDocument(mimeTypes: readonly string[]): Promise<LocalFile | null>;
-  /** Returns a copy of `file` that survives restarts, until `remove` or `clear`. */
+  /** Returns a copy of `file` that survives restarts, until `remove` or `clearPersisted`. */
   persist(file: LocalFile): Promise<LocalFile>;
   remove(file: LocalFile): Promise<void>;
   /** Returns a multipart body whose part named `file` holds the content of `file`. */
@@ -34,6 +34,7 @@ export interface FileService {
   share(file: LocalFile): Promise<void>;
   /** Returns an expo-image source for an image that needs `request.headers`. */
   getImageSource(request: FileRequest): Promise<RemoteImageSource>;
-  /** Deletes every picked, persisted and downloaded file, and the image cache. */
-  clear(): Promise<void>;
+  /** Deletes every picked and downloaded file, and the image cache. */
+  clearCache(): Promise<void>;
+  clearPersisted(): Promise<void>;
 }

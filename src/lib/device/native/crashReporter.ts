@@ -58,6 +58,7 @@ export function createCrashReporter({ apiKey, endpoint }: CrashReporterOptions):
         apiKey,
         autoTrackSessions: false,
         enabledBreadcrumbTypes: [],
+        logger: null,
         onError: deliverOnce,
       })
     : null;

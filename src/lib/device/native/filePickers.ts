@@ -13,7 +13,7 @@ import { getCacheDirectory } from './fileDirectories';
 const MAX_IMAGE_WIDTH = 2048;
 const JPEG_QUALITY = 0.85;
 
-/** Moves the file out of its library's own cache, so that `FileService.clear` deletes it. */
+/** Moves the file out of its library's own cache, so that `clearCache` deletes it. */
 async function moveToCache(uri: string, name: string, mimeType: string): Promise<LocalFile> {
   const file = new File(uri);
   await file.move(getCacheDirectory());

@@ -68,9 +68,10 @@ export const fileService: FileService = {
   // Without a cache key, Android caches an image again for each access token.
   getImageSource: async ({ url, headers }) => ({ uri: url, headers, cacheKey: url }),
 
-  async clear() {
+  async clearCache() {
     getCacheDirectory().delete();
-    getPersistentDirectory().delete();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
+
+  clearPersisted: async () => getPersistentDirectory().delete(),
 };
