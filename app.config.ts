@@ -5,6 +5,11 @@ import packageJson from './package.json';
 
 const BRAND_COLOR = '#2563eb';
 
+// Expo CLI sets NODE_ENV to production whenever it bundles for a release. NativeWind evaluates this
+// file for an export of the dev entry too, which APP_VARIANT identifies.
+const isRelease =
+  process.env.NODE_ENV === 'production' && process.env.APP_VARIANT !== 'development';
+
 const buildSettingsSchema = z.object({
   APP_IDENTIFIER: z.string().default('com.behalfly.app'),
   APP_BUILD_NUMBER: z.coerce.number().int().positive().default(1),
@@ -20,8 +25,6 @@ const releaseSettingsSchema = buildSettingsSchema.extend({
 });
 
 function parseBuildSettings(): z.infer<typeof buildSettingsSchema> {
-  // Expo CLI sets NODE_ENV to production whenever it bundles for a release.
-  const isRelease = process.env.NODE_ENV === 'production';
   const result = (isRelease ? releaseSettingsSchema : buildSettingsSchema).safeParse(process.env);
   if (result.success) return result.data;
   throw new Error(
@@ -75,6 +78,10 @@ export default function createConfig(): ExpoConfig {
       bundleIdentifier: settings.APP_IDENTIFIER,
       buildNumber: String(settings.APP_BUILD_NUMBER),
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // A development build reaches Metro and the API over http on the local network.
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: !isRelease },
+      },
       privacyManifests: {
         NSPrivacyTracking: false,
         NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([name, reasons]) => ({

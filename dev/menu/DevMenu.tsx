@@ -5,6 +5,7 @@ import { Modal, Platform, Pressable, ScrollView, Text, View } from 'react-native
 import type { DevServices } from '../services';
 import { closeDevMenu, openDevMenu, useDevMenuStore, useFakeSettingsStore } from './devMenuStore';
 import { OptionGroup } from './OptionGroup';
+import { emitSampleNotification, SAMPLE_NOTIFICATION_TYPES } from './sampleNotifications';
 
 function useDevMenuTrigger(): void {
   useEffect(() => {
@@ -32,6 +33,14 @@ export function DevMenu({ services }: { services: DevServices }): ReactElement |
         <View className="max-h-[85%] rounded-t-3xl bg-surface">
           <ScrollView contentContainerClassName="gap-5 p-5 pb-12">
             <Text className="text-xl font-bold text-foreground">Fakes</Text>
+            <OptionGroup
+              title="Emit a notification"
+              options={SAMPLE_NOTIFICATION_TYPES}
+              onSelect={(type) => {
+                closeDevMenu();
+                void emitSampleNotification(services, type);
+              }}
+            />
             <OptionGroup
               title="Notification permission"
               options={['granted', 'denied', 'undetermined']}

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -29,6 +30,8 @@ export function openDevMenu(): void {
 
 export function closeDevMenu(): void {
   useDevMenuStore.setState({ isOpen: false });
+  // The app reads its permissions again when it regains focus, as after the system settings.
+  focusManager.onFocus();
 }
 
 export function syncFakeSettings(

@@ -1,20 +1,13 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createSystemServices } from '@/lib/device/native/system';
 
-// Only NetInfo's native side is replaced, so its reachability polling is the real one.
-jest.mock('@react-native-community/netinfo', () => {
-  jest.requireActual('react-native').NativeModules.RNCNetInfo = {
-    addListener() {},
-    removeListeners() {},
-    configure() {},
-    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
-  };
-  return jest.requireActual('@react-native-community/netinfo');
-});
 jest.mock('expo-application', () => ({ nativeApplicationVersion: '1.2.0', nativeBuildVersion: '7' }));
 jest.mock('expo-device', () => ({ modelName: 'Model 9', osVersion: '18.1' }));
+
+// jest-expo mocks NetInfo's native side only, so its reachability polling is the real one.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
 
 const system = createSystemServices();
 
