@@ -61,7 +61,8 @@ class PushServer:
         if request.scope["http_version"] != "2":
             return Response(status_code=505)
         provider_token = request.headers["authorization"].removeprefix("bearer ")
-        claims = jwt.decode(provider_token, self.apns_key.public_key(), algorithms=["ES256"])
+        public_key = jwt.Key.load(self.apns_key.public_key(), "ES256")
+        claims = jwt.decode(provider_token, public_key, algorithms=["ES256"])
         key_id = jwt.get_unverified_header(provider_token)["kid"]
         if (claims["iss"], key_id) != (APNS_TEAM_ID, APNS_KEY_ID):
             return create_apns_error(403, "InvalidProviderToken")
@@ -89,7 +90,7 @@ class PushServer:
         form = await request.form()
         claims = jwt.decode(
             str(form["assertion"]),
-            self.fcm_key.public_key(),
+            jwt.Key.load(self.fcm_key.public_key(), "RS256"),
             algorithms=["RS256"],
             options={"verify_aud": False},
         )

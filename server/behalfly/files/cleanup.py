@@ -6,12 +6,14 @@ from sqlalchemy import Select, delete, exists, select
 
 from behalfly.core.database import SessionFactory
 from behalfly.core.dates import get_now
+from behalfly.core.discovery import import_domain_modules
 from behalfly.core.models import Base
 from behalfly.files.models import StoredFile
 from behalfly.gateways.storage import FileStorage
 
 
 async def delete_unused_files(session_factory: SessionFactory, storage: FileStorage) -> None:
+    import_domain_modules("models")
     async with session_factory() as session:
         file_ids = (await session.scalars(_select_unused_file_ids())).all()
     for file_id in file_ids:

@@ -28,7 +28,7 @@ class ApnsSettings(BaseModel):
 class ApnsGateway:
     def __init__(self, settings: ApnsSettings) -> None:
         self._settings = settings
-        self._signing_key = settings.key_file.read_bytes()
+        self._signing_key = jwt.Key.load(settings.key_file.read_bytes(), "ES256")
         self._client = PushHttpClient("APNs")
         self._renew_provider_token()
 

@@ -12,8 +12,11 @@ from threading import Semaphore, Thread
 from typing import Any
 
 from celery import Celery
+from celery.signals import setup_logging
 
-# Ticks that waited longer than this for a worker are discarded, unless their job's interval is too.
+from behalfly.core.logs import configure_logging
+
+# A tick that no worker has taken expires after its job's interval, but not sooner than this.
 MIN_TICK_LIFETIME = timedelta(seconds=10)
 
 
@@ -44,6 +47,11 @@ def create_celery_app(broker_url: str, jobs: Sequence[PeriodicJob]) -> Celery:
     for job in jobs:
         _register_job(app, event_loop, job)
     return app
+
+
+@setup_logging.connect
+def _replace_celery_logging(**_: Any) -> None:
+    configure_logging()
 
 
 def _register_job(app: Celery, event_loop: asyncio.AbstractEventLoop, job: PeriodicJob) -> None:

@@ -1,0 +1,32 @@
+"""`python -m dev.worker`: the Celery worker and beat, with the dev database as their broker."""
+
+from celery.beat import EmbeddedService
+
+from behalfly.core.database import create_engine, create_session_factory, to_driver_url
+from behalfly.gateways import WorkerGateways
+from behalfly.gateways.object_storage import ObjectStorage
+from behalfly.gateways.push import DevicePlatform
+from behalfly.jobs.celery_app import create_celery_app
+from behalfly.jobs.periodic import list_periodic_jobs
+from dev.gateways import ConsoleMailer, ConsolePushGateway
+from dev.settings import DATABASE_URL, STORAGE_URL
+
+
+def run_worker() -> None:
+    gateways = WorkerGateways(
+        storage=ObjectStorage(STORAGE_URL),
+        mailer=ConsoleMailer(),
+        push_by_platform=dict.fromkeys(DevicePlatform, ConsolePushGateway()),
+    )
+    session_factory = create_session_factory(create_engine(DATABASE_URL))
+    broker_url = f"sqla+{to_driver_url(DATABASE_URL).render_as_string(hide_password=False)}"
+    app = create_celery_app(broker_url, list_periodic_jobs(session_factory, gateways))
+
+    # The worker's --beat option forks, which would share the broker's connections with the child.
+    EmbeddedService(app, thread=True, scheduler_cls=app.conf.beat_scheduler).start()
+    # This transport keeps delivered messages until a purge.
+    app.worker_main(["--quiet", "worker", "--purge"])
+
+
+if __name__ == "__main__":
+    run_worker()
