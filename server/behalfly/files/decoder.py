@@ -42,7 +42,8 @@ def _is_docx(path: str) -> bool:
     if not zipfile.is_zipfile(path):
         return False
     with zipfile.ZipFile(path) as archive:
-        return "word/document.xml" in archive.namelist()
+        # Word for the web can name the main part word/document2.xml.
+        return any(name.startswith("word/document") for name in archive.namelist())
 
 
 def _encode_without_metadata(image: Image.Image, path: str) -> dict[str, str | int | None]:

@@ -12,8 +12,8 @@ from dataclasses import dataclass
 from tempfile import NamedTemporaryFile
 from typing import Any, BinaryIO, cast
 
+from behalfly.core.errors import UnsupportedMediaTypeError
 from behalfly.files.content_types import PDF
-from behalfly.files.errors import UnsupportedFileTypeError
 
 PDF_SIGNATURE = b"%PDF-"
 DECODER_TIMEOUT_SECONDS = 30
@@ -43,7 +43,7 @@ async def inspect_file(
             decoder_executor, _decode_copy, content, copy.name
         )
         if properties["content_type"] not in accepted_types:
-            raise UnsupportedFileTypeError(accepted_types)
+            raise UnsupportedMediaTypeError("unsupported_file_type", f"file: Corrupt or of another type: accepted_types={sorted(accepted_types)}")
         yield InspectedFile(cast(BinaryIO, copy), **properties)
 
 

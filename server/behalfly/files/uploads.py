@@ -17,8 +17,7 @@ from pydantic import BaseModel, ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
-from behalfly.core.errors import InvalidFieldError
-from behalfly.files.errors import FileTooLargeError
+from behalfly.core.errors import ContentTooLargeError, InvalidFieldError
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_FORM_OVERHEAD_BYTES = 256 * 1024
@@ -57,7 +56,7 @@ async def receive_upload(
         if not isinstance(file, UploadFile):
             raise InvalidFieldError("file", "Expected a multipart/form-data file part")
         if (file.size or 0) > max_bytes:
-            raise FileTooLargeError(max_bytes)
+            raise ContentTooLargeError("content_too_large", f"file: Too large: size={file.size}, max_size={max_bytes}")
         yield Upload(
             # React Native percent-encodes the name, and browsers do so for quotation marks.
             name=unquote(file.filename or ""),
