@@ -1,6 +1,8 @@
 """`python -m dev.worker`: the Celery worker and beat, with the dev database as their broker."""
 
-from celery.beat import EmbeddedService
+from threading import Thread
+
+from celery.beat import Service
 
 from behalfly.core.database import create_engine, create_session_factory, to_driver_url
 from behalfly.gateways import WorkerGateways
@@ -23,7 +25,8 @@ def run_worker() -> None:
     app = create_celery_app(broker_url, list_periodic_jobs(session_factory, gateways))
 
     # The worker's --beat option forks, which would share the broker's connections with the child.
-    EmbeddedService(app, thread=True, scheduler_cls=app.conf.beat_scheduler).start()
+    beat = Service(app, scheduler_cls=app.conf.beat_scheduler)
+    Thread(target=beat.start, name="beat", daemon=True).start()
     # This transport keeps delivered messages until a purge.
     app.worker_main(["--quiet", "worker", "--purge"])
 

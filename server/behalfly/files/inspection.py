@@ -43,7 +43,10 @@ async def inspect_file(
             decoder_executor, _decode_copy, content, copy.name
         )
         if properties["content_type"] not in accepted_types:
-            raise UnsupportedMediaTypeError("unsupported_file_type", f"file: Corrupt or of another type: accepted_types={sorted(accepted_types)}")
+            raise UnsupportedMediaTypeError(
+                "unsupported_file_type",
+                f"file: Corrupt or of another type: accepted_types={sorted(accepted_types)}",
+            )
         yield InspectedFile(cast(BinaryIO, copy), **properties)
 
 

@@ -8,6 +8,7 @@ to its decorator, authorizes the caller and then calls `receive_upload`.
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Any, BinaryIO, TypeVar
 from urllib.parse import unquote
 
@@ -18,11 +19,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
 from behalfly.core.errors import ContentTooLargeError, InvalidFieldError
+from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_FORM_OVERHEAD_BYTES = 256 * 1024
 MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + MAX_FORM_OVERHEAD_BYTES
 MAX_FIELD_COUNT = 20
+UPLOAD_RATE_LIMIT = RateLimit("uploads", max_count=60, window=timedelta(minutes=1))
 
 FieldsT = TypeVar("FieldsT", bound=BaseModel)
 
@@ -50,13 +53,16 @@ async def receive_upload(
 
     `session` is committed first, which returns its connection to the pool for the transfer.
     """
+    await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, str(request.state.user_id))
     await session.commit()
     async with request.form(max_files=1, max_fields=MAX_FIELD_COUNT) as form:
         file = form.get("file")
         if not isinstance(file, UploadFile):
             raise InvalidFieldError("file", "Expected a multipart/form-data file part")
         if (file.size or 0) > max_bytes:
-            raise ContentTooLargeError("content_too_large", f"file: Too large: size={file.size}, max_size={max_bytes}")
+            raise ContentTooLargeError(
+                "content_too_large", f"file: Too large: size={file.size}, max_size={max_bytes}"
+            )
         yield Upload(
             # React Native percent-encodes the name, and browsers do so for quotation marks.
             name=unquote(file.filename or ""),

@@ -7,6 +7,7 @@ from functools import partial
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.announcements.service import enqueue_start_pushes
+from behalfly.auth.cleanup import delete_expired_credentials
 from behalfly.chat.unread import get_unread_totals
 from behalfly.core.database import SessionFactory
 from behalfly.files.cleanup import delete_unused_files
@@ -16,6 +17,7 @@ from behalfly.notifications.dispatch import SEND_TIMEOUT_SECONDS
 from behalfly.notifications.mail_delivery import send_due_mail
 from behalfly.notifications.outbox import delete_expired_idempotency_keys
 from behalfly.notifications.push_delivery import PushDelivery
+from behalfly.rate_limits.service import delete_expired_windows
 
 OUTBOX_INTERVAL = timedelta(seconds=1)
 FILE_CLEANUP_INTERVAL = timedelta(minutes=1)
@@ -25,7 +27,9 @@ DatabaseJob = Callable[[AsyncSession], Awaitable[None]]
 # Each of these runs in one transaction.
 DATABASE_JOBS: list[tuple[DatabaseJob, timedelta]] = [
     (enqueue_start_pushes, timedelta(seconds=10)),
+    (delete_expired_credentials, timedelta(hours=1)),
     (delete_expired_idempotency_keys, timedelta(hours=1)),
+    (delete_expired_windows, timedelta(hours=1)),
 ]
 
 

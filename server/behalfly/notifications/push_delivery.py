@@ -59,7 +59,7 @@ class PushDelivery:
             .where(
                 QueuedNotification.id.in_(push.id for push in pushes),
                 QueuedNotification.client_id.is_(None)
-                | User.id.in_(select_audience_ids(QueuedNotification.client_id)),
+                | User.id.in_(select_audience_ids(QueuedNotification.__table__.c.client_id)),
                 User.is_active,
                 AuthSession.expires_at > get_now(),
                 AuthSession.id != all_(QueuedNotification.completed_session_ids),

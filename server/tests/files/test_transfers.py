@@ -5,9 +5,12 @@ from email.message import EmailMessage
 from urllib.parse import quote, urlsplit
 
 import pytest
+import time_machine
 
-from behalfly.files.uploads import MAX_FILE_BYTES
+from behalfly.core.dates import get_now
+from behalfly.files.uploads import MAX_FILE_BYTES, UPLOAD_RATE_LIMIT
 from behalfly.gateways.errors import StorageUnavailableError
+from behalfly.rate_limits.service import enforce_rate_limit
 
 PDF_CONTENT = b"%PDF-1.7\n"
 
@@ -109,6 +112,17 @@ async def test_file_downloads_under_its_name(upload_file, client_api, name, enco
     headers = EmailMessage()
     headers["Content-Disposition"] = response.headers["content-disposition"]
     assert headers.get_filename() == name
+
+
+async def test_upload_over_the_rate_limit_returns_429(session_factory, writer, upload_file):
+    with time_machine.travel(get_now(), tick=False):
+        async with session_factory.begin() as session:
+            for _ in range(UPLOAD_RATE_LIMIT.max_count - 1):
+                await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, str(writer.id))
+
+        status_codes = [(await upload_file()).status_code for _ in range(2)]
+
+    assert status_codes == [201, 429]
 
 
 async def test_storage_outage_returns_503(upload_file, gateways, monkeypatch):
