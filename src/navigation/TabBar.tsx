@@ -5,6 +5,7 @@ import { Platform, Pressable, Text, View } from 'react-native';
 
 import { CountBadge } from '@/components/shared/display/CountBadge';
 import { Icon } from '@/components/shared/display/Icon';
+import { useUnreadTotal } from '@/lib/features/chat/queries';
 
 const TABS = {
   Home: { label: 'Home', icon: 'home' },
@@ -19,7 +20,7 @@ const TABS = {
 type TabName = keyof typeof TABS;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const unreadCount = 0;
+  const unreadCount = useUnreadTotal() ?? 0;
 
   function selectTab({ key, name }: { key: string; name: string }): void {
     // Lists listen for this event, and scroll to the top when their tab is pressed again.

@@ -10,6 +10,7 @@ import { formatCount } from '@/lib/core/formatting/text';
 import { useIsOnline } from '@/lib/core/network';
 import { showErrorToast } from '@/lib/core/toast';
 import { useRequestDeletionMutation } from '@/lib/features/account/profile';
+import { useUnsentMessageCount } from '@/lib/features/chat/outbox';
 import { endSession, useCurrentUser } from '@/stores/sessionStore';
 
 export function AccountSection(): ReactElement {
@@ -63,7 +64,7 @@ function DeletionRequestRow(): ReactElement {
 }
 
 function SignOutRow(): ReactElement {
-  const unsentCount: number = 0;
+  const unsentCount = useUnsentMessageCount();
 
   async function signOut(): Promise<void> {
     const isConfirmed =

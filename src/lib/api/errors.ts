@@ -33,17 +33,17 @@ export function isTransientError(error: unknown): boolean {
 export type ErrorMessages = Readonly<Record<string, string>>;
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
-const INVALID_FIELD_MESSAGE = "This isn't valid. Check it and try again.";
+const INVALID_FIELD_MESSAGE = 'This isn’t valid. Check it and try again.';
 
 const STATUS_MESSAGES: Readonly<Record<number, string>> = {
-  0: "You're offline. Check your connection and try again.",
+  0: 'You’re offline. Check your connection and try again.',
   401: 'Please sign in again.',
-  403: "You don't have access to this.",
-  404: "This isn't available any more.",
+  403: 'You don’t have access to this.',
+  404: 'This isn’t available any more.',
   413: 'This is too large to send.',
-  422: "Some of these details aren't valid. Check them and try again.",
+  422: 'Some of these details aren’t valid. Check them and try again.',
   429: 'Too many attempts. Wait a few minutes and try again.',
-  503: "Behalfly isn't available right now. Try again in a moment.",
+  503: 'Behalfly isn’t available right now. Try again in a moment.',
 };
 
 export function getErrorMessage(error: unknown, messages: ErrorMessages = {}): string {

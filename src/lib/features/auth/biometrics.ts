@@ -60,7 +60,7 @@ export function useEnableBiometricsMutation() {
     mutationFn: () => biometrics.authenticate('Turn on biometric sign-in'),
     onSuccess: (result) => {
       if (result === 'cancelled') return;
-      if (result !== 'success') return showErrorToast("We couldn't confirm it was you. Try again.");
+      if (result !== 'success') return showErrorToast('We couldn’t confirm it was you. Try again.');
 
       if (!useSessionStore.getState().isRemembered) showSuccessToast('Remember me is now on too.');
       useDeviceSettingsStore.setState({ biometricEnabled: true, rememberMe: true });

@@ -40,7 +40,7 @@ export const resetPasswordSchema = z
   })
   .refine(({ password, confirmation }) => password === confirmation, {
     path: ['confirmation'],
-    error: "The passwords don't match",
+    error: 'The passwords don’t match',
   });
 
 export type SignInValues = z.infer<typeof signInSchema>;

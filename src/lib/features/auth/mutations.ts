@@ -6,7 +6,7 @@ import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
 import { startSession } from '@/stores/sessionStore';
 
 import type { SignInValues } from './formSchemas';
-import { clearUserContent } from './sessionLifecycle';
+import { clearUnsentContent } from './sessionLifecycle';
 
 export function useSignInMutation() {
   const services = useDeviceServices();
@@ -17,7 +17,7 @@ export function useSignInMutation() {
 
       const { lastUserId, biometricEnabled } = useDeviceSettingsStore.getState();
       const isSameUser = session.user.id === lastUserId;
-      if (!isSameUser) await clearUserContent(services);
+      if (!isSameUser) await clearUnsentContent(services);
       useDeviceSettingsStore.setState({
         lastUserId: session.user.id,
         rememberMe,

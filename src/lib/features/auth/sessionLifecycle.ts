@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { removePersistedQueryCache } from '@/lib/core/queryPersistence';
 import type { DeviceServices } from '@/lib/device';
+import { clearChatData } from '@/lib/features/chat/sync';
 import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
 import {
   endSession,
@@ -29,9 +30,11 @@ export function useSessionLifecycle(services: DeviceServices): void {
   }, [services]);
 }
 
-/** Deletes what the last user wrote or downloaded. It outlives a session that merely expired. */
-export async function clearUserContent(services: DeviceServices): Promise<void> {
-  await services.files.clear();
+/** Deletes what the last user has not sent. It outlives a session that they did not end. */
+export async function clearUnsentContent(services: DeviceServices): Promise<void> {
+  const { lastUserId } = useDeviceSettingsStore.getState();
+  if (lastUserId) clearChatData(lastUserId);
+  await services.files.clearPersisted();
 }
 
 async function restoreSession({ secureStorage }: DeviceServices): Promise<void> {
@@ -58,7 +61,7 @@ async function applySessionChange(
   } else if (status === 'signedOut') {
     await Promise.all([
       clearSessionData(services),
-      endReason === 'signedOut' && clearUserContent(services),
+      endReason === 'signedOut' && clearUnsentContent(services),
       endReason !== 'expired' && revokeSession(services, previousState),
     ]);
   }
@@ -75,6 +78,7 @@ async function clearSessionData(services: DeviceServices): Promise<void> {
   await Promise.all([
     removeStoredSession(services.secureStorage),
     removePersistedQueryCache(),
+    services.files.clearCache(),
     services.reminders.cancelAll(),
     services.notifications.setBadgeCount(0),
     // FCM cannot delete a token offline. Revoking the session stops its pushes as well.
