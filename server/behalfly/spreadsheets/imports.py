@@ -1,0 +1,66 @@
+from datetime import timedelta
+
+from anyio import CapacityLimiter, to_process
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from behalfly.applications.imports import import_applications
+from behalfly.core.dates import get_today
+from behalfly.core.errors import InvalidFieldError
+from behalfly.spreadsheets.parsing.errors import UnreadableFileError
+from behalfly.spreadsheets.parsing.files import ParsedFile, parse_file
+from behalfly.spreadsheets.parsing.rows import ParsedRow
+from behalfly.spreadsheets.schemas import ImportOptions, ImportResult, ImportRow
+from behalfly.users.models import User
+
+PARSER_PROCESS_LIMITER = CapacityLimiter(2)
+
+
+async def import_file(
+    session: AsyncSession, user: User, client: User, content: bytes, options: ImportOptions
+) -> ImportResult:
+    parsed = await parse_in_process(content, options, client)
+    if parsed.layout.missing_fields and not options.dry_run:
+        raise InvalidFieldError(
+            "columns",
+            f"Required columns were not found: fields={', '.join(parsed.layout.missing_fields)}",
+            code="import_missing_columns",
+        )
+    is_new_by_row = await import_applications(
+        session,
+        user,
+        client,
+        [row.application for row in parsed.rows],
+        dry_run=options.dry_run,
+        # Repeats in an export are applications that the team saved with `allowDuplicate`.
+        keep_repeats=parsed.is_own_export,
+    )
+    result = ImportResult(layout=parsed.layout, added=[], existing=[], errors=parsed.errors)
+    for row, is_new in zip(parsed.rows, is_new_by_row, strict=True):
+        (result.added if is_new else result.existing).append(summarize_row(row))
+    return result
+
+
+async def parse_in_process(content: bytes, options: ImportOptions, client: User) -> ParsedFile:
+    """Parse in another process, because a thread would hold the GIL and delay other requests."""
+    # A tracker may have recorded dates in a time zone that is ahead of the client's.
+    max_date = get_today(client.timezone) + timedelta(days=1)
+    try:
+        return await to_process.run_sync(
+            parse_file, content, options, max_date, cancellable=True, limiter=PARSER_PROCESS_LIMITER
+        )
+    except UnreadableFileError as error:
+        field = "dateOrder" if error.code == "ambiguous_date_order" else "file"
+        raise InvalidFieldError(
+            field, error.detail, code=error.code, line=error.line, value=error.value
+        ) from error
+
+
+def summarize_row(row: ParsedRow) -> ImportRow:
+    return ImportRow(
+        line=row.line,
+        company=row.application.company,
+        role_title=row.application.role_title,
+        status=row.application.status,
+        applied_at=row.application.applied_at,
+        is_link_moved_to_notes=row.is_link_moved_to_notes,
+    )

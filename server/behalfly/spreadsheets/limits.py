@@ -1,0 +1,6 @@
+MAX_FILE_BYTES = 5 * 1024 * 1024
+MAX_UNPACKED_BYTES = 30 * 1024 * 1024
+MAX_ROW_COUNT = 10_000
+MAX_COLUMN_COUNT = 100
+# The header is one of this many first non-empty rows.
+HEADER_SEARCH_ROW_COUNT = 30

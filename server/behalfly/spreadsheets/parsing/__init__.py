@@ -1,0 +1,1 @@
+"""Reads a tracker file into rows. Nothing here uses the database."""

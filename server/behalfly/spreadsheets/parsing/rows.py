@@ -1,0 +1,116 @@
+"""Converts the cells of one row to an application."""
+
+import unicodedata
+from dataclasses import dataclass
+from datetime import date
+from urllib.parse import urlsplit
+
+from pydantic import ValidationError
+
+from behalfly.applications.imports import ImportedApplication
+from behalfly.applications.schemas import Company, Notes, RoleTitle, SalaryNote
+from behalfly.applications.statuses import ApplicationStatus
+from behalfly.core.fields import normalize_link
+from behalfly.core.schemas import Schema
+from behalfly.spreadsheets.parsing.dates import parse_date
+from behalfly.spreadsheets.parsing.errors import UnreadableRowError
+from behalfly.spreadsheets.parsing.vocabulary import (
+    EMPTY_PLACEHOLDERS,
+    STATUS_BY_KEYWORD,
+    normalize_keyword,
+)
+from behalfly.spreadsheets.schemas import DateOrder, ImportField, RowErrorCode
+
+RowValues = dict[ImportField, str]
+
+
+@dataclass(frozen=True)
+class ParsedRow:
+    line: int
+    application: ImportedApplication
+    is_link_moved_to_notes: bool
+
+
+class TextFields(Schema):
+    company: Company
+    role_title: RoleTitle
+    notes: Notes
+    salary_note: SalaryNote
+
+
+def normalize_cell(text: str) -> str:
+    """Remove what differs between programs: accent encoding, no-break spaces and line ends."""
+    if text.casefold() in EMPTY_PLACEHOLDERS:
+        return ""
+    return "\n".join(unicodedata.normalize("NFC", text).replace("\xa0", " ").splitlines())
+
+
+def parse_row(
+    line: int, values: RowValues, date_order: DateOrder | None, max_date: date
+) -> ParsedRow:
+    link_text = values[ImportField.JOB_URL]
+    job_url = parse_link(link_text)
+    is_link_moved = bool(link_text) and job_url is None
+    notes = values[ImportField.NOTES] + (f"\nLink: {link_text}" if is_link_moved else "")
+    text_fields = parse_text_fields({**values, ImportField.NOTES: notes})
+    applied_at, status_date = (
+        parse_date_field(field, values[field], date_order, max_date)
+        for field in (ImportField.APPLIED_AT, ImportField.STATUS_DATE)
+    )
+    application = ImportedApplication(
+        company=text_fields.company,
+        role_title=text_fields.role_title,
+        job_url=job_url,
+        status=parse_status(values[ImportField.STATUS], applied_at),
+        applied_at=applied_at,
+        status_date=status_date,
+        notes=text_fields.notes,
+        salary_note=text_fields.salary_note or None,
+    )
+    return ParsedRow(line, application, is_link_moved)
+
+
+def parse_text_fields(values: RowValues) -> TextFields:
+    if not values[ImportField.COMPANY] and not values[ImportField.ROLE_TITLE]:
+        raise UnreadableRowError(RowErrorCode.MISSING_COMPANY_AND_ROLE)
+    try:
+        return TextFields.model_validate(values)
+    except ValidationError as error:
+        detail = error.errors()[0]
+        is_too_long = detail["type"] == "string_too_long"
+        code = RowErrorCode.VALUE_TOO_LONG if is_too_long else RowErrorCode.MISSING_VALUE
+        raise UnreadableRowError(code, ImportField(str(detail["loc"][0]))) from error
+
+
+def parse_link(text: str) -> str | None:
+    """Return `text` as a URL, or None for other text, such as `REQ-2291` or an email address."""
+    try:
+        link = normalize_link(text)
+        authority = urlsplit(link).netloc
+    except ValueError:
+        return None
+    host, _, top_level_domain = authority.partition(":")[0].rpartition(".")
+    is_domain = bool(host) and top_level_domain.isalpha() and "@" not in authority
+    return link if "://" in text or is_domain else None
+
+
+def parse_date_field(
+    field: ImportField, text: str, date_order: DateOrder | None, max_date: date
+) -> date | None:
+    if not text:
+        return None
+    value = parse_date(text, date_order)
+    if value is None:
+        raise UnreadableRowError(RowErrorCode.INVALID_DATE, field, text)
+    if value > max_date:
+        raise UnreadableRowError(RowErrorCode.FUTURE_DATE, field, text)
+    return value
+
+
+def parse_status(text: str, applied_at: date | None) -> ApplicationStatus:
+    if not text:
+        return ApplicationStatus.APPLIED if applied_at else ApplicationStatus.PLANNED
+    status = STATUS_BY_KEYWORD.get(normalize_keyword(text))
+    if status is None:
+        raise UnreadableRowError(RowErrorCode.UNKNOWN_STATUS, ImportField.STATUS, text)
+    return status

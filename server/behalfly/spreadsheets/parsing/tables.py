@@ -1,0 +1,60 @@
+"""The cells of a CSV file or a worksheet, as text."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from itertools import islice
+
+from behalfly.spreadsheets.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT
+from behalfly.spreadsheets.parsing.errors import UnreadableFileError
+from behalfly.spreadsheets.parsing.vocabulary import recognize_columns
+from behalfly.spreadsheets.schemas import CodePage
+
+# One row more than a file within the limits can have, so that a longer file is recognized as such.
+READ_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1
+
+
+@dataclass(frozen=True)
+class TableRow:
+    line: int
+    cells: list[str]
+
+    def get_cell(self, index: int) -> str:
+        return self.cells[index] if index < len(self.cells) else ""
+
+
+@dataclass(frozen=True)
+class Table:
+    rows: list[TableRow]
+    code_page: CodePage | None = None
+    sheet_name: str | None = None
+    sheet_names: list[str] = field(default_factory=list)
+
+    @property
+    def is_truncated(self) -> bool:
+        return len(self.rows) == READ_ROW_COUNT
+
+
+def create_row(line: int, values: list[str]) -> TableRow:
+    if any(value.strip() for value in values[MAX_COLUMN_COUNT:]):
+        raise UnreadableFileError(
+            "import_too_many_columns",
+            f"Row has too many columns: line={line}, max_column_count={MAX_COLUMN_COUNT}",
+            line,
+        )
+    return TableRow(line, [value.strip() for value in values[:MAX_COLUMN_COUNT]])
+
+
+def collect_rows(rows: Iterable[TableRow], row_count: int = READ_ROW_COUNT) -> list[TableRow]:
+    """Return the first `row_count` non-empty rows."""
+    return list(islice((row for row in rows if any(row.cells)), row_count))
+
+
+def score_header(row: TableRow) -> tuple[int, int]:
+    """Rank a candidate header by its recognized columns, then by its non-empty cells."""
+    return len(recognize_columns(row.cells)), sum(1 for cell in row.cells if cell)
+
+
+def find_header(rows: list[TableRow]) -> TableRow:
+    if not rows:
+        raise UnreadableFileError("import_empty_file", "File has no rows")
+    return max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header)

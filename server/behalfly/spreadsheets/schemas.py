@@ -1,0 +1,114 @@
+from datetime import date
+from enum import StrEnum
+from typing import Annotated
+
+from pydantic import Field, Json
+
+from behalfly.applications.statuses import ApplicationStatus
+from behalfly.core.fields import bounded_text
+from behalfly.core.schemas import Schema
+from behalfly.spreadsheets.limits import MAX_COLUMN_COUNT
+
+EXPORT_HEADERS = [
+    "Company",
+    "Role",
+    "Status",
+    "Date applied",
+    "Status date",
+    "Job link",
+    "Salary note",
+    "Notes",
+]
+
+
+class ImportField(StrEnum):
+    COMPANY = "company"
+    ROLE_TITLE = "roleTitle"
+    JOB_URL = "jobUrl"
+    STATUS = "status"
+    APPLIED_AT = "appliedAt"
+    STATUS_DATE = "statusDate"
+    NOTES = "notes"
+    SALARY_NOTE = "salaryNote"
+
+
+class DateOrder(StrEnum):
+    DAY_FIRST = "day_first"
+    MONTH_FIRST = "month_first"
+
+
+class CodePage(StrEnum):
+    """The encodings other than Unicode in which Excel saves CSV files."""
+
+    WESTERN = "cp1252"
+    WESTERN_MAC = "mac-roman"
+    CENTRAL_EUROPEAN = "cp1250"
+    CYRILLIC = "cp1251"
+    JAPANESE = "cp932"
+    CHINESE = "gb18030"
+    KOREAN = "cp949"
+
+
+class RowErrorCode(StrEnum):
+    MISSING_COMPANY_AND_ROLE = "missing_company_and_role"
+    MISSING_VALUE = "missing_value"
+    VALUE_TOO_LONG = "value_too_long"
+    UNKNOWN_STATUS = "unknown_status"
+    INVALID_DATE = "invalid_date"
+    FUTURE_DATE = "future_date"
+    EXTRA_CELLS = "extra_cells"
+
+
+ColumnIndexes = dict[ImportField, Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT)]]
+
+
+class ImportOptions(Schema):
+    """Every option but `dry_run` overrides what the server detects."""
+
+    dry_run: bool = False
+    date_order: DateOrder | None = None
+    columns: Json[ColumnIndexes] | None = None
+    sheet_name: Annotated[str, bounded_text(100)] | None = None
+    code_page: CodePage | None = None
+
+
+class FileColumn(Schema):
+    index: int
+    header: str
+    example: str
+
+
+class FileLayout(Schema):
+    """How the server read the file."""
+
+    header_line: int
+    file_columns: list[FileColumn]
+    columns: ColumnIndexes
+    missing_fields: list[ImportField]
+    date_order: DateOrder | None
+    code_page: CodePage | None
+    sheet_name: str | None
+    sheet_names: list[str]
+
+
+class ImportRow(Schema):
+    line: int
+    company: str
+    role_title: str
+    status: ApplicationStatus
+    applied_at: date | None
+    is_link_moved_to_notes: bool
+
+
+class ImportRowError(Schema):
+    line: int
+    code: RowErrorCode
+    field: ImportField | None
+    value: str
+
+
+class ImportResult(Schema):
+    layout: FileLayout
+    added: list[ImportRow]
+    existing: list[ImportRow]
+    errors: list[ImportRowError]
