@@ -4,6 +4,9 @@ const path = require('node:path');
 
 const nativeWindOptions = require('../nativewind.config');
 
+// NativeWind evaluates ../app.config.ts, which would demand the settings of a release.
+process.env.APP_VARIANT = 'development';
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
