@@ -1,0 +1,87 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from behalfly.core.fields import CalendarDate, Instant, bounded_text
+from behalfly.core.pagination import PageParams
+from behalfly.core.schemas import PatchSchema, Schema, omitted
+from behalfly.planner.models import TaskKind
+
+MAX_GOAL_COUNT = 100_000
+
+Title = Annotated[str, bounded_text(200, min_length=1)]
+GoalTarget = Annotated[int, Field(ge=1, le=MAX_GOAL_COUNT)]
+GoalCount = Annotated[int, Field(ge=0, le=MAX_GOAL_COUNT)]
+
+
+class TaskCreate(Schema):
+    title: Title
+    due: CalendarDate
+    kind: TaskKind = TaskKind.OTHER
+    done: bool = False
+    reminder_at: Instant | None = None
+
+
+class TaskUpdate(PatchSchema):
+    title: Title = omitted()
+    due: CalendarDate = omitted()
+    kind: TaskKind = omitted()
+    done: bool = omitted()
+    reminder_at: Instant | None = None
+
+
+class TaskRead(Schema):
+    id: UUID
+    client_id: UUID
+    title: str
+    due: date
+    kind: TaskKind
+    done: bool
+    reminder_at: datetime | None
+
+
+class TaskFilters(PageParams):
+    from_: CalendarDate | None = Field(default=None, alias="from", description="First due date.")
+    to: CalendarDate | None = Field(default=None, description="Last due date.")
+    done: bool | None = Field(default=None, description="Done tasks are listed latest first.")
+
+
+class GoalCreate(Schema):
+    title: Title
+    target: GoalTarget
+    current: GoalCount = 0
+    period_end: CalendarDate
+    reminder_at: Instant | None = None
+
+
+class GoalUpdate(PatchSchema):
+    title: Title = omitted()
+    target: GoalTarget = omitted()
+    current: GoalCount = omitted()
+    period_end: CalendarDate = omitted()
+    reminder_at: Instant | None = None
+
+
+class GoalProgressChange(Schema):
+    delta: int = Field(ge=-MAX_GOAL_COUNT, le=MAX_GOAL_COUNT)
+
+
+class GoalRead(Schema):
+    id: UUID
+    client_id: UUID
+    title: str
+    target: int
+    current: int
+    period_end: date
+    reminder_at: datetime | None
+
+
+class GoalFilters(PageParams):
+    ended: bool | None = Field(default=None, description="Ended goals are listed latest first.")
+
+
+class PlannerReminders(Schema):
+    tasks: list[TaskRead]
+    goals: list[GoalRead]
