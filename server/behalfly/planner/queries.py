@@ -32,14 +32,15 @@ async def list_tasks(session: AsyncSession, client: User, filters: TaskFilters) 
         statement = statement.where(Task.due >= filters.from_)
     if filters.to:
         statement = statement.where(Task.due <= filters.to)
-    if filters.done is not None:
-        statement = statement.where(Task.done == filters.done)
+    if filters.period:
+        is_past = Task.done & (Task.due < get_today(client.timezone))
+        statement = statement.where(is_past if filters.period == "past" else ~is_past)
     rows, next_cursor = await fetch_page(
         session,
         statement,
         filters,
         keys=[Task.due, Task.created_at, Task.id],
-        descending=filters.done is True,
+        descending=filters.period == "past",
     )
     tasks = [TaskRead.model_validate(row[0]) for row in rows]
     return Page[TaskRead](items=tasks, next_cursor=next_cursor)
@@ -47,15 +48,15 @@ async def list_tasks(session: AsyncSession, client: User, filters: TaskFilters) 
 
 async def list_goals(session: AsyncSession, client: User, filters: GoalFilters) -> Page[GoalRead]:
     statement = select(Goal).where(Goal.client_id == client.id)
-    if filters.ended is not None:
-        has_ended = Goal.period_end < get_today(client.timezone)
-        statement = statement.where(has_ended if filters.ended else ~has_ended)
+    if filters.period:
+        is_past = Goal.period_end < get_today(client.timezone)
+        statement = statement.where(is_past if filters.period == "past" else ~is_past)
     rows, next_cursor = await fetch_page(
         session,
         statement,
         filters,
         keys=[Goal.period_end, Goal.created_at, Goal.id],
-        descending=filters.ended is True,
+        descending=filters.period == "past",
     )
     goals = [GoalRead.model_validate(row[0]) for row in rows]
     return Page[GoalRead](items=goals, next_cursor=next_cursor)
@@ -63,7 +64,7 @@ async def list_goals(session: AsyncSession, client: User, filters: GoalFilters) 
 
 async def list_active_goals(session: AsyncSession, client: User, limit: int = 5) -> list[GoalRead]:
     """Return the goals whose period has not ended in the client's time zone, soonest end first."""
-    page = await list_goals(session, client, GoalFilters(ended=False, limit=limit))
+    page = await list_goals(session, client, GoalFilters(period="current", limit=limit))
     return page.items
 
 

@@ -1,5 +1,5 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -14,6 +14,7 @@ MAX_GOAL_COUNT = 100_000
 Title = Annotated[str, bounded_text(200, min_length=1)]
 GoalTarget = Annotated[int, Field(ge=1, le=MAX_GOAL_COUNT)]
 GoalCount = Annotated[int, Field(ge=0, le=MAX_GOAL_COUNT)]
+Period = Literal["current", "past"]
 
 
 class TaskCreate(Schema):
@@ -45,7 +46,9 @@ class TaskRead(Schema):
 class TaskFilters(PageParams):
     from_: CalendarDate | None = Field(default=None, alias="from", description="First due date.")
     to: CalendarDate | None = Field(default=None, description="Last due date.")
-    done: bool | None = Field(default=None, description="Done tasks are listed latest first.")
+    period: Period | None = Field(
+        default=None, description="Past tasks are done and due before today; the latest is first."
+    )
 
 
 class GoalCreate(Schema):
@@ -79,7 +82,9 @@ class GoalRead(Schema):
 
 
 class GoalFilters(PageParams):
-    ended: bool | None = Field(default=None, description="Ended goals are listed latest first.")
+    period: Period | None = Field(
+        default=None, description="Past goals ended before today; the latest is first."
+    )
 
 
 class PlannerReminders(Schema):

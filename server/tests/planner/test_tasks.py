@@ -15,16 +15,17 @@ async def test_due_date_range_is_inclusive(create_task, client_api):
 
 
 @pytest.mark.parametrize(
-    ("done", "expected_dates"),
-    [(False, ["2090-06-01", "2090-06-03"]), (True, ["2090-06-04", "2090-06-02"])],
+    ("period", "expected_dates"),
+    [("current", ["2020-06-01", "2090-06-01"]), ("past", ["2020-06-03", "2020-06-02"])],
 )
-async def test_open_tasks_ascend_and_done_tasks_descend(
-    create_task, client_api, done, expected_dates
+async def test_task_is_current_until_it_is_done_and_its_date_has_passed(
+    create_task, client_api, period, expected_dates
 ):
-    for day in range(1, 5):
-        await create_task(due=f"2090-06-0{day}", done=day % 2 == 0)
+    await create_task(due="2020-06-01")
+    for due in ("2020-06-02", "2020-06-03", "2090-06-01"):
+        await create_task(due=due, done=True)
 
-    assert await list_due_dates(client_api, done=done) == expected_dates
+    assert await list_due_dates(client_api, period=period) == expected_dates
 
 
 async def test_edit_changes_only_the_given_fields(create_task, client_api):
