@@ -69,3 +69,13 @@ async def test_change_reaches_the_clients_other_devices(create_task, client, ope
     await create_task()
 
     assert (await socket.receive_event("planner.updated"))["clientId"] == str(client.id)
+
+
+async def test_clients_team_and_admins_cannot_read_the_planner(
+    create_task, create_goal, recruiter_api, admin_api
+):
+    paths = [f"/tasks/{(await create_task())['id']}", f"/goals/{(await create_goal())['id']}"]
+
+    responses = [await api.get(path) for api in (recruiter_api, admin_api) for path in paths]
+
+    assert {response.status_code for response in responses} == {403}
