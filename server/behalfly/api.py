@@ -12,7 +12,6 @@ from behalfly.core.error_handlers import EXCEPTION_HANDLERS, handle_outage
 from behalfly.core.errors import ErrorResponse
 from behalfly.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from behalfly.gateways.errors import StorageUnavailableError
-from behalfly.health.router import router as health_router
 from behalfly.realtime.events import RealtimeEvent
 from behalfly.routers import ROUTERS
 
@@ -49,6 +48,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
-    for router in (*ROUTERS, health_router):
+    for router in ROUTERS:
         api.include_router(router)
     return api

@@ -9,15 +9,21 @@ from fastapi import FastAPI
 from behalfly.api import create_api
 from behalfly.chat.events import MESSAGE_EVENT_TYPES, load_message_frames
 from behalfly.core.database import create_engine, create_session_factory
+from behalfly.core.database_monitor import DatabaseMonitor
 from behalfly.core.settings import Settings
 from behalfly.gateways import Gateways
 from behalfly.presence.tracker import track_presence
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.listener import FrameLoader, Listener
 
+# The listener and the monitor each hold one.
+BACKGROUND_CONNECTION_COUNT = 2
+
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
-    engine = create_engine(settings.database_url, settings.database_pool_size)
+    engine = create_engine(
+        settings.database_url, settings.database_pool_size + BACKGROUND_CONNECTION_COUNT
+    )
     session_factory = create_session_factory(engine)
     hub = SocketHub()
     message_loader = FrameLoader(MESSAGE_EVENT_TYPES, load_message_frames)
@@ -26,7 +32,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
         async with asyncio.TaskGroup() as task_group:
             tasks = [
-                task_group.create_task(Listener(settings.database_url, hub, message_loader).run()),
+                task_group.create_task(Listener(engine, hub, message_loader).run()),
+                task_group.create_task(DatabaseMonitor(engine).run()),
                 task_group.create_task(track_presence(hub, session_factory)),
             ]
             yield

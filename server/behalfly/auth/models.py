@@ -29,14 +29,3 @@ class LoginFailure(Base):
     email: Mapped[str] = mapped_column(primary_key=True)
     failure_count: Mapped[int]
     last_failed_at: Mapped[datetime]
-
-
-class ResetCode(Base):
-    __tablename__ = "reset_codes"
-
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    code_hash: Mapped[str]
-    attempt_count: Mapped[int]
-    expires_at: Mapped[datetime]

@@ -1,13 +1,11 @@
 from fastapi import APIRouter, Request
 
-from behalfly.auth import login, password_reset, sessions
+from behalfly.auth import login, sessions
 from behalfly.auth.dependencies import BearerCredentials, get_claims
 from behalfly.auth.models import AuthSession
 from behalfly.auth.schemas import (
     LoginRequest,
-    PasswordResetRequest,
     RefreshTokenRequest,
-    ResetCodeRequest,
     SessionTokens,
 )
 from behalfly.core.database import DatabaseSession
@@ -44,21 +42,3 @@ async def log_out(
         await sessions.revoke_sessions(session, AuthSession.id == claims.session_id)
     else:
         await sessions.revoke_sessions(session, sessions.match_refresh_token(body.refresh_token))
-
-
-@router.post("/forgot", status_code=204)
-async def request_reset_code(
-    body: ResetCodeRequest, session: DatabaseSession, settings: AppSettings, address: RemoteAddress
-) -> None:
-    """Mail a reset code. The response does not reveal whether the account exists."""
-    await password_reset.send_reset_code(session, settings, body.email, address)
-
-
-@router.post("/reset", status_code=204)
-async def reset_password(
-    body: PasswordResetRequest,
-    session: DatabaseSession,
-    settings: AppSettings,
-    address: RemoteAddress,
-) -> None:
-    await password_reset.reset_password(session, settings, body, address)

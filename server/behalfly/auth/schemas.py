@@ -20,16 +20,6 @@ class RefreshTokenRequest(Schema):
     refresh_token: Credential
 
 
-class ResetCodeRequest(Schema):
-    email: Email
-
-
-class PasswordResetRequest(Schema):
-    email: Email
-    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
-    password: NewPassword
-
-
 class SessionTokens(Schema):
     access_token: str
     refresh_token: str

@@ -30,6 +30,11 @@ SELECT_SESSION_USER = (
 )
 
 
+class RevokedSessionError(UnauthorizedError):
+    def __init__(self, session_id: UUID) -> None:
+        super().__init__("invalid_token", f"Session is revoked: session_id={session_id}")
+
+
 def hash_refresh_token(refresh_token: str) -> str:
     return sha256(refresh_token.encode()).hexdigest()
 
@@ -44,8 +49,16 @@ def match_refresh_token(refresh_token: str) -> ColumnElement[bool]:
 async def load_session_user(session: AsyncSession, session_id: UUID) -> User:
     user = await session.scalar(SELECT_SESSION_USER, {"session_id": session_id})
     if user is None:
-        raise UnauthorizedError("invalid_token", f"Session is revoked: session_id={session_id}")
+        raise RevokedSessionError(session_id)
     return user
+
+
+async def lock_session(session: AsyncSession, session_id: UUID) -> None:
+    """Raise 401 if the session is revoked, and block its revocation during this transaction."""
+    if not await session.scalar(
+        select(AuthSession.id).filter_by(id=session_id).with_for_update(read=True, key_share=True)
+    ):
+        raise RevokedSessionError(session_id)
 
 
 async def issue_tokens(

@@ -53,8 +53,9 @@ async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
     """Run one transaction on a connection of its own, outside the API process."""
     engine = create_engine(database_url)
     try:
-        async with create_session_factory(engine).begin() as session:
+        async with create_session_factory(engine)() as session:
             yield session
+            await session.commit()
     finally:
         await engine.dispose()
 

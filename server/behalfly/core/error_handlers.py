@@ -37,7 +37,7 @@ async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
 def to_field_error(error: Mapping[str, Any]) -> FieldError:
     source, *path = error["loc"]
     # The path of a JSON syntax error is a character offset, not a field.
-    has_field = path and error["type"] != "json_invalid"
+    has_field = path and isinstance(path[0], str)
     return FieldError(field=".".join(map(str, path)) if has_field else source, detail=error["msg"])
 
 

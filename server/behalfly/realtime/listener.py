@@ -9,10 +9,11 @@ from uuid import UUID
 import psycopg
 import structlog
 from pydantic_core import to_json
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from behalfly.auth.sessions import REVOCATION_CHANNEL
-from behalfly.core.database import create_engine
+from behalfly.core.database import DATABASE_OUTAGE_ERRORS
+from behalfly.core.logs import describe_exception
 from behalfly.realtime.connection import CloseCode
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.publishing import EVENT_CHANNEL, Envelope
@@ -35,16 +36,21 @@ class FrameLoader:
 
 @dataclass(frozen=True)
 class Listener:
-    database_url: str
+    engine: AsyncEngine
     hub: SocketHub
     loader: FrameLoader
 
     async def run(self) -> None:
         while True:
-            engine = create_engine(self.database_url, pool_size=1)
             try:
-                async with engine.connect() as database:
-                    await self._listen(database)
+                async with self.engine.connect() as database:
+                    try:
+                        await self._listen(database)
+                    finally:
+                        # A connection that listens must not return to the pool.
+                        await database.invalidate()
+            except (*DATABASE_OUTAGE_ERRORS, psycopg.OperationalError) as error:
+                logger.warning("listener_disconnected", error=describe_exception(error))
             except Exception:
                 logger.exception("listener_failed")
             finally:
@@ -52,7 +58,6 @@ class Listener:
                 self.hub.listening.clear()
                 for connection in self.hub.get_connections():
                     connection.close(CloseCode.TRY_AGAIN_LATER)
-                await engine.dispose()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self, database: AsyncConnection) -> None:

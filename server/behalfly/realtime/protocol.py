@@ -1,14 +1,17 @@
 """The exchange on one socket: an auth frame, `ready`, then events and heartbeats."""
 
 import asyncio
+from contextlib import ExitStack
+from datetime import timedelta
 from typing import Any, TypeVar
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
-from behalfly.auth.sessions import load_session_user
+from behalfly.auth.sessions import lock_session
 from behalfly.auth.tokens import decode_access_token
 from behalfly.core.schemas import Schema
+from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
 from behalfly.realtime.events import Pong, Ready
 from behalfly.realtime.hub import SocketHub
@@ -16,6 +19,7 @@ from behalfly.realtime.schemas import AuthFrame, PingFrame
 
 MAX_FRAME_LENGTH = 4096
 AUTH_TIMEOUT_SECONDS = 10
+CONNECTION_LIMIT = RateLimit("socket_connections_per_user", 120, timedelta(minutes=1))
 
 FrameT = TypeVar("FrameT", bound=Schema)
 
@@ -72,8 +76,11 @@ async def serve_socket(websocket: WebSocket, remote_address: str) -> CloseCode:
             connection = Connection(decode_access_token(state.settings, auth_frame.token))
             await hub.listening.wait()
 
-    # Registration precedes the session check, so that no revocation falls between the two.
-    with hub.register_connection(connection):
+    claims = connection.claims
+    with ExitStack() as stack:
         async with state.session_factory.begin() as session:
-            await load_session_user(session, connection.claims.session_id)
+            await enforce_rate_limit(session, CONNECTION_LIMIT, str(claims.user_id))
+            # The lock makes a concurrent revocation wait until the hub has this connection.
+            await lock_session(session, claims.session_id)
+            stack.enter_context(hub.register_connection(connection))
         return await exchange_frames(websocket, connection)

@@ -4,7 +4,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
 from behalfly.core.database import DATABASE_OUTAGE_ERRORS
-from behalfly.core.errors import UnauthorizedError
+from behalfly.core.errors import TooManyRequestsError, UnauthorizedError
 from behalfly.rate_limits.dependencies import RemoteAddress
 from behalfly.realtime.connection import CloseCode, SocketCloseError
 from behalfly.realtime.protocol import serve_socket
@@ -25,6 +25,8 @@ async def open_socket(websocket: WebSocket, address: RemoteAddress) -> None:
         close_code = error.code
     except UnauthorizedError:
         close_code = CloseCode.UNAUTHORIZED
+    except TooManyRequestsError:
+        close_code = CloseCode.TOO_MANY_SOCKETS
     except TimeoutError:
         close_code = CloseCode.TIMEOUT
     except DATABASE_OUTAGE_ERRORS:

@@ -37,9 +37,11 @@ class RealtimeSocket(ClientConnection):
         return self.close_code
 
 
-def connect_socket(base_url, **options):
+def connect_socket(base_url):
     url = f"{base_url.replace('http', 'ws', 1)}/ws"
-    return connect(url, create_connection=RealtimeSocket, proxy=None, max_queue=None, **options)
+    return connect(
+        url, create_connection=RealtimeSocket, proxy=None, max_queue=None, compression=None
+    )
 
 
 @pytest.fixture

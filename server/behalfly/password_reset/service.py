@@ -9,15 +9,15 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.auth.lockout import clear_login_failures
-from behalfly.auth.models import ResetCode
 from behalfly.auth.passwords import hash_password
-from behalfly.auth.schemas import PasswordResetRequest
 from behalfly.auth.sessions import revoke_user_sessions
 from behalfly.auth.tokens import compute_keyed_hash
 from behalfly.core.dates import get_now
 from behalfly.core.errors import InvalidFieldError
 from behalfly.core.settings import Settings
 from behalfly.notifications.outbox import enqueue_mail
+from behalfly.password_reset.models import ResetCode
+from behalfly.password_reset.schemas import PasswordResetRequest
 from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
 from behalfly.users.models import User
 from behalfly.users.service import find_active_user

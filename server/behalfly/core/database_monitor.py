@@ -1,0 +1,63 @@
+"""Detection of a database that has stopped answering."""
+
+import asyncio
+import socket
+from contextlib import suppress
+from weakref import WeakSet
+
+import psycopg
+import structlog
+from sqlalchemy import AdaptedConnection, event, select
+from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.pool import ConnectionPoolEntry
+
+from behalfly.core.database import DATABASE_OUTAGE_ERRORS
+
+PROBE_INTERVAL_SECONDS = 1
+PROBE_TIMEOUT_SECONDS = 4
+
+logger = structlog.get_logger()
+
+
+class DatabaseMonitor:
+    """Probes the database on one connection of `engine`.
+
+    libpq has no read timeout, so a suspended server would block requests indefinitely. A failed
+    probe also makes SQLAlchemy replace the pooled connections, which saves a ping per request.
+    """
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+        self._connections: WeakSet[psycopg.AsyncConnection] = WeakSet()
+        event.listen(engine.sync_engine, "connect", self._add_connection)
+
+    async def run(self) -> None:
+        while True:
+            with suppress(*DATABASE_OUTAGE_ERRORS):
+                await self._probe_until_failure()
+            await asyncio.sleep(PROBE_INTERVAL_SECONDS)
+
+    async def _probe_until_failure(self) -> None:
+        loop = asyncio.get_running_loop()
+        async with self._engine.connect() as connection:
+            await connection.execution_options(isolation_level="AUTOCOMMIT")
+            while True:
+                timer = loop.call_later(PROBE_TIMEOUT_SECONDS, self._abort_connections)
+                try:
+                    await connection.execute(select(1))
+                finally:
+                    timer.cancel()
+                await asyncio.sleep(PROBE_INTERVAL_SECONDS)
+
+    def _add_connection(self, connection: AdaptedConnection, entry: ConnectionPoolEntry) -> None:
+        self._connections.add(connection.driver_connection)
+
+    def _abort_connections(self) -> None:
+        """Shut every connection's socket down, which fails its statement in progress at once."""
+        logger.warning("database_unresponsive", timeout_seconds=PROBE_TIMEOUT_SECONDS)
+        for connection in self._connections:
+            with (
+                suppress(OSError, psycopg.OperationalError),
+                socket.socket(fileno=socket.dup(connection.fileno())) as connection_socket,
+            ):
+                connection_socket.shutdown(socket.SHUT_RDWR)
