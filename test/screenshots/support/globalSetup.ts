@@ -15,7 +15,7 @@ async function exportPreview(): Promise<void> {
   // Metro caches the inlined API address, so these exports keep a cache of their own.
   const cacheDirectory = path.join(tmpdir(), 'behalfly-screenshots');
   await mkdir(cacheDirectory, { recursive: true });
-  await promisify(execFile)('npx', ['expo', 'export', '--no-minify', '--platform', 'web', 'dev'], {
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', 'dev'], {
     cwd: PROJECT_DIRECTORY,
     env: {
       ...process.env,
@@ -50,10 +50,8 @@ async function stopServer(child: ChildProcess): Promise<void> {
 
 export default async function setUpScreenshots(): Promise<() => Promise<void>> {
   const startTime = Date.now();
-  const [api] = await Promise.all([
-    startServer(['dev.test_server', '--seed']),
-    process.env.SKIP_EXPORT ? undefined : exportPreview(),
-  ]);
+  const api = await startServer(['dev.test_server', '--seed']);
+  if (!process.env.SKIP_EXPORT) await exportPreview();
   const preview = await startServer([
     'http.server',
     '0',
