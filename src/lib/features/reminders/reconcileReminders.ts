@@ -3,13 +3,12 @@ import type { DeviceServices, Reminder, ScheduledReminder } from '@/lib/device';
 /** The system rejects a trigger whose time passes while it is being scheduled. */
 const MIN_LEAD_TIME_MS = 5_000;
 
-function isUpToDate(scheduled: ScheduledReminder, expected: Reminder, isExact: boolean): boolean {
+function isSameReminder(first: Reminder, second: Reminder): boolean {
   return (
-    scheduled.id === expected.id &&
-    scheduled.timestamp === expected.timestamp &&
-    scheduled.title === expected.title &&
-    scheduled.body === expected.body &&
-    scheduled.isExact === isExact
+    first.id === second.id &&
+    first.timestamp === second.timestamp &&
+    first.title === second.title &&
+    first.body === second.body
   );
 }
 
@@ -22,23 +21,26 @@ export async function reconcileReminders(
   expectedReminders: Reminder[],
   signal?: AbortSignal,
 ): Promise<void> {
-  const { exactAlarmsAllowed } = await notifications.getStatus();
+  const { permission, exactAlarmsAllowed } = await notifications.getStatus();
   const scheduledReminders = await reminders.listScheduled();
+  const isMatch = (scheduled: ScheduledReminder, expected: Reminder) =>
+    isSameReminder(scheduled, expected) && scheduled.isExact === exactAlarmsAllowed;
 
-  // An overdue reminder is an inexact Android alarm that is about to be delivered, so it stays.
-  const expectedIds = new Set(expectedReminders.map(({ id }) => id));
   const obsoleteIds = scheduledReminders
-    .filter(({ id, timestamp }) => !expectedIds.has(id) && timestamp > Date.now())
+    .filter((scheduled) => !expectedReminders.some((expected) => isMatch(scheduled, expected)))
+    // An overdue reminder is an inexact Android alarm that is about to be delivered, so it stays.
+    .filter(({ timestamp }) => timestamp > Date.now())
     .map(({ id }) => id);
   if (obsoleteIds.length > 0) await reminders.cancel(obsoleteIds);
 
-  const changedReminders = expectedReminders.filter(
-    (expected) =>
-      !scheduledReminders.some((scheduled) => isUpToDate(scheduled, expected, exactAlarmsAllowed)),
+  // iOS can reject a request from an app that may not notify.
+  if (permission !== 'granted') return;
+
+  const missingReminders = expectedReminders.filter(
+    (expected) => !scheduledReminders.some((scheduled) => isMatch(scheduled, expected)),
   );
-  for (const reminder of changedReminders) {
+  for (const reminder of missingReminders) {
     if (signal?.aborted) return;
     if (reminder.timestamp - Date.now() >= MIN_LEAD_TIME_MS) await reminders.schedule(reminder);
-    else await reminders.cancel([reminder.id]);
   }
 }

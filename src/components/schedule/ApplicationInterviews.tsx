@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '@/components/shared/layout/Card';
+import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
+import { useIsOnline } from '@/lib/core/network';
+import { useEventListQuery } from '@/lib/features/schedule/queries';
+import { useCurrentUser } from '@/stores/sessionStore';
+
+import { ClientEventList } from './ClientEventList';
+
+interface ApplicationInterviewsProps {
+  application: { id: string; clientId: string; company: string; roleTitle: string };
+}
+
+/** An application's events. The team can book one, and a client sees no card until they have. */
+export function ApplicationInterviews({ application }: ApplicationInterviewsProps) {
+  const { id: applicationId, clientId, company, roleTitle } = application;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const canBook = useCurrentUser().role !== 'client';
+  const eventsQuery = useEventListQuery({ clientId, applicationId });
+
+  const title = `${roleTitle} at ${company}`;
+  const bookAction = {
+    label: 'Book interview',
+    disabled: !isOnline,
+    onPress: () => navigation.navigate('EventForm', { clientId, applicationId, title }),
+  };
+
+  return (
+    <QueryBoundary query={eventsQuery} skeleton={null}>
+      {(events) =>
+        (canBook || events.length > 0) && (
+          <Card title="Interviews" action={canBook ? bookAction : undefined}>
+            <ClientEventList events={events} />
+          </Card>
+        )
+      }
+    </QueryBoundary>
+  );
+}

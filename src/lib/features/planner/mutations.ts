@@ -1,0 +1,92 @@
+import { useMutation, type UseMutationOptions, useQueryClient } from '@tanstack/react-query';
+
+import { api } from '@/lib/api/client';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { Schema } from '@/lib/api/types';
+import { refreshQueries } from '@/lib/core/queryClient';
+import { showErrorToast } from '@/lib/core/toast';
+
+import type { Goal } from './goals';
+import { plannerKeys } from './queries';
+import type { Task } from './tasks';
+
+function showError(error: Error): void {
+  showErrorToast(getErrorMessage(error));
+}
+
+/**
+ * Planner writes reach the server in the order of the taps. The last one stays pending until the
+ * lists have refetched, so a row can show a pending value without flickering back.
+ */
+function usePlannerMutation<Variables = void>(
+  options: UseMutationOptions<unknown, Error, Variables>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...options,
+    mutationKey: plannerKeys.all,
+    scope: { id: 'planner' },
+    onSettled: async (_, error) => {
+      if (queryClient.isMutating({ mutationKey: plannerKeys.all }) > 1) return;
+      const refresh = refreshQueries(queryClient, plannerKeys.all);
+      if (!error) await refresh;
+    },
+  });
+}
+
+/** Edits the task with `taskId`, or creates one. */
+export function useSaveTaskMutation(taskId: string | undefined) {
+  return usePlannerMutation({
+    mutationFn: (body: Schema<'TaskCreate'>) =>
+      taskId
+        ? api.patch('/tasks/{task_id}', { path: { task_id: taskId }, body })
+        : api.post('/tasks', { body }),
+  });
+}
+
+/** Edits the goal with `goalId`, or creates one. */
+export function useSaveGoalMutation(goalId: string | undefined) {
+  return usePlannerMutation({
+    mutationFn: (body: Schema<'GoalCreate'>) =>
+      goalId
+        ? api.patch('/goals/{goal_id}', { path: { goal_id: goalId }, body })
+        : api.post('/goals', { body }),
+  });
+}
+
+export function useDeleteItemMutation(itemType: 'task' | 'goal', onSuccess: () => void) {
+  return usePlannerMutation({
+    mutationFn: (itemId: string) =>
+      itemType === 'task'
+        ? api.delete('/tasks/{task_id}', { path: { task_id: itemId } })
+        : api.delete('/goals/{goal_id}', { path: { goal_id: itemId } }),
+    onSuccess,
+    onError: showError,
+  });
+}
+
+/** Returns whether `task` is done, counting a pending change, and the function that changes it. */
+export function useTaskDone(task: Task): [boolean, (done: boolean) => void] {
+  const { mutate, isPending, variables } = usePlannerMutation({
+    mutationFn: ({ id, done }: Pick<Task, 'id' | 'done'>) =>
+      api.patch('/tasks/{task_id}', { path: { task_id: id }, body: { done } }),
+    onError: showError,
+  });
+  // A recycled list row keeps the mutation of the task that it showed before.
+  const isDone = isPending && variables.id === task.id ? variables.done : task.done;
+  return [isDone, (done) => mutate({ id: task.id, done })];
+}
+
+/**
+ * Returns the count of `goal`, counting pending changes, and the function that adds to it. Only
+ * the delta is sent, so taps on two devices add up.
+ */
+export function useGoalCount(goal: Goal): [number, (delta: number) => void] {
+  const { mutate, isPending, variables } = usePlannerMutation({
+    mutationFn: ({ delta }: { delta: number; expectedCount: number }) =>
+      api.post('/goals/{goal_id}/progress', { path: { goal_id: goal.id }, body: { delta } }),
+    onError: showError,
+  });
+  const count = isPending ? variables.expectedCount : goal.current;
+  return [count, (delta) => mutate({ delta, expectedCount: count + delta })];
+}
