@@ -17,6 +17,7 @@ from behalfly.notifications.dispatch import SEND_TIMEOUT_SECONDS
 from behalfly.notifications.mail_delivery import send_due_mail
 from behalfly.notifications.outbox import delete_expired_idempotency_keys
 from behalfly.notifications.push_delivery import PushDelivery
+from behalfly.progress.weekly_summary import enqueue_weekly_summaries
 from behalfly.rate_limits.service import delete_expired_windows
 
 OUTBOX_INTERVAL = timedelta(seconds=1)
@@ -27,6 +28,7 @@ DatabaseJob = Callable[[AsyncSession], Awaitable[None]]
 # Each of these runs in one transaction.
 DATABASE_JOBS: list[tuple[DatabaseJob, timedelta]] = [
     (enqueue_start_pushes, timedelta(seconds=10)),
+    (enqueue_weekly_summaries, timedelta(minutes=15)),
     (delete_expired_credentials, timedelta(hours=1)),
     (delete_expired_idempotency_keys, timedelta(hours=1)),
     (delete_expired_windows, timedelta(hours=1)),
