@@ -6,15 +6,12 @@ import { z } from 'zod';
 
 import { FormSheet } from '@/components/shared/forms/FormSheet';
 import { TextField } from '@/components/shared/forms/TextField';
+import { messageTextSchema } from '@/lib/features/chat/messageText';
 import { useSendToResumeUpdates } from '@/lib/features/chat/outbox';
 import type { DocumentSummary } from '@/lib/features/documents/queries';
 
 const changeRequestSchema = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, 'Describe what you would like changed.')
-    .max(4000, 'Use at most 4,000 characters.'),
+  text: messageTextSchema.min(1, 'Describe what you would like changed.'),
 });
 
 interface ChangeRequestSheetProps {

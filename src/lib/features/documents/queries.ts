@@ -22,7 +22,7 @@ export function useLatestDocumentsQuery(clientId: string, kind: DocumentKind | u
     queryFn: ({ pageParam, signal }) =>
       api.get('/clients/{client_id}/documents', {
         path: { client_id: clientId },
-        query: { kind, latest: true, cursor: pageParam },
+        query: { kind, latest: true, cursor: pageParam, limit: 20 },
         signal,
       }),
     ...pageParamOptions,
