@@ -43,7 +43,7 @@ export function FakeDateTimeDialog({
 
   return (
     <Modal transparent onRequestClose={onCancel}>
-      <View className="flex-1 justify-center bg-black/50 p-6">
+      <View className="bg-black/50 flex-1 justify-center p-6">
         <View className="gap-4 rounded-2xl bg-surface p-5">
           <Text className="text-lg font-bold text-foreground">{title}</Text>
           <Input mode={mode} aria-label="Picker value" value={text} onChangeText={setText} />
@@ -58,7 +58,9 @@ export function FakeDateTimeDialog({
               disabled={!isSelectable}
               onPress={() => onConfirm(selectedDate)}
             >
-              <Text className={`text-base font-bold ${isSelectable ? 'text-accent' : 'text-muted'}`}>
+              <Text
+                className={`text-base font-bold ${isSelectable ? 'text-accent' : 'text-muted'}`}
+              >
                 Done
               </Text>
             </Pressable>

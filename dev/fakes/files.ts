@@ -73,6 +73,4 @@ export class FakeFileService implements FileService {
   async clearPersisted(): Promise<void> {
     this.persistedUris.clear();
   }
-
-  async clear(): Promise<void> {}
 }

@@ -112,7 +112,11 @@ describe('queued uploads', () => {
     await fileService.createUploadForm({ ...file, uri: staleUri });
 
     expect(staleUri).not.toBe(file.uri);
-    expect(appendSpy).toHaveBeenCalledWith('file', { uri: file.uri, name: 'cv.pdf', type: mimeType });
+    expect(appendSpy).toHaveBeenCalledWith('file', {
+      uri: file.uri,
+      name: 'cv.pdf',
+      type: mimeType,
+    });
   });
 });
 

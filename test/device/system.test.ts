@@ -3,7 +3,10 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 import { createSystemServices } from '@/lib/device/native/system';
 
-jest.mock('expo-application', () => ({ nativeApplicationVersion: '1.2.0', nativeBuildVersion: '7' }));
+jest.mock('expo-application', () => ({
+  nativeApplicationVersion: '1.2.0',
+  nativeBuildVersion: '7',
+}));
 jest.mock('expo-device', () => ({ modelName: 'Model 9', osVersion: '18.1' }));
 
 // jest-expo mocks NetInfo's native side only, so its reachability polling is the real one.

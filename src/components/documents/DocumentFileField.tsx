@@ -14,7 +14,8 @@ export function DocumentFileField({ form }: { form: UseFormReturn<DocumentUpload
   async function pickFile(): Promise<void> {
     try {
       const pickedFile = await files.pickDocument(DOCUMENT_MIME_TYPES);
-      if (pickedFile) form.setValue('file', pickedFile, { shouldDirty: true, shouldValidate: true });
+      if (pickedFile)
+        form.setValue('file', pickedFile, { shouldDirty: true, shouldValidate: true });
     } catch {
       form.setError('file', { message: 'This file can’t be read. Choose another one.' });
     }

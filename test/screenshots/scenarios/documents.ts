@@ -13,7 +13,10 @@ test('a client reads documents', async ({ app, page }) => {
 
   await app.pressButton('Version 3');
   await app.captureScreen('detail');
-  const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Download')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.pressButton('Download'),
+  ]);
   expect(download.suggestedFilename()).toBe('Maya Chen - Resume.pdf');
 
   await app.pressButton('Request change');

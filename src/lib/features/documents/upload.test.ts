@@ -1,6 +1,11 @@
 import { documentUploadSchema } from './upload';
 
-const file = { uri: 'file:///cv.pdf', name: 'cv.pdf', mimeType: 'application/pdf', size: 10_485_760 };
+const file = {
+  uri: 'file:///cv.pdf',
+  name: 'cv.pdf',
+  mimeType: 'application/pdf',
+  size: 10_485_760,
+};
 const upload = { kind: 'resume', title: '', notes: '', file };
 
 test('accepts an untitled resume of exactly 10 MB', () => {

@@ -20,7 +20,7 @@ export const DOCUMENT_MIME_TYPES = [PDF_MIME_TYPE, DOCX_MIME_TYPE];
 const FILE_TYPE_MESSAGE = 'Choose a PDF or Word (.docx) file.';
 
 export const UPLOAD_ERROR_MESSAGES: ErrorMessages = {
-  file_too_large: FILE_TOO_LARGE_MESSAGE,
+  content_too_large: FILE_TOO_LARGE_MESSAGE,
   unsupported_file_type: `This file can’t be read. ${FILE_TYPE_MESSAGE}`,
 };
 
