@@ -157,3 +157,11 @@ async def test_ending_the_requirement_keeps_only_the_teams_requests(
     await set_approval_requirement(False)
 
     assert await list_companies(approval="pending") == ["Requested"]
+
+
+async def test_team_cannot_approve_for_the_client(proposal, recruiter_api):
+    response = await recruiter_api.put(
+        f"/applications/{proposal['id']}/approval", json={"decision": "approved"}
+    )
+
+    assert response.status_code == 403

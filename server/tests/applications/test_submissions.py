@@ -7,16 +7,11 @@ PDF_CONTENT = b"%PDF-1.7 confirmation"
 
 
 @pytest.fixture
-def upload_document(admin_api, client):
-    async def upload(kind, owner=client):
-        response = await admin_api.post(
-            f"/clients/{owner.id}/documents",
-            data={"kind": kind},
-            files={"file": ("document.pdf", PDF_CONTENT)},
-        )
-        return response.json()["id"]
+def create_document(upload_document, admin_api, client):
+    async def create(kind, owner=client):
+        return (await upload_document(admin_api, owner, kind=kind)).json()["id"]
 
-    return upload
+    return create
 
 
 @pytest.fixture
@@ -44,22 +39,22 @@ async def test_sending_records_the_sender_and_the_time(create_application, write
 
 
 async def test_resume_defaults_to_the_latest_version_at_sending(
-    upload_document, create_application, change_status, get_application
+    create_document, create_application, change_status, get_application
 ):
-    await upload_document("resume")
+    await create_document("resume")
     application = await create_application()
-    await upload_document("resume")
+    await create_document("resume")
 
     await change_status(application, "applied")
-    await upload_document("resume")
+    await create_document("resume")
 
     assert (await get_application(application))["submission"]["resume"]["version"] == 2
 
 
-async def test_chosen_versions_are_recorded(upload_document, create_application):
-    resume_id = await upload_document("resume")
-    cover_letter_id = await upload_document("cover_letter")
-    await upload_document("resume")
+async def test_chosen_versions_are_recorded(create_document, create_application):
+    resume_id = await create_document("resume")
+    cover_letter_id = await create_document("cover_letter")
+    await create_document("resume")
 
     application = await create_application(
         status="applied", resumeId=resume_id, coverLetterId=cover_letter_id
@@ -69,14 +64,14 @@ async def test_chosen_versions_are_recorded(upload_document, create_application)
     assert application["submission"]["coverLetter"]["id"] == cover_letter_id
 
 
-async def test_another_clients_resume_is_refused(upload_document, post_application, other_client):
-    response = await post_application(resumeId=await upload_document("resume", other_client))
+async def test_another_clients_resume_is_refused(create_document, post_application, other_client):
+    response = await post_application(resumeId=await create_document("resume", other_client))
 
     assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "resumeId")
 
 
-async def test_resume_is_refused_as_a_cover_letter(upload_document, post_application):
-    response = await post_application(coverLetterId=await upload_document("resume"))
+async def test_resume_is_refused_as_a_cover_letter(create_document, post_application):
+    response = await post_application(coverLetterId=await create_document("resume"))
 
     assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "coverLetterId")
 
@@ -103,9 +98,9 @@ async def test_another_clients_confirmation_is_refused(
 
 
 async def test_deleting_the_client_deletes_an_application_that_references_documents(
-    upload_document, create_application, session_factory, admin_api, client
+    create_document, create_application, session_factory, admin_api, client
 ):
-    application = await create_application(resumeId=await upload_document("resume"))
+    application = await create_application(resumeId=await create_document("resume"))
 
     async with session_factory.begin() as session:
         await session.execute(delete(User).where(User.id == client.id))
