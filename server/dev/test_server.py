@@ -9,10 +9,10 @@ from tempfile import TemporaryDirectory
 
 import click
 
-from behalfly.core.logs import configure_logging
 from dev.app import create_dev_app
 from dev.controls import create_control_router
 from dev.databases import create_temporary_database
+from dev.logs import configure_dev_logging
 from dev.seed.runner import seed_database
 from dev.serving import bind_free_port, serve_app
 from dev.settings import create_dev_settings
@@ -44,7 +44,7 @@ async def serve_until_shutdown(database_url: str, storage_url: str, seed: bool) 
 @click.option("--seed", is_flag=True, help="Load the development seed.")
 def run_test_server(seed: bool) -> None:
     """Print the base URL, then serve until standard input, which must be a pipe, closes."""
-    configure_logging(logging.WARNING)
+    configure_dev_logging(logging.WARNING)
     with create_temporary_database() as database_url, TemporaryDirectory() as storage_directory:
         asyncio.run(serve_until_shutdown(database_url, Path(storage_directory).as_uri(), seed))
 

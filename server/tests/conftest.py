@@ -16,6 +16,7 @@ from behalfly.gateways import Gateways
 from behalfly.gateways.object_storage import ObjectStorage
 from dev.accounts import create_test_user
 from dev.databases import create_temporary_database
+from dev.logs import configure_dev_logging
 from dev.serving import bind_free_port, serve_app
 from dev.settings import create_dev_settings
 
@@ -23,6 +24,10 @@ pytest_plugins = [
     f"tests.support.{path.stem}"
     for path in sorted(Path(__file__).with_name("support").glob("*.py"))
 ]
+
+
+def pytest_sessionstart():
+    configure_dev_logging()
 
 
 @pytest.fixture(scope="session")

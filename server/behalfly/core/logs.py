@@ -26,7 +26,7 @@ def format_exception(exc_info: ExcInfo) -> str:
     return "".join(traceback.format_tb(stack)) + describe_exception(error)
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+def configure_logging() -> None:
     """Send structlog's and the standard library's records through the same processors."""
     processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
@@ -37,7 +37,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     renderer = structlog.processors.JSONRenderer(default=str)
     structlog.configure(
         processors=[*processors, renderer],
-        wrapper_class=structlog.make_filtering_bound_logger(level),
+        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
