@@ -19,6 +19,7 @@ from behalfly.chat.schemas import (
     UploadedAttachment,
 )
 from behalfly.core.database import DatabaseSession
+from behalfly.core.dates import get_now
 from behalfly.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from behalfly.files.dependencies import Storage
 from behalfly.files.downloads import FileDownload, stream_file
@@ -44,8 +45,10 @@ async def send_message(
     user: CurrentUser,
 ) -> Response:
     """Repeating a request returns the message that is already stored under its `id`."""
-    settings = request.app.state.settings
-    message_json = await sending.send_message(session, settings, user, conversation_id, body)
+    max_per_minute = request.app.state.settings.max_messages_per_minute
+    message_json = await sending.send_message(
+        session, user, conversation_id, body, sent_at=get_now(), max_per_minute=max_per_minute
+    )
     return SerializedJson(message_json, status_code=201)
 
 

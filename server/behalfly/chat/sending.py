@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CTE, Select, Text, Uuid, bindparam, cast, literal, select, true, update
+from sqlalchemy import CTE, Select, Text, Uuid, bindparam, cast, literal, select, update
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,9 +12,7 @@ from behalfly.chat.message_json import SELECT_MESSAGE_JSON, build_message_json
 from behalfly.chat.models import Conversation, Message, ReadMark
 from behalfly.chat.participants import require_participation, select_participant_ids
 from behalfly.chat.schemas import MessageCreate
-from behalfly.core.dates import get_now
 from behalfly.core.errors import ConflictError, InvalidFieldError
-from behalfly.core.settings import Settings
 from behalfly.documents.models import Document
 from behalfly.files.service import get_own_upload
 from behalfly.notifications.outbox import build_push_insert
@@ -61,17 +59,14 @@ def build_send_statement() -> Select[str, int, datetime, None]:
         client_id=select(conversation.c.client_id).scalar_subquery(),
         key=bindparam("push_key", type_=Text),
     )
-    rate = build_count_statement(RATE_LIMIT_NAME, RATE_LIMIT_WINDOW, cast(SENDER_ID, Text)).cte()
-    return (
-        select(
-            cast(build_message_json(message), Text),
-            rate.c.request_count,
-            rate.c.expires_at,
-            build_message_notify_call("message.new", message.c.id, participant_ids),
-        )
-        .join_from(message, rate, true())
-        .add_cte(build_read_count_upsert(message).cte("read_count"), pushes.cte("pushes"))
-    )
+    rate_limit_key = bindparam("rate_limit_key", type_=Text)
+    rate = build_count_statement(RATE_LIMIT_NAME, RATE_LIMIT_WINDOW, rate_limit_key).cte("rate")
+    return select(
+        cast(build_message_json(message), Text),
+        select(rate.c.request_count).scalar_subquery(),
+        select(rate.c.expires_at).scalar_subquery(),
+        build_message_notify_call("message.new", message.c.id, participant_ids),
+    ).add_cte(build_read_count_upsert(message).cte("read_count"), pushes.cte("pushes"))
 
 
 def build_message_insert(conversation: CTE) -> Insert:
@@ -113,10 +108,12 @@ SEND_MESSAGE = build_send_statement()
 
 async def send_message(
     session: AsyncSession,
-    settings: Settings,
     user: User,
     conversation_id: UUID,
     body: MessageCreate,
+    *,
+    sent_at: datetime,
+    max_per_minute: int,
 ) -> str:
     """Return the JSON of the message, which is stored once however often it is sent."""
     require_content(body.text, body.attachment_ref)
@@ -140,15 +137,17 @@ async def send_message(
             "new_text": body.text,
             "new_attachment_id": body.attachment_ref,
             "new_document_id": body.document_id,
-            "new_sent_at": get_now(),
+            "new_sent_at": sent_at,
             "push_title": user.name,
             "push_body": push_body,
             "push_key": get_push_key(body.id),
+            # One counter for all of a member's conversations would serialize their sends.
+            "rate_limit_key": f"{user.id}:{conversation_id}",
         },
     )
     if row := result.one_or_none():
         message_json, request_count, window_end, _ = row
-        limit = RateLimit(RATE_LIMIT_NAME, settings.max_messages_per_minute, RATE_LIMIT_WINDOW)
+        limit = RateLimit(RATE_LIMIT_NAME, max_per_minute, RATE_LIMIT_WINDOW)
         check_request_count(limit, request_count, window_end)
         return message_json
 

@@ -17,7 +17,7 @@ export function getAttachmentError(file: LocalFile): string | undefined {
   if (file.mimeType !== PDF_MIME_TYPE && !isImageType(file.mimeType)) {
     return CHAT_ERROR_MESSAGES.unsupported_file_type;
   }
-  return file.size > MAX_FILE_BYTES ? CHAT_ERROR_MESSAGES.file_too_large : undefined;
+  return file.size > MAX_FILE_BYTES ? CHAT_ERROR_MESSAGES.content_too_large : undefined;
 }
 
 export function getAttachmentFile(messageId: string, attachment: Schema<'FileInfo'>): RemoteFile {
