@@ -1,15 +1,17 @@
+import { useState } from 'react';
 import { Text, TextInput, View } from 'react-native';
 
+import { FilePickerSheet } from '@/components/files/FilePickerSheet';
 import { IconButton } from '@/components/shared/buttons/IconButton';
 import { useBottomInset } from '@/components/shared/layout/useBottomInset';
 import { useMessageDraft } from '@/lib/features/chat/useMessageDraft';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-import { AttachButton } from './AttachButton';
 import { AttachedFileRow } from './AttachedFileRow';
 
 export function MessageComposer({ conversationId }: { conversationId: string }) {
   const { text, setText, file, setFile, error, canSend, send } = useMessageDraft(conversationId);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const colors = useThemeColors();
   const bottomInset = useBottomInset();
 
@@ -22,7 +24,13 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
         </Text>
       )}
       <View className="flex-row items-end gap-1 py-3 pl-2 pr-3">
-        <AttachButton onAttach={setFile} />
+        <IconButton
+          label="Attach a file"
+          icon="attach"
+          iconSize={28}
+          color="muted"
+          onPress={() => setIsPickerVisible(true)}
+        />
         <TextInput
           aria-label="Message"
           placeholder="Message"
@@ -34,6 +42,11 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
         />
         <IconButton label="Send" icon="send" variant="filled" disabled={!canSend} onPress={send} />
       </View>
+      <FilePickerSheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        onPick={setFile}
+      />
     </View>
   );
 }
