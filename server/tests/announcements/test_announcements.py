@@ -26,15 +26,21 @@ async def test_team_home_has_the_banner(post_announcement, recruiter_api):
 
 
 @pytest.mark.parametrize(("boundary", "expected"), [("startsAt", ["Workshop"]), ("endsAt", [])])
-async def test_period_includes_its_start_and_excludes_its_end(post_announcement, client_api, boundary, expected):
+async def test_period_includes_its_start_and_excludes_its_end(
+    post_announcement, client_api, boundary, expected
+):
     announcement = (await post_announcement("Workshop", start_hours=1, end_hours=2)).json()
 
     with time_machine.travel(datetime.fromisoformat(announcement[boundary]), tick=False):
         assert await get_banner_texts(client_api) == expected
 
 
-@pytest.mark.parametrize(("start_hours", "expected"), [(1, "2025-03-12T13:00:00Z"), (-1, "2025-03-12T14:00:00Z")])
-async def test_home_is_stale_at_the_next_start_or_end(post_announcement, client_api, start_hours, expected):
+@pytest.mark.parametrize(
+    ("start_hours", "expected"), [(1, "2025-03-12T13:00:00Z"), (-1, "2025-03-12T14:00:00Z")]
+)
+async def test_home_is_stale_at_the_next_start_or_end(
+    post_announcement, client_api, start_hours, expected
+):
     with time_machine.travel(NOON, tick=False):
         await post_announcement(start_hours=start_hours, end_hours=2)
         response = await client_api.get("/home")

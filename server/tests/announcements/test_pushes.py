@@ -30,7 +30,9 @@ async def test_author_gets_no_push(post_announcement, admin, get_queued_pushes):
     assert await get_queued_pushes(admin) == []
 
 
-async def test_scheduled_announcement_is_not_pushed_early(post_announcement, run_periodic_job, client, get_queued_pushes):
+async def test_scheduled_announcement_is_not_pushed_early(
+    post_announcement, run_periodic_job, client, get_queued_pushes
+):
     await post_announcement(start_hours=2)
 
     await run_periodic_job(elapsed_hours=1)
@@ -38,7 +40,9 @@ async def test_scheduled_announcement_is_not_pushed_early(post_announcement, run
     assert await get_queued_pushes(client) == []
 
 
-async def test_start_push_reaches_a_user_who_joined_after_posting(post_announcement, run_periodic_job, create_user, get_queued_pushes):
+async def test_start_push_reaches_a_user_who_joined_after_posting(
+    post_announcement, run_periodic_job, create_user, get_queued_pushes
+):
     await post_announcement(start_hours=1)
     new_client = await create_user()
 
@@ -47,7 +51,9 @@ async def test_start_push_reaches_a_user_who_joined_after_posting(post_announcem
     assert len(await get_queued_pushes(new_client)) == 1
 
 
-async def test_later_runs_queue_no_further_push(post_announcement, run_periodic_job, create_user, get_queued_pushes):
+async def test_later_runs_queue_no_further_push(
+    post_announcement, run_periodic_job, create_user, get_queued_pushes
+):
     await post_announcement()
     new_client = await create_user()
 
@@ -56,7 +62,9 @@ async def test_later_runs_queue_no_further_push(post_announcement, run_periodic_
     assert await get_queued_pushes(new_client) == []
 
 
-async def test_ending_early_cancels_the_queued_push(post_announcement, admin_api, client, get_queued_pushes):
+async def test_ending_early_cancels_the_queued_push(
+    post_announcement, admin_api, client, get_queued_pushes
+):
     announcement = (await post_announcement()).json()
 
     await admin_api.post(f"/announcements/{announcement['id']}/end")

@@ -10,6 +10,13 @@ async def create_announcement(context):
 
 ROUTES = [
     Route("GET /announcements", open_to=SIGNED_IN),
-    Route("POST /announcements", request={"json": ANNOUNCEMENT}, allowed="admin", is_staff_only=True),
-    Route("POST /announcements/{announcement_id}/end", create_announcement, allowed="admin", is_staff_only=True),
+    Route(
+        "POST /announcements", request={"json": ANNOUNCEMENT}, allowed="admin", is_staff_only=True
+    ),
+    Route(
+        "POST /announcements/{announcement_id}/end",
+        create_announcement,
+        allowed="admin",
+        is_staff_only=True,
+    ),
 ]

@@ -1,0 +1,35 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from behalfly.core.dates import get_now
+
+
+@pytest.fixture
+def book_event(recruiter_api, client):
+    async def book(start, **fields):
+        defaults = {"type": "meeting", "title": "Weekly call", "start": start.isoformat()}
+        response = await recruiter_api.post(f"/clients/{client.id}/events", json=defaults | fields)
+        assert response.status_code == 201, response.text
+        return response.json()
+
+    return book
+
+
+@pytest.fixture
+def tomorrow():
+    return get_now() + timedelta(days=1)
+
+
+@pytest.fixture
+def send_general_message(client_api, recruiter):
+    async def send(api, text):
+        conversations = (await client_api.get("/conversations")).json()["items"]
+        [general_id] = [item["id"] for item in conversations if item["section"] == "general"]
+        response = await api.post(
+            f"/conversations/{general_id}/messages", json={"id": str(uuid4()), "text": text}
+        )
+        assert response.status_code == 201, response.text
+
+    return send
