@@ -1,0 +1,69 @@
+"""Work that is waiting for a team member, across their clients."""
+
+from datetime import timedelta
+
+from sqlalchemy import func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from behalfly.applications.summaries import list_approved_unsent, select_last_sent_date
+from behalfly.chat.unanswered import list_unanswered_conversations
+from behalfly.core.dates import get_now, select_local_date
+from behalfly.home.clients import is_active_client_of
+from behalfly.home.schemas import ApprovedApplication, AttentionItems, InactiveClient
+from behalfly.users.models import User
+
+INACTIVITY_PERIOD = timedelta(days=7)
+
+
+async def get_attention_items(session: AsyncSession, member: User, limit: int) -> AttentionItems:
+    """Return at most `limit` items of each kind."""
+    return AttentionItems(
+        approved_applications=await list_approved_applications(session, member, limit),
+        unanswered_conversations=await list_unanswered_conversations(session, member.id, limit),
+        inactive_clients=await list_inactive_clients(session, member, limit),
+    )
+
+
+async def list_approved_applications(
+    session: AsyncSession, member: User, limit: int
+) -> list[ApprovedApplication]:
+    client_ids = select(User.id).where(is_active_client_of(member))
+    applications = await list_approved_unsent(session, client_ids, limit)
+    name_rows = await session.execute(
+        select(User.id, User.name).where(User.id.in_([row.client_id for row in applications]))
+    )
+    client_names = dict(name_rows.all())
+    return [
+        ApprovedApplication(
+            application_id=application.id,
+            client_id=application.client_id,
+            client_name=client_names[application.client_id],
+            company=application.company,
+            role_title=application.role_title,
+        )
+        for application in applications
+    ]
+
+
+async def list_inactive_clients(
+    session: AsyncSession, member: User, limit: int
+) -> list[InactiveClient]:
+    """List by name the clients for whom nothing has been sent for `INACTIVITY_PERIOD`."""
+    now = get_now()
+    last_sent_on = select_last_sent_date(User.id)
+    cutoff_date = select_local_date(now, User.timezone) - INACTIVITY_PERIOD.days
+    rows = await session.execute(
+        select(
+            User.id.label("client_id"),
+            User.name.label("client_name"),
+            last_sent_on.label("last_sent_on"),
+        )
+        .where(
+            is_active_client_of(member),
+            User.created_at <= now - INACTIVITY_PERIOD,
+            func.coalesce(last_sent_on <= cutoff_date, true()),
+        )
+        .order_by(User.folded_name, User.id)
+        .limit(limit)
+    )
+    return [InactiveClient.model_validate(row) for row in rows]
