@@ -11,8 +11,22 @@ const TEXT_PAIRS = [
     ['foreground', 'secondary', 'muted', 'accent', 'activeTab', 'danger', 'success', 'warning'],
     ['background', 'surface'],
   ),
-  ...combineTokens(['foreground', 'secondary'], ['subtle', 'neutral', ...TOKENS.filter((token) => token.endsWith('Tint') && !token.startsWith('on'))]),
-  ...combineTokens(['onFill'], ['accentFill', 'dangerFill', ...TOKENS.filter((token) => /^status|^event|Gradient/.test(token))]),
+  ...combineTokens(
+    ['foreground', 'secondary'],
+    [
+      'subtle',
+      'neutral',
+      ...TOKENS.filter((token) => token.endsWith('Tint') && !token.startsWith('on')),
+    ],
+  ),
+  ...combineTokens(
+    ['onFill'],
+    [
+      'accentFill',
+      'dangerFill',
+      ...TOKENS.filter((token) => /^status|^event|Gradient/.test(token)),
+    ],
+  ),
   ...Object.values(TONE_COLORS),
   ...AVATAR_COLORS,
 ];
@@ -21,7 +35,9 @@ const TEXT_PAIRS = [
 function computeLuminance(hexColor: string): number {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(hexColor.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
-    return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
   }, 0);
 }
 
@@ -36,7 +52,9 @@ test('the contrast formula gives the published ratio of #767676 on white', () =>
 
 describe.each(Object.entries(THEME_COLORS))('%s theme', (_name, colors) => {
   test('every text token reaches 4.5:1 on its backgrounds', () => {
-    const failingPairs = TEXT_PAIRS.filter(({ text, background }) => computeContrast(colors[text], colors[background]) < 4.5);
+    const failingPairs = TEXT_PAIRS.filter(
+      ({ text, background }) => computeContrast(colors[text], colors[background]) < 4.5,
+    );
 
     expect(failingPairs).toEqual([]);
   });

@@ -27,7 +27,9 @@ export function AnnouncementBanner({ announcements }: { announcements: Announcem
         className="flex-1 flex-row items-center gap-2 active:opacity-60"
       >
         <BannerText text={newest.text} />
-        {others.length > 0 && <Text className="text-sm font-bold text-accent">+{others.length}</Text>}
+        {others.length > 0 && (
+          <Text className="text-sm font-bold text-accent">+{others.length}</Text>
+        )}
       </Pressable>
       <IconButton
         label="Dismiss announcement"

@@ -6,7 +6,10 @@ import { Card } from '@/components/shared/layout/Card';
 import { requestConfirmation } from '@/lib/core/confirmation';
 import { useIsOnline } from '@/lib/core/network';
 import { formatPeriod } from '@/lib/features/announcements/formatting';
-import { useEndAnnouncementMutation, type Announcement } from '@/lib/features/announcements/queries';
+import {
+  useEndAnnouncementMutation,
+  type Announcement,
+} from '@/lib/features/announcements/queries';
 
 const STATE_BADGES = {
   scheduled: { label: 'Scheduled', icon: 'time', tone: 'info' },

@@ -13,7 +13,13 @@ interface ClientFieldProps<Values extends FieldValues, Output> extends FieldProp
 }
 
 /** The value is the id of one of the user's clients. */
-export function ClientField<Values extends FieldValues, Output>({ control, name, label, hint, onChange }: ClientFieldProps<Values, Output>) {
+export function ClientField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  onChange,
+}: ClientFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   const clientQuery = useClientQuery(field.value);
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -22,7 +22,12 @@ export function ClientPickerSheet({ onSelect, onClose }: ClientPickerSheetProps)
 
   return (
     <BottomSheet isVisible title="Choose a client" onClose={onClose}>
-      <SearchField placeholder="Search clients" value={searchText} onChangeText={setSearchText} className="" />
+      <SearchField
+        placeholder="Search clients"
+        value={searchText}
+        onChangeText={setSearchText}
+        className=""
+      />
       <View className="min-h-64">
         <QueryBoundary query={clientsQuery} skeleton={<ActivityIndicator aria-label="Loading" />}>
           {({ pages }) => {

@@ -9,6 +9,9 @@ test.each([
   expect(optionalLinkSchema.parse(text)).toBe(expected);
 });
 
-test.each(['javascript:alert(1)', 'ftp://example.com', 'not a link', 'https://'])('the typed link "%s" is refused', (text) => {
-  expect(optionalLinkSchema.safeParse(text).success).toBe(false);
-});
+test.each(['javascript:alert(1)', 'ftp://example.com', 'not a link', 'https://'])(
+  'the typed link "%s" is refused',
+  (text) => {
+    expect(optionalLinkSchema.safeParse(text).success).toBe(false);
+  },
+);

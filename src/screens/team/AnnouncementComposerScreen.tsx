@@ -42,7 +42,14 @@ export function AnnouncementComposerScreen(): ReactElement {
       }}
     >
       <View className="gap-1.5">
-        <TextField control={form.control} name="text" label="Text" placeholder="What should everyone know?" multiline autoFocus />
+        <TextField
+          control={form.control}
+          name="text"
+          label="Text"
+          placeholder="What should everyone know?"
+          multiline
+          autoFocus
+        />
         <Text
           className={clsx(
             'text-right text-sm',
@@ -63,7 +70,13 @@ export function AnnouncementComposerScreen(): ReactElement {
         minimumDate={now}
         isClearable
       />
-      <DateField control={form.control} name="endDate" label="End date" hint="It shows until the end of this day." minimumDate={now} />
+      <DateField
+        control={form.control}
+        name="endDate"
+        label="End date"
+        hint="It shows until the end of this day."
+        minimumDate={now}
+      />
     </FormScreen>
   );
 }

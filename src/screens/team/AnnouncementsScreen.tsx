@@ -19,7 +19,9 @@ export function AnnouncementsScreen(): ReactElement {
       <PaginatedList
         query={announcementsQuery}
         renderItem={({ item }) => <AnnouncementCard announcement={item} />}
-        empty={<EmptyState icon="megaphone-outline" message="No announcements yet. Tap + to post one." />}
+        empty={
+          <EmptyState icon="megaphone-outline" message="No announcements yet. Tap + to post one." />
+        }
         hasFloatingAction
       />
       <FloatingActionButton

@@ -1,7 +1,12 @@
 import { announcementFormSchema } from './form';
 
 function parseForm(values: object) {
-  return announcementFormSchema.safeParse({ text: 'Workshop', startsAt: null, endDate: '2099-03-31', ...values });
+  return announcementFormSchema.safeParse({
+    text: 'Workshop',
+    startsAt: null,
+    endDate: '2099-03-31',
+    ...values,
+  });
 }
 
 test.each([
@@ -12,7 +17,9 @@ test.each([
 });
 
 test('the whole of the end date is included', () => {
-  expect(parseForm({ endDate: '2099-03-31' }).data?.endsAt).toBe(new Date(2099, 3, 1).toISOString());
+  expect(parseForm({ endDate: '2099-03-31' }).data?.endsAt).toBe(
+    new Date(2099, 3, 1).toISOString(),
+  );
 });
 
 test('an end date before the start is refused', () => {

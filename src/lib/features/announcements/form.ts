@@ -34,7 +34,10 @@ export const announcementFormSchema = z
     path: ['endDate'],
     error: 'Choose today or a later date',
   })
-  .transform(({ endDate, ...fields }) => ({ ...fields, endsAt: getEndOfDate(endDate).toISOString() }));
+  .transform(({ endDate, ...fields }) => ({
+    ...fields,
+    endsAt: getEndOfDate(endDate).toISOString(),
+  }));
 
 /** The midnight that follows `date`, so that its whole day is included. */
 function getEndOfDate(date: string): Date {
@@ -42,5 +45,9 @@ function getEndOfDate(date: string): Date {
 }
 
 export function createAnnouncementDefaults(): z.input<typeof announcementFormSchema> {
-  return { text: '', startsAt: null, endDate: formatIsoDate(addDays(new Date(), DEFAULT_DURATION_DAYS)) };
+  return {
+    text: '',
+    startsAt: null,
+    endDate: formatIsoDate(addDays(new Date(), DEFAULT_DURATION_DAYS)),
+  };
 }

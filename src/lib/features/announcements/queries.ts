@@ -18,7 +18,8 @@ const LIST_REFETCH_INTERVAL_MS = 60_000;
 export function useAnnouncementListQuery() {
   return useInfiniteQuery({
     queryKey: ANNOUNCEMENTS_QUERY_KEY,
-    queryFn: ({ pageParam: cursor, signal }) => api.get('/announcements', { query: { cursor, limit: 20 }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get('/announcements', { query: { cursor, limit: 20 }, signal }),
     ...pageParamOptions,
     refetchInterval: LIST_REFETCH_INTERVAL_MS,
   });
@@ -36,7 +37,9 @@ export function useEndAnnouncementMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (announcementId: string) =>
-      api.post('/announcements/{announcement_id}/end', { path: { announcement_id: announcementId } }),
+      api.post('/announcements/{announcement_id}/end', {
+        path: { announcement_id: announcementId },
+      }),
     onSuccess: () => refreshQueries(queryClient, ANNOUNCEMENTS_QUERY_KEY),
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });

@@ -11,5 +11,7 @@ export function useAnnouncementSync(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => void useAnnouncementDismissalStore.persist.rehydrate(), []);
-  useRealtimeEvent('announcement.updated', () => refreshQueries(queryClient, ANNOUNCEMENTS_QUERY_KEY));
+  useRealtimeEvent('announcement.updated', () =>
+    refreshQueries(queryClient, ANNOUNCEMENTS_QUERY_KEY),
+  );
 }

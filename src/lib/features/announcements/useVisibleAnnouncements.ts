@@ -5,7 +5,10 @@ import { useAnnouncementDismissalStore } from '@/stores/announcementDismissalSto
 import type { Announcement } from './queries';
 
 /** Omits those that `userId` has dismissed, and those that have ended since they were cached. */
-export function useVisibleAnnouncements(announcements: Announcement[], userId: string): Announcement[] {
+export function useVisibleAnnouncements(
+  announcements: Announcement[],
+  userId: string,
+): Announcement[] {
   const now = useCurrentTime(getServerTime);
   const dismissals = useAnnouncementDismissalStore((state) => state.dismissals);
   if (!dismissals) return [];
@@ -13,5 +16,7 @@ export function useVisibleAnnouncements(announcements: Announcement[], userId: s
   const dismissedIds = dismissals
     .filter((dismissal) => dismissal.userId === userId)
     .map((dismissal) => dismissal.announcementId);
-  return announcements.filter(({ id, endsAt }) => now < new Date(endsAt) && !dismissedIds.includes(id));
+  return announcements.filter(
+    ({ id, endsAt }) => now < new Date(endsAt) && !dismissedIds.includes(id),
+  );
 }

@@ -41,7 +41,9 @@ export function groupAttentionItems(response: Schema<'AttentionItems'>): Attenti
         kind: 'inactive',
         id: clientId,
         clientName,
-        description: lastSentOn ? `Nothing sent since ${formatDate(lastSentOn)}` : 'Nothing sent yet',
+        description: lastSentOn
+          ? `Nothing sent since ${formatDate(lastSentOn)}`
+          : 'Nothing sent yet',
       })),
     },
   ];

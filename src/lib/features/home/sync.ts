@@ -3,11 +3,11 @@ import { useEffect, useMemo } from 'react';
 
 import { refreshQueries } from '@/lib/core/queryClient';
 import { useIsRealtimeConnected, useRealtimeEvent } from '@/lib/core/realtime';
+import { throttleTask } from '@/lib/core/throttle';
 import { CLIENTS_QUERY_KEY } from '@/lib/features/clients/queries';
 import { useCurrentUser } from '@/stores/sessionStore';
 
 import { HOME_QUERY_KEY } from './queries';
-import { throttleTask } from './throttle';
 
 // An admin receives the events of every client, which can be many a second.
 const REFRESH_INTERVAL_MS = 1000;
@@ -19,7 +19,9 @@ export function useHomeSync(): void {
 
   const { schedule: scheduleRefresh, cancel } = useMemo(() => {
     const refreshSummaries = () =>
-      Promise.all([HOME_QUERY_KEY, CLIENTS_QUERY_KEY].map((key) => refreshQueries(queryClient, key)));
+      Promise.all(
+        [HOME_QUERY_KEY, CLIENTS_QUERY_KEY].map((key) => refreshQueries(queryClient, key)),
+      );
     return throttleTask(refreshSummaries, REFRESH_INTERVAL_MS);
   }, [queryClient]);
   useEffect(() => cancel, [cancel]);
