@@ -12,6 +12,8 @@ export interface TestAccount extends CurrentUser {
   api: ApiClient;
 }
 
+export type Credentials = Pick<TestAccount, 'email' | 'password'>;
+
 type AccountFields = Partial<Pick<CurrentUser, 'name' | 'role' | 'teamType' | 'region'>>;
 
 const serverClient = create({
@@ -63,6 +65,10 @@ export async function createClientWithRecruiter() {
   const client = await createAccount({ name: 'Maya Chen' });
   const recruiter = await createTeamMember(client, { name: 'Priya Nair' });
   return { client, recruiter };
+}
+
+export function createSession({ email, password }: Credentials): Promise<Schema<'SessionTokens'>> {
+  return directAnonymousApi.post('/auth/login', { body: { email, password } });
 }
 
 export function endAssignment(client: TestAccount, member: TestAccount): Promise<void> {

@@ -6,7 +6,6 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/App';
-import { setAppConfig } from '@/lib/core/config';
 import { QUERY_CACHE_STORAGE_KEY } from '@/lib/core/queryPersistence';
 import { useConnectionStore } from '@/lib/core/realtime';
 import { addListener } from '@/lib/device/listeners';
@@ -15,7 +14,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
 
 import { createFakeServices, type FakeServices } from '../../dev/fakes';
-import { API_URL, directAnonymousApi, type TestAccount } from './accounts';
+import { createSession, type TestAccount } from './accounts';
 import { TestNetwork } from './network';
 
 type RouteParams = ReactNavigation.RootParamList;
@@ -30,12 +29,6 @@ interface LaunchOptions {
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 configure({ asyncUtilTimeout: 20_000 });
-
-setAppConfig({
-  apiUrl: API_URL,
-  privacyPolicyUrl: 'https://example.com/privacy',
-  supportEmail: 'support@example.com',
-});
 
 // The cache's garbage collection timers would keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
@@ -64,9 +57,7 @@ export async function launchApp(options: LaunchOptions = {}): Promise<TestApp> {
   await resetStores();
 
   if (account) {
-    const { email, password } = account;
-    const session = await directAnonymousApi.post('/auth/login', { body: { email, password } });
-    await writeStoredSession(services.secureStorage, session);
+    await writeStoredSession(services.secureStorage, await createSession(account));
     useDeviceSettingsStore.setState({ lastUserId: account.id });
   }
 
@@ -124,7 +115,11 @@ export class TestApp {
   }
 
   getCurrentRoute() {
-    return navigationRef.getCurrentRoute();
+    return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  }
+
+  async waitForRoute(name: string): Promise<void> {
+    await waitFor(() => expect(this.getCurrentRoute()?.name).toBe(name));
   }
 
   /** Resolves once the socket is subscribed and the refetch that follows has finished. */

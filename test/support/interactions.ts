@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { TestAccount } from './accounts';
+import type { Credentials } from './accounts';
 
 /** Waits until the button is on screen and enabled, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -24,7 +24,7 @@ export async function openTab(routeName: string): Promise<void> {
 }
 
 /** Submits the Sign In screen, which must be open. */
-export async function submitSignIn({ email, password }: Pick<TestAccount, 'email' | 'password'>) {
+export async function submitSignIn({ email, password }: Credentials) {
   await enterText('Email', email);
   await enterText('Password', password);
   await pressButton('Sign In');

@@ -1,6 +1,9 @@
 import { AxiosError, type AxiosResponse, getAdapter, type InternalAxiosRequestConfig } from 'axios';
 
 import { httpClient } from '@/lib/api/http';
+import { setAppConfig } from '@/lib/core/config';
+
+import { API_URL } from './accounts';
 
 /** `send` forwards the request to the server. */
 type Interceptor = (send: () => Promise<AxiosResponse>) => Promise<AxiosResponse>;
@@ -20,6 +23,11 @@ export class TestNetwork {
   private readonly interceptors = new Map<RegExp, Interceptor>();
 
   constructor() {
+    setAppConfig({
+      apiUrl: API_URL,
+      privacyPolicyUrl: 'https://example.com/privacy',
+      supportEmail: 'support@example.com',
+    });
     httpClient.defaults.proxy = false;
     httpClient.defaults.adapter = (request) => this.handleRequest(request);
   }
