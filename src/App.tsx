@@ -16,6 +16,7 @@ import { useSessionLifecycle } from '@/lib/features/auth/sessionLifecycle';
 import { RootNavigation } from '@/navigation/RootNavigation';
 import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
 import { useSessionStore } from '@/stores/sessionStore';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 
 export function App({ services }: { services: DeviceServices }): ReactElement {
   const theme = useDeviceSettingsStore((settings) => settings.theme);
@@ -37,9 +38,11 @@ export function App({ services }: { services: DeviceServices }): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <CrashBoundary>
-              <SessionScope />
-            </CrashBoundary>
+            <ThemeProvider>
+              <CrashBoundary>
+                <SessionScope />
+              </CrashBoundary>
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
