@@ -1,0 +1,57 @@
+import { useWatch } from 'react-hook-form';
+
+import { DateField } from '@/components/shared/forms/DateField';
+import { TextField } from '@/components/shared/forms/TextField';
+import type { ApplicationForm } from '@/lib/features/applications/form';
+
+import { ConfirmationField } from './ConfirmationField';
+import { DocumentVersionField } from './DocumentVersionField';
+
+interface OptionalFieldsProps {
+  control: ApplicationForm['control'];
+  isNew: boolean;
+}
+
+export function OptionalFields({ control, isNew }: OptionalFieldsProps) {
+  const [clientId, status] = useWatch({ control, name: ['clientId', 'status'] });
+  const isPlanned = status === 'planned';
+
+  return (
+    <>
+      {!isPlanned && (
+        <DateField
+          control={control}
+          name="appliedAt"
+          label="Applied on"
+          placeholder={isNew ? 'Today' : 'Not set'}
+          isClearable={isNew}
+        />
+      )}
+      {clientId !== '' && (
+        <>
+          <DocumentVersionField
+            control={control}
+            kind="resume"
+            placeholder={isNew || isPlanned ? 'Latest version' : 'None'}
+          />
+          <DocumentVersionField control={control} kind="cover_letter" placeholder="None" />
+        </>
+      )}
+      {!isPlanned && <ConfirmationField control={control} />}
+      <TextField
+        control={control}
+        name="salaryNote"
+        label="Salary note"
+        placeholder="The range, and what to ask for"
+        returnKeyType="done"
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label="Notes"
+        placeholder="The client sees these"
+        multiline
+      />
+    </>
+  );
+}
