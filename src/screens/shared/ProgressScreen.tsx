@@ -1,0 +1,40 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import { FunnelCard } from '@/components/progress/FunnelCard';
+import { ResumeResultsCard } from '@/components/progress/ResumeResultsCard';
+import { WeeklyCard } from '@/components/progress/WeeklyCard';
+import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
+import { ScrollContent } from '@/components/shared/layout/ScrollContent';
+import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
+import type { ApplicationFilters } from '@/lib/features/applications/types';
+import { useProgressQuery } from '@/lib/features/progress/queries';
+
+export function ProgressScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactElement {
+  const { clientId } = route.params;
+  const navigation = useNavigation();
+  const progressQuery = useProgressQuery(clientId);
+
+  function openList(title: string, filters: ApplicationFilters): void {
+    navigation.navigate('ApplicationList', { clientId, title, filters });
+  }
+
+  return (
+    <ScreenLayout title="Progress">
+      <QueryBoundary query={progressQuery}>
+        {(report) => (
+          <ScrollContent onRefresh={progressQuery.refetch}>
+            <WeeklyCard report={report} onOpenList={openList} />
+            <FunnelCard report={report} onOpenList={openList} />
+            <ResumeResultsCard report={report} onOpenList={openList} />
+            <Text className="px-6 text-sm text-muted">
+              These figures grow as the team sends applications. Imported history isn’t counted. Tap
+              a figure to see the applications behind it.
+            </Text>
+          </ScrollContent>
+        )}
+      </QueryBoundary>
+    </ScreenLayout>
+  );
+}

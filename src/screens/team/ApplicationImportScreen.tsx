@@ -1,0 +1,44 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { TextButton } from '@/components/shared/buttons/TextButton';
+import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
+import { EmptyState } from '@/components/shared/states/EmptyState';
+import { ImportPreview } from '@/components/spreadsheets/ImportPreview';
+import { formatCount } from '@/lib/core/formatting/text';
+import { showSuccessToast } from '@/lib/core/toast';
+import { useImportFile } from '@/lib/features/spreadsheets/useImportFile';
+
+export function ApplicationImportScreen({
+  route,
+}: StaticScreenProps<{ clientId: string }>): ReactElement {
+  const navigation = useNavigation();
+  const { file, pickFile } = useImportFile();
+
+  return (
+    <ScreenLayout
+      title="Import"
+      subtitle={file?.name}
+      actions={file && <TextButton label="Change file" onPress={pickFile} />}
+    >
+      {file ? (
+        <ImportPreview
+          key={file.uri}
+          clientId={route.params.clientId}
+          file={file}
+          onPickFile={pickFile}
+          onImported={({ added }) => {
+            showSuccessToast(`${formatCount(added.length, 'application')} added`);
+            navigation.goBack();
+          }}
+        />
+      ) : (
+        <EmptyState
+          icon="cloud-upload-outline"
+          message="Bring in earlier applications from LinkedIn, Simplify, Teal, Huntr, JobSync or any CSV or Excel sheet. You’ll see a preview first."
+          action={{ label: 'Choose a file', onPress: pickFile }}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
