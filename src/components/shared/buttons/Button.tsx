@@ -18,8 +18,6 @@ interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   size?: 'large' | 'small';
   isLoading?: boolean;
-  /** Replaces `label` for screen readers where several buttons share a label. */
-  accessibilityLabel?: string;
   className?: string;
 }
 

@@ -10,8 +10,6 @@ import type { Action } from './action';
 interface TextButtonProps extends Action {
   color?: ColorToken;
   role?: 'button' | 'link';
-  /** Replaces `label` for screen readers where several buttons share a label. */
-  accessibilityLabel?: string;
   className?: string;
 }
 

@@ -12,6 +12,7 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
   className?: string;
 }
 
@@ -19,6 +20,7 @@ export function SearchField({
   placeholder,
   value,
   onChangeText,
+  onFocusChange,
   className = 'mx-4',
 }: SearchFieldProps) {
   const colors = useThemeColors();
@@ -38,6 +40,8 @@ export function SearchField({
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

@@ -55,7 +55,7 @@ export function Hero({ gradient, overline, title, description, action, onPress }
         {action && (
           <Pressable
             role="button"
-            aria-label={action.label}
+            aria-label={action.accessibilityLabel ?? action.label}
             disabled={action.disabled}
             onPress={() => action.onPress()}
             className={clsx(

@@ -9,6 +9,8 @@ const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 py-2.5';
 interface ListRowProps {
   label: string;
   description?: string;
+  /** Truncates `label` and `description`, which otherwise wrap. */
+  numberOfLines?: number;
   value?: string;
   icon?: IconName;
   /** Shown in the position of `icon`, such as an avatar. */
@@ -24,6 +26,7 @@ interface ListRowProps {
 export function ListRow({
   label,
   description,
+  numberOfLines,
   value,
   icon,
   leading,
@@ -37,10 +40,10 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accent'} />}
       <View className="flex-1">
-        <Text className={clsx('text-base', isDestructive ? 'text-danger' : 'text-foreground')}>
+        <Text numberOfLines={numberOfLines} className={clsx('text-base', isDestructive ? 'text-danger' : 'text-foreground')}>
           {label}
         </Text>
-        {description ? <Text className="text-sm text-muted">{description}</Text> : null}
+        {description ? <Text numberOfLines={numberOfLines} className="text-sm text-muted">{description}</Text> : null}
       </View>
       {value ? <Text className="max-w-[45%] text-right text-sm text-muted">{value}</Text> : null}
       {trailing}

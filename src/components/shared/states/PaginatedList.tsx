@@ -14,7 +14,7 @@ interface PaginatedListProps<Item> {
   renderItem: ListRenderItem<Item>;
   /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactNode;
-  /** Refetches the header's data on a pull, together with `query`. */
+  /** Refetches the header's data on a pull or a retry, together with `query`. */
   onRefresh?: () => Promise<unknown>;
   empty: ReactElement;
   hasFloatingAction?: boolean;
@@ -29,9 +29,10 @@ export function PaginatedList<Item extends { id: string }>({
   empty,
   hasFloatingAction = false,
 }: PaginatedListProps<Item>) {
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const refetch = () => Promise.all([query.refetch(), onRefresh?.()]);
+  const refreshControl = useRefreshControl(refetch);
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
-  const { data } = query;
+  const { data, error, fetchStatus } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
 
   function loadNextPage(): void {
@@ -45,7 +46,7 @@ export function PaginatedList<Item extends { id: string }>({
       keyExtractor={getItemId}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header ? <View className="gap-3 py-3">{header}</View> : <RowSeparator />}
-      ListEmptyComponent={data ? empty : <QueryFallback query={query} skeleton={<Skeleton />} />}
+      ListEmptyComponent={data ? empty : <QueryFallback query={{ error, fetchStatus, refetch }} skeleton={<Skeleton />} />}
       ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

@@ -1,4 +1,6 @@
+import { formatDayWithWeekday, formatTime } from '@/lib/core/formatting/dates';
 import { formatCount, formatNumber, joinDetails } from '@/lib/core/formatting/text';
+import { EVENT_TYPES } from '@/lib/features/schedule/eventTypes';
 
 import type { ClientSummary } from './queries';
 
@@ -10,4 +12,11 @@ export function formatClientActivity(client: ClientSummary): string {
     client.interviewCount > 0 && formatCount(client.interviewCount, 'interview'),
     client.offerCount > 0 && formatCount(client.offerCount, 'offer'),
   );
+}
+
+/** "Today, 10:30 · Mock interview" */
+export function formatNextEvent({ nextEvent }: ClientSummary, now: Date): string {
+  if (!nextEvent) return 'Nothing booked';
+  const { start, type } = nextEvent;
+  return joinDetails(`${formatDayWithWeekday(start, now)}, ${formatTime(start)}`, EVENT_TYPES[type].label);
 }

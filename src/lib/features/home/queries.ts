@@ -4,6 +4,8 @@ import { api } from '@/lib/api/client';
 import type { Schema } from '@/lib/api/types';
 import { getServerTime } from '@/lib/core/serverClock';
 
+import { groupAttentionItems } from './attention';
+
 export type ClientHome = Schema<'ClientHome'>;
 export type TeamHome = Schema<'TeamHome'>;
 
@@ -38,10 +40,11 @@ export function useTeamHomeQuery() {
   });
 }
 
-export function useAttentionItemsQuery() {
+export function useAttentionGroupsQuery() {
   return useQuery({
     queryKey: [...HOME_QUERY_KEY, 'attention'],
     queryFn: ({ signal }) =>
       api.get('/attention-items', { query: { limit: MAX_ATTENTION_ITEM_COUNT }, signal }),
+    select: groupAttentionItems,
   });
 }
