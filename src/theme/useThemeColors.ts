@@ -1,9 +1,9 @@
-import { useColorScheme } from 'nativewind';
+import { use } from 'react';
 
-import { THEME_COLORS, type ThemeColors } from './colors';
+import type { ThemeColors } from './colors';
+import { ThemeColorsContext } from './ThemeProvider';
 
 /** Returns the current theme's colours, for props and libraries that take no class name. */
 export function useThemeColors(): ThemeColors {
-  const { colorScheme } = useColorScheme();
-  return THEME_COLORS[colorScheme ?? 'light'];
+  return use(ThemeColorsContext);
 }

@@ -4,18 +4,12 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Announcement } from '@/lib/features/announcements/queries';
 import type { ClientHome } from '@/lib/features/home/queries';
 
-import { createAccount, createClientWithRecruiter, endAssignment, type TestAccount } from '../support/accounts';
+import { createAccount, createClientWithRecruiter, endAssignment } from '../support/accounts';
 import { launchApp } from '../support/app';
+import { createApplication } from '../support/applications';
 import { enterText, pressButton, submitSignIn } from '../support/interactions';
 
 const JOIN_URL = 'https://meet.example.com/maya';
-
-function createApplication(recruiter: TestAccount, client: TestAccount, fields: object) {
-  return recruiter.api.post('/clients/{client_id}/applications', {
-    path: { client_id: client.id },
-    body: { company: 'Fernway', roleTitle: 'Designer', ...fields },
-  });
-}
 
 describe('Home', () => {
   async function launchAndBookMeeting() {
@@ -24,7 +18,12 @@ describe('Home', () => {
     await app.waitForSync();
     await recruiter.api.post('/clients/{client_id}/events', {
       path: { client_id: client.id },
-      body: { type: 'meeting', title: 'Weekly call', start: addMinutes(new Date(), 30).toISOString(), joinUrl: JOIN_URL },
+      body: {
+        type: 'meeting',
+        title: 'Weekly call',
+        start: addMinutes(new Date(), 30).toISOString(),
+        joinUrl: JOIN_URL,
+      },
     });
     return app;
   }
@@ -57,13 +56,23 @@ describe('Home', () => {
     await screen.findByText('1 application sent this week');
     await pressButton(/Screening/);
 
-    expect(app.getCurrentRoute()).toMatchObject({ name: 'Applications', params: { status: 'screening' } });
+    expect(app.getCurrentRoute()).toMatchObject({
+      name: 'Applications',
+      params: { status: 'screening' },
+    });
   });
 });
 
 describe('announcement banner', () => {
   function buildAnnouncement(text: string, endsAt = '2099-01-01T00:00:00Z'): Announcement {
-    return { id: text, text, startsAt: '2020-01-01T00:00:00Z', endsAt, createdBy: '', state: 'active' };
+    return {
+      id: text,
+      text,
+      startsAt: '2020-01-01T00:00:00Z',
+      endsAt,
+      createdBy: '',
+      state: 'active',
+    };
   }
 
   // A real announcement would reach the users of every test that shares the server.
@@ -91,7 +100,10 @@ describe('announcement banner', () => {
   });
 
   test('an announcement that ended after it was fetched is skipped', async () => {
-    const announcements = [buildAnnouncement('Ended', '2020-01-02T00:00:00Z'), buildAnnouncement('Active')];
+    const announcements = [
+      buildAnnouncement('Ended', '2020-01-02T00:00:00Z'),
+      buildAnnouncement('Active'),
+    ];
 
     await launchWithHome(() => ({ announcements }));
 
@@ -100,7 +112,10 @@ describe('announcement banner', () => {
 
   test('a scheduled announcement appears without an event or a refresh', async () => {
     const announcements: Announcement[] = [];
-    const app = await launchWithHome(() => ({ announcements: [...announcements], staleAt: new Date().toISOString() }));
+    const app = await launchWithHome(() => ({
+      announcements: [...announcements],
+      staleAt: new Date().toISOString(),
+    }));
     await app.waitForSync();
 
     announcements.push(buildAnnouncement('Workshop'));
@@ -165,7 +180,12 @@ describe('announcement composer', () => {
 describe('Team Home', () => {
   test('an approval appears under Needs attention and opens the application', async () => {
     const { client, recruiter } = await createClientWithRecruiter();
-    const application = await createApplication(recruiter, client, { requestApproval: true });
+    const application = await createApplication(recruiter, client, {
+      company: 'Fernway',
+      roleTitle: 'Designer',
+      status: 'planned',
+      requestApproval: true,
+    });
     const app = await launchApp({ account: recruiter });
     await app.waitForSync();
 

@@ -16,7 +16,10 @@ export function AttentionCard({ attentionItems }: { attentionItems: Schema<'Atte
 
   const seeAllAction = { label: 'See all', onPress: () => navigation.navigate('NeedsAttention') };
   return (
-    <Card title="Needs attention" action={items.length > VISIBLE_ITEM_COUNT ? seeAllAction : undefined}>
+    <Card
+      title="Needs attention"
+      action={items.length > VISIBLE_ITEM_COUNT ? seeAllAction : undefined}
+    >
       <View className="-my-2">
         {items.slice(0, VISIBLE_ITEM_COUNT).map((item) => (
           <AttentionRow key={item.id} item={item} />

@@ -12,14 +12,26 @@ export function GoalsCard({ goals }: { goals: Goal[] }) {
 
   if (goals.length === 0) {
     return (
-      <Card title="Goals" action={{ label: 'Set a goal', disabled: !isOnline, onPress: () => navigation.navigate('GoalForm', {}) }}>
-        <Text className="text-sm text-muted">Give yourself a target, such as five coffee chats this month.</Text>
+      <Card
+        title="Goals"
+        action={{
+          label: 'Set a goal',
+          disabled: !isOnline,
+          onPress: () => navigation.navigate('GoalForm', {}),
+        }}
+      >
+        <Text className="text-sm text-muted">
+          Give yourself a target, such as five coffee chats this month.
+        </Text>
       </Card>
     );
   }
 
   return (
-    <Card title="Goals" action={{ label: 'Planner', onPress: () => navigation.navigate('Planner') }}>
+    <Card
+      title="Goals"
+      action={{ label: 'Planner', onPress: () => navigation.navigate('Planner') }}
+    >
       <View className="gap-3">
         {goals.map((goal) => (
           <GoalProgress key={goal.id} goal={goal} />

@@ -21,11 +21,17 @@ export function HomeSections({ home, clientId }: { home: ClientHome; clientId: s
       {!home.hasPreferences && <PreferencesPromptCard clientId={clientId} />}
       <ApplicationCountsCard
         counts={home.applicationCounts}
-        onSelect={(status) => navigate('ClientTabs', { screen: 'Applications', params: { status } })}
+        onSelect={(status) =>
+          navigate('ClientTabs', { screen: 'Applications', params: { status } })
+        }
       />
       <ShortcutGrid
         shortcuts={[
-          { label: 'Documents', icon: 'document-text', onPress: () => navigate('Documents', { clientId }) },
+          {
+            label: 'Documents',
+            icon: 'document-text',
+            onPress: () => navigate('Documents', { clientId }),
+          },
           { label: 'Meetings', icon: 'videocam', onPress: () => navigate('Meetings', {}) },
           { label: 'Planner', icon: 'checkbox', onPress: () => navigate('Planner') },
         ]}

@@ -36,7 +36,9 @@ export function NextMeetingHero({ meeting }: { meeting: ScheduleEvent | null }) 
       overline={formatMeetingCountdown(meeting.start, now)}
       title={meeting.title}
       description={hostName ? `${time}\nwith ${hostName}` : time}
-      action={joinUrl ? { label: 'Join', icon: 'videocam', onPress: () => openLink(joinUrl) } : undefined}
+      action={
+        joinUrl ? { label: 'Join', icon: 'videocam', onPress: () => openLink(joinUrl) } : undefined
+      }
       onPress={() => navigation.navigate('EventDetail', { eventId })}
     />
   );

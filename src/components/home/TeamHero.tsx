@@ -4,7 +4,10 @@ import { Hero } from '@/components/shared/layout/Hero';
 import { formatTime } from '@/lib/core/formatting/dates';
 import { formatCount } from '@/lib/core/formatting/text';
 import { useIsOnline } from '@/lib/core/network';
-import { useCurrentAttendanceQuery, type AttendanceRecord } from '@/lib/features/attendance/queries';
+import {
+  useCurrentAttendanceQuery,
+  type AttendanceRecord,
+} from '@/lib/features/attendance/queries';
 import type { TeamHome } from '@/lib/features/home/queries';
 
 function describeAttendance(record: AttendanceRecord | null): string {

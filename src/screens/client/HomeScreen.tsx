@@ -21,7 +21,10 @@ export function HomeScreen(): ReactElement {
     <ScreenLayout
       leading={<Logo size={40} />}
       title={formatGreeting(user.name, now)}
-      subtitle={homeQuery.data && `${formatCount(homeQuery.data.sentThisWeek, 'application')} sent this week`}
+      subtitle={
+        homeQuery.data &&
+        `${formatCount(homeQuery.data.sentThisWeek, 'application')} sent this week`
+      }
     >
       <QueryBoundary query={homeQuery}>
         {(home) => (

@@ -19,7 +19,9 @@ import { refreshQueries } from '@/lib/core/queryClient';
 import { formatClientActivity } from '@/lib/features/clients/formatting';
 import { useClientQuery } from '@/lib/features/clients/queries';
 
-export function ClientWorkspaceScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactElement {
+export function ClientWorkspaceScreen({
+  route,
+}: StaticScreenProps<{ clientId: string }>): ReactElement {
   const { clientId } = route.params;
   const { navigate } = useNavigation();
   const queryClient = useQueryClient();
@@ -29,14 +31,30 @@ export function ClientWorkspaceScreen({ route }: StaticScreenProps<{ clientId: s
   if (!client) return <ScreenFallback title="Client" query={clientQuery} />;
 
   return (
-    <ScreenLayout title={client.name} subtitle={formatClientActivity(client)} actions={<ExportButton clientId={clientId} />}>
+    <ScreenLayout
+      title={client.name}
+      subtitle={formatClientActivity(client)}
+      actions={<ExportButton clientId={clientId} />}
+    >
       <ScrollContent onRefresh={() => refreshQueries(queryClient)} hasFloatingAction>
         <ClientApplicationsCard clientId={clientId} />
         <ShortcutGrid
           shortcuts={[
-            { label: 'Documents', icon: 'document-text', onPress: () => navigate('Documents', { clientId }) },
-            { label: 'Preferences', icon: 'options', onPress: () => navigate('SearchPreferences', { clientId }) },
-            { label: 'Progress', icon: 'stats-chart', onPress: () => navigate('Progress', { clientId }) },
+            {
+              label: 'Documents',
+              icon: 'document-text',
+              onPress: () => navigate('Documents', { clientId }),
+            },
+            {
+              label: 'Preferences',
+              icon: 'options',
+              onPress: () => navigate('SearchPreferences', { clientId }),
+            },
+            {
+              label: 'Progress',
+              icon: 'stats-chart',
+              onPress: () => navigate('Progress', { clientId }),
+            },
           ]}
         />
         <ClientMeetingsSection clientId={clientId} />
@@ -53,7 +71,11 @@ export function ClientWorkspaceScreen({ route }: StaticScreenProps<{ clientId: s
           />
         </RowGroup>
       </ScrollContent>
-      <FloatingActionButton label="Add application" disabled={!isOnline} onPress={() => navigate('ApplicationForm', { clientId })} />
+      <FloatingActionButton
+        label="Add application"
+        disabled={!isOnline}
+        onPress={() => navigate('ApplicationForm', { clientId })}
+      />
     </ScreenLayout>
   );
 }

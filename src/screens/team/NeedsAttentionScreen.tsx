@@ -18,11 +18,16 @@ export function NeedsAttentionScreen(): ReactElement {
       <QueryBoundary query={groupsQuery}>
         {(groups) => (
           <ScrollContent onRefresh={groupsQuery.refetch}>
-            {groups.length === 0 && <EmptyState icon="checkmark-done-outline" message="You’re all caught up." />}
+            {groups.length === 0 && (
+              <EmptyState icon="checkmark-done-outline" message="You’re all caught up." />
+            )}
             {groups.map(({ title, items }) => (
               <Fragment key={title}>
                 <SectionHeading
-                  title={joinDetails(title, items.length === MAX_ATTENTION_ITEM_COUNT && `first ${items.length}`)}
+                  title={joinDetails(
+                    title,
+                    items.length === MAX_ATTENTION_ITEM_COUNT && `first ${items.length}`,
+                  )}
                 />
                 <RowGroup>
                   {items.map((item) => (

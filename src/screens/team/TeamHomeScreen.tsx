@@ -49,9 +49,17 @@ export function TeamHomeScreen(): ReactElement {
   return (
     <ScreenLayout
       title="Clients"
-      subtitle={home && `${formatNumber(home.clientCount)} ${isAdmin ? 'in total' : 'assigned to you'}`}
+      subtitle={
+        home && `${formatNumber(home.clientCount)} ${isAdmin ? 'in total' : 'assigned to you'}`
+      }
       actions={
-        isAdmin && <IconButton label="Announcements" icon="megaphone-outline" onPress={() => navigation.navigate('Announcements')} />
+        isAdmin && (
+          <IconButton
+            label="Announcements"
+            icon="megaphone-outline"
+            onPress={() => navigation.navigate('Announcements')}
+          />
+        )
       }
     >
       {home && <AnnouncementBanner announcements={home.announcements} />}
@@ -64,7 +72,12 @@ export function TeamHomeScreen(): ReactElement {
           <>
             {/* During a search, the summary would push the results under the keyboard. */}
             {!isSearchFocused && searchText === '' && summary}
-            <SearchField placeholder="Search clients" value={searchText} onChangeText={setSearchText} onFocusChange={setIsSearchFocused} />
+            <SearchField
+              placeholder="Search clients"
+              value={searchText}
+              onChangeText={setSearchText}
+              onFocusChange={setIsSearchFocused}
+            />
           </>
         }
       />

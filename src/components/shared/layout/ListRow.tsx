@@ -40,10 +40,17 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'accent'} />}
       <View className="flex-1">
-        <Text numberOfLines={numberOfLines} className={clsx('text-base', isDestructive ? 'text-danger' : 'text-foreground')}>
+        <Text
+          numberOfLines={numberOfLines}
+          className={clsx('text-base', isDestructive ? 'text-danger' : 'text-foreground')}
+        >
           {label}
         </Text>
-        {description ? <Text numberOfLines={numberOfLines} className="text-sm text-muted">{description}</Text> : null}
+        {description ? (
+          <Text numberOfLines={numberOfLines} className="text-sm text-muted">
+            {description}
+          </Text>
+        ) : null}
       </View>
       {value ? <Text className="max-w-[45%] text-right text-sm text-muted">{value}</Text> : null}
       {trailing}

@@ -46,7 +46,13 @@ export function PaginatedList<Item extends { id: string }>({
       keyExtractor={getItemId}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header ? <View className="gap-3 py-3">{header}</View> : <RowSeparator />}
-      ListEmptyComponent={data ? empty : <QueryFallback query={{ error, fetchStatus, refetch }} skeleton={<Skeleton />} />}
+      ListEmptyComponent={
+        data ? (
+          empty
+        ) : (
+          <QueryFallback query={{ error, fetchStatus, refetch }} skeleton={<Skeleton />} />
+        )
+      }
       ListFooterComponent={<NextPageFooter query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

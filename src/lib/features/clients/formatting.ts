@@ -18,5 +18,8 @@ export function formatClientActivity(client: ClientSummary): string {
 export function formatNextEvent({ nextEvent }: ClientSummary, now: Date): string {
   if (!nextEvent) return 'Nothing booked';
   const { start, type } = nextEvent;
-  return joinDetails(`${formatDayWithWeekday(start, now)}, ${formatTime(start)}`, EVENT_TYPES[type].label);
+  return joinDetails(
+    `${formatDayWithWeekday(start, now)}, ${formatTime(start)}`,
+    EVENT_TYPES[type].label,
+  );
 }
