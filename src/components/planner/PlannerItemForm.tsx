@@ -59,7 +59,7 @@ export function PlannerItemForm<Values extends FieldValues, Output>({
             icon="trash-outline"
             color="danger"
             disabled={!isOnline || deleteMutation.isPending}
-            onPress={() => deleteItem(itemId)}
+            onPress={() => void deleteItem(itemId)}
           />
         )
       }

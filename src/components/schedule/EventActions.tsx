@@ -39,7 +39,7 @@ export function EventActions({ event }: { event: ScheduleEvent }) {
         isDestructive
         trailing={null}
         disabled={isDisabled}
-        onPress={cancelEvent}
+        onPress={() => void cancelEvent()}
       />
     </RowGroup>
   );

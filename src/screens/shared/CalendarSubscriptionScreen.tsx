@@ -59,7 +59,7 @@ export function CalendarSubscriptionScreen(): ReactElement {
                     label="Private calendar link"
                     value={isPending ? pendingValue : url !== null}
                     disabled={!isOnline || isPending}
-                    onChange={setEnabled}
+                    onChange={(isEnabled) => void setEnabled(isEnabled)}
                   />
                 }
               />

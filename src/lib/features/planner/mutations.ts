@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationOptions, useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { api } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/errors';
@@ -87,6 +88,15 @@ export function useGoalCount(goal: Goal): [number, (delta: number) => void] {
       api.post('/goals/{goal_id}/progress', { path: { goal_id: goal.id }, body: { delta } }),
     onError: showError,
   });
-  const count = isPending ? variables.expectedCount : goal.current;
-  return [count, (delta) => mutate({ delta, expectedCount: count + delta })];
+  // A tap can arrive before the render that shows the previous one.
+  const pendingCountRef = useRef<number | null>(null);
+
+  function addToCount(delta: number): void {
+    const expectedCount = Math.max((pendingCountRef.current ?? goal.current) + delta, 0);
+    pendingCountRef.current = expectedCount;
+    // React Query calls this `onSettled` for the last tap only.
+    mutate({ delta, expectedCount }, { onSettled: () => (pendingCountRef.current = null) });
+  }
+
+  return [isPending ? variables.expectedCount : goal.current, addToCount];
 }
