@@ -3,7 +3,7 @@
 import hmac
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -39,18 +39,28 @@ def encode_access_token(settings: Settings, claims: AccessClaims) -> str:
     return jwt.encode(payload, load_signing_key(settings.jwt_secret), ALGORITHM)
 
 
-def decode_access_token(settings: Settings, token: str) -> AccessClaims:
+# An app repeats one token for 15 minutes, and verification is a tenth of a small request's cost.
+@lru_cache(maxsize=4096)
+def verify_signature(secret: SecretStr, token: str) -> tuple[AccessClaims, int]:
+    """Return the claims of `token` and its expiry as a Unix timestamp."""
     try:
         payload = jwt.decode(
             token,
-            load_signing_key(settings.jwt_secret),
+            load_signing_key(secret),
             algorithms=[ALGORITHM],
-            # The issuing host's clock can be ahead of this one's, which puts `iat` in the future.
-            options={"require": ["sub", "sid", "exp"], "verify_iat": False},
+            # The result is cached, so it must not depend on the clock.
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False, "verify_iat": False},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("invalid_token", "Access token is invalid or expired") from error
-    return AccessClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+        raise UnauthorizedError("invalid_token", "Access token is invalid") from error
+    return AccessClaims(UUID(payload["sub"]), UUID(payload["sid"])), payload["exp"]
+
+
+def decode_access_token(settings: Settings, token: str) -> AccessClaims:
+    claims, expires_at = verify_signature(settings.jwt_secret, token)
+    if expires_at <= get_now().timestamp():
+        raise UnauthorizedError("invalid_token", "Access token has expired")
+    return claims
 
 
 def compute_keyed_hash(settings: Settings, purpose: str, value: str) -> str:

@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from importlib import import_module
+from pathlib import Path
 
 ANONYMOUS = frozenset({"anonymous"})
 OTHER_CLIENT = frozenset({"other_client"})
@@ -15,8 +17,7 @@ class Route:
     # The method and the OpenAPI path, such as "GET /applications/{application_id}".
     operation: str
     # `async def setup(context)` creates records of `context.client` and returns their path
-    # parameters. `context` also has recruiter, admin, client_api, recruiter_api, admin_api and
-    # session_factory. `client_id` needs no setup.
+    # parameters. `context` is the `route_context` fixture. `client_id` needs no setup.
     setup: Callable | None = None
     # The httpx arguments of a valid request: json, params, data or files.
     request: dict = field(default_factory=dict)
@@ -26,3 +27,15 @@ class Route:
     allowed: str = "recruiter"
     # Whether the route refuses the client whom the records are about.
     is_staff_only: bool = False
+
+    async def create_path_parameters(self, context):
+        parameters = await self.setup(context) if self.setup else {}
+        return {"client_id": context.client.id, **parameters}
+
+
+def load_routes():
+    return [
+        route
+        for path in sorted(Path(__file__).with_name("entries").glob("*.py"))
+        for route in import_module(f"tests.access.entries.{path.stem}").ROUTES
+    ]

@@ -1,0 +1,18 @@
+"""Generated requests and frames: `python -m pytest fuzz`. Every run uses the same inputs."""
+
+from hypothesis import HealthCheck, Phase, settings
+
+pytest_plugins = ["tests.conftest"]
+
+# Requests change the server's state, so a failure cannot be shrunk by repeating it.
+settings.register_profile(
+    "fuzz",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    max_examples=20,
+    phases=[Phase.generate],
+    suppress_health_check=list(HealthCheck),
+)
+settings.register_profile("thorough", settings.get_profile("fuzz"), max_examples=200)
+settings.load_profile("fuzz")
