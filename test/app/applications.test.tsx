@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import * as labels from '@/lib/features/applications/labels';
 import type { ApplicationSummary } from '@/lib/features/applications/types';
 
 import { createFakeFile } from '../../dev/fakes/files';
@@ -9,6 +10,7 @@ import { changeStatus, createApplication } from '../support/applications';
 import { enterText, openTab, pressButton, setSwitch } from '../support/interactions';
 
 const JOB_URL = 'https://www.linkedin.com/jobs/view/4100000001';
+const LIST_REQUEST = /GET .*\/applications$/;
 
 let client: TestAccount;
 let recruiter: TestAccount;
@@ -94,6 +96,28 @@ describe('list', () => {
     expect(await screen.findByText('No applications match these filters.')).toBeOnTheScreen();
   });
 
+  test('with several pages loaded, a status change costs one request and one row', async () => {
+    const app = await openClientList();
+    const csvRows = Array.from({ length: 60 }, (_, index) => `Employer ${index},Designer,Applied`);
+    await recruiter.api.upload('/clients/{client_id}/application-imports', {
+      path: { client_id: client.id },
+      form: createFileForm('jobs.csv', 'text/csv', ['Company,Role,Status', ...csvRows].join('\n')),
+    });
+    const [, secondRow] = await listStoredApplications();
+    const rowElement = await screen.findByText(secondRow!.company);
+    const requestCount = app.network.countRequests(LIST_REQUEST) + 1;
+    await fireEvent(rowElement, 'endReached');
+    await waitFor(() => expect(app.network.countRequests(LIST_REQUEST)).toBe(requestCount));
+    await app.waitForSync();
+    const renderSpy = jest.spyOn(labels, 'formatFilterDate');
+
+    await changeStatus(recruiter, secondRow!.id, 'offer');
+
+    await screen.findByRole('button', { name: /Employer.*Offer/ });
+    expect(app.network.countRequests(LIST_REQUEST)).toBe(requestCount + 1);
+    expect(renderSpy.mock.calls.map(([{ id }]) => id)).toEqual([secondRow!.id]);
+  });
+
   test('opening the list from a count clears an earlier search', async () => {
     await createApplication(recruiter, client);
     const app = await openClientList();
@@ -171,7 +195,7 @@ describe('detail', () => {
     const app = await launchApp({ account: recruiter });
     await app.navigate('ApplicationDetail', { applicationId: id });
     await pressButton('Change status');
-    await pressButton('Offer');
+    await pressButton(/Offer/);
 
     await pressButton('Undo');
     await pressButton('Undo move');
@@ -185,7 +209,7 @@ describe('detail', () => {
     await app.navigate('Approvals');
 
     await pressButton('Decline Staff Designer at Fernway');
-    await pressButton('The salary is too low');
+    await pressButton(/The salary is too low/);
 
     await screen.findByText(/all caught up/);
     expect(await listStoredApplications()).toMatchObject([
@@ -211,7 +235,7 @@ test('a job goes from proposal through approval to proof', async () => {
   const [{ id: applicationId }] = (await listStoredApplications()) as [ApplicationSummary];
 
   let app = await launchApp({ account: client });
-  await app.navigate('Approvals');
+  await pressButton(/1 job waiting for your approval/);
   await fireEvent.press(await screen.findByLabelText('View job posting'));
   expect(app.services.links.openedUrls).toEqual([JOB_URL]);
   await pressButton('Approve Staff Designer at Fernway');
@@ -226,7 +250,7 @@ test('a job goes from proposal through approval to proof', async () => {
   await app.navigate('ApplicationDetail', { applicationId });
   await pressButton('Mark as applied');
   await pressButton(/Add confirmation/);
-  await pressButton('Choose a PDF');
+  await pressButton(/Choose a PDF/);
   await screen.findByText('Confirmation added');
 
   app = await openClientList();

@@ -14,6 +14,8 @@ from behalfly.core.fields import CalendarDate, bounded_text
 from behalfly.core.pagination import PageParams
 from behalfly.preferences.normalization import fold_text
 
+ReachedStage = Literal["applied", "screening", "interview", "offer"]
+
 
 class ApplicationFilters(PageParams):
     status: ApplicationStatus | None = None
@@ -24,7 +26,7 @@ class ApplicationFilters(PageParams):
     sent_by_team: bool | None = None
     sent_from: CalendarDate | None = None
     sent_to: CalendarDate | None = None
-    reached: Literal["applied", "screening", "interview", "offer"] | None = None
+    reached: ReachedStage | None = None
     resume_id: UUID | None = None
 
 

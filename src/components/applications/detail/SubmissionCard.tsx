@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { Card } from '@/components/shared/layout/Card';
 import { ListRow } from '@/components/shared/layout/ListRow';
 import type { Schema } from '@/lib/api/types';
-import { formatDateTime } from '@/lib/core/formatting/dates';
+import { formatDateTime, formatDay, formatIsoDate } from '@/lib/core/formatting/dates';
 import { joinDetails } from '@/lib/core/formatting/text';
 import type { ApplicationDetail } from '@/lib/features/applications/types';
 import { DOCUMENT_KINDS, type DocumentKind } from '@/lib/features/documents/labels';
@@ -34,9 +34,21 @@ export function SubmissionCard({ application, isStaff }: DetailCardProps) {
   );
 }
 
-function describeSubmission({ status, isImported, submission }: ApplicationDetail): string {
+function describeSubmission({
+  status,
+  appliedAt,
+  isImported,
+  submission,
+}: ApplicationDetail): string {
   const { sentAt, sentBy, resume } = submission;
-  if (sentAt && sentBy) return joinDetails(`Sent by ${sentBy.name}`, formatDateTime(sentAt));
+  if (sentAt && sentBy && appliedAt) {
+    // For a backdated application, `sentAt` is only the time at which it was logged.
+    const isBackdated = appliedAt !== formatIsoDate(sentAt);
+    return joinDetails(
+      `Sent by ${sentBy.name}`,
+      isBackdated ? formatDay(appliedAt) : formatDateTime(sentAt),
+    );
+  }
   if (status === 'planned') {
     return resume ? 'Not sent yet.' : 'Not sent yet. The latest resume will go with it.';
   }

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { FloatingActionButton } from '@/components/shared/buttons/FloatingActionButton';
 import { IconButton } from '@/components/shared/buttons/IconButton';
 import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { PaginatedList } from '@/components/shared/states/PaginatedList';
+import { ExportButton } from '@/components/spreadsheets/ExportButton';
 import { formatNumber, joinDetails } from '@/lib/core/formatting/text';
 import { useIsOnline } from '@/lib/core/network';
 import { getEmptyListMessage } from '@/lib/features/applications/labels';
@@ -62,12 +64,14 @@ export function ApplicationListView({
       title={title ?? 'Applications'}
       subtitle={joinDetails(countLabel, clientQuery.data?.name)}
       actions={
-        <IconButton
-          label="Filter by date"
-          icon="calendar-outline"
-          onPress={() => setIsDateSheetOpen(true)}
-          className="-mr-2"
-        />
+        <View className="-mr-2 flex-row">
+          {title === undefined && <ExportButton clientId={clientId} />}
+          <IconButton
+            label="Filter by date"
+            icon="calendar-outline"
+            onPress={() => setIsDateSheetOpen(true)}
+          />
+        </View>
       }
     >
       <PaginatedList
