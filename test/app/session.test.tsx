@@ -16,6 +16,7 @@ import {
 } from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
 import { enterText, openTab, pressButton, submitSignIn } from '../support/interactions';
+import { sendMessage } from '../support/jobSearch';
 
 let client: TestAccount;
 let recruiter: TestAccount;
@@ -37,15 +38,8 @@ function tapNotification(app: TestApp, data: NotificationData) {
   return act(() => app.services.push.emitOpen(data));
 }
 
-function sendMessage(sender: TestAccount, text: string) {
-  return sender.api.post('/conversations/{conversation_id}/messages', {
-    path: { conversation_id: conversationId },
-    body: { id: crypto.randomUUID(), text },
-  });
-}
-
 async function countPushesForNewMessage(app: TestApp) {
-  await sendMessage(recruiter, 'Hello');
+  await sendMessage(recruiter, conversationId, 'Hello');
   return (await callControl<unknown[]>('get', `/pushes?token=${app.services.push.token}`)).length;
 }
 
@@ -198,7 +192,7 @@ describe('the end of an assignment', () => {
   const PRIVATE_TEXT = 'My current salary is confidential';
 
   async function openConversationAsRecruiter() {
-    await sendMessage(client, PRIVATE_TEXT);
+    await sendMessage(client, conversationId, PRIVATE_TEXT);
     const app = await launchApp({ account: recruiter });
     await app.navigate('ClientWorkspace', { clientId: client.id });
     await app.navigate('Chat', { conversationId });

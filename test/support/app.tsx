@@ -114,6 +114,10 @@ export class TestApp {
     await act(() => navigationRef.dispatch(CommonActions.navigate(name, params)));
   }
 
+  async goBack(): Promise<void> {
+    await act(() => navigationRef.goBack());
+  }
+
   getCurrentRoute() {
     return navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   }
@@ -125,7 +129,16 @@ export class TestApp {
   /** Resolves once the socket is subscribed and the refetch that follows has finished. */
   async waitForSync(): Promise<void> {
     await waitFor(() => expect(useConnectionStore.getState().isConnected).toBe(true));
-    await waitFor(() => expect(this.network.pendingRequestCount).toBe(0));
+    await this.waitForRequests();
+  }
+
+  /** Resolves once every response is rendered, also those of requests that depend on another. */
+  async waitForRequests(): Promise<void> {
+    do {
+      await waitFor(() => expect(this.network.pendingRequestCount).toBe(0), { interval: 10 });
+      // React Query notifies its observers from a timer.
+      await act(() => new Promise((resolve) => setTimeout(resolve)));
+    } while (this.network.pendingRequestCount > 0);
   }
 
   /** The query cache is written at most once a second. */
