@@ -18,6 +18,7 @@ function createProject(platform) {
       '<rootDir>/test/setup/nativeMocks.ts',
       '<rootDir>/test/setup/console.ts',
       '<rootDir>/test/setup/stores.ts',
+      '<rootDir>/test/setup/runtime.ts',
     ],
     globalSetup: '<rootDir>/test/setup/startServer.ts',
     globalTeardown: '<rootDir>/test/setup/stopServer.ts',

@@ -22,3 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+// Testing Library would include an icon's glyph in the accessible name of its button.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
