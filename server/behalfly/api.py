@@ -3,6 +3,7 @@
 from typing import Any
 
 from fastapi import FastAPI
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 from starlette.middleware import Middleware
 from starlette.types import Lifespan
@@ -15,22 +16,33 @@ from behalfly.gateways.errors import StorageUnavailableError
 from behalfly.realtime.events import RealtimeEvent
 from behalfly.routers import ROUTERS
 
+SCHEMA_REFERENCE = "#/components/schemas/{model}"
 
-def build_frame_schemas() -> dict[str, Any]:
-    """Return the JSON schema of every realtime event, and of their union, `ServerFrame`."""
+# Declared without `model`, which would give a download route's errors the file's media type.
+ERROR_RESPONSE = {
+    "content": {
+        "application/json": {"schema": {"$ref": SCHEMA_REFERENCE.format(model="ErrorResponse")}}
+    }
+}
+
+
+def build_extra_schemas() -> dict[str, Any]:
+    """Return the schemas of the error body, each realtime event and their union, `ServerFrame`."""
     import_domain_modules("events")
     event_classes = sorted(RealtimeEvent.__subclasses__(), key=lambda model: model.__name__)
+    models: list[type[BaseModel]] = [ErrorResponse, *event_classes]
     references, definitions = models_json_schema(
-        [(event_class, "serialization") for event_class in event_classes],
-        ref_template="#/components/schemas/{model}",
+        [(model, "serialization") for model in models],
+        ref_template=SCHEMA_REFERENCE,
     )
-    return {**definitions["$defs"], "ServerFrame": {"oneOf": list(references.values())}}
+    event_references = [references[model, "serialization"] for model in event_classes]
+    return {**definitions["$defs"], "ServerFrame": {"oneOf": event_references}}
 
 
 class Api(FastAPI):
     def openapi(self) -> dict[str, Any]:
         document = super().openapi()
-        schemas = build_frame_schemas() | document["components"]["schemas"]
+        schemas = build_extra_schemas() | document["components"]["schemas"]
         document["components"]["schemas"] = dict(sorted(schemas.items()))
         return document
 
@@ -45,7 +57,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         redirect_slashes=False,
         middleware=[Middleware(RequestLogMiddleware), Middleware(BodyLimitMiddleware)],
         exception_handlers={**EXCEPTION_HANDLERS, StorageUnavailableError: handle_outage},
-        responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
+        responses={"4XX": ERROR_RESPONSE, 503: ERROR_RESPONSE},
         generate_unique_id_function=lambda route: route.name,
     )
     for router in ROUTERS:

@@ -45,5 +45,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.settings = settings
     app.state.gateways = gateways
     app.state.session_factory = session_factory
+    app.state.autocommit_session_factory = create_session_factory(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
     app.state.hub = hub
     return app

@@ -1,10 +1,11 @@
 """Route parameters that authenticate the caller and check their role."""
 
-from collections.abc import Awaitable, Callable
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi.openapi.models import HTTPBearer
+from fastapi.security.base import SecurityBase
+from fastapi.security.utils import get_authorization_scheme_param
 
 from behalfly.auth.sessions import load_session_user
 from behalfly.auth.tokens import AccessClaims, decode_access_token
@@ -12,41 +13,41 @@ from behalfly.core.database import DatabaseSession
 from behalfly.core.errors import ForbiddenError, UnauthorizedError
 from behalfly.users.models import Role, User
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
 
-
-async def get_claims(request: Request, credentials: BearerCredentials) -> AccessClaims:
-    if credentials is None:
+async def get_claims(request: Request) -> AccessClaims:
+    scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
+    if scheme.lower() != "bearer":
         raise UnauthorizedError("invalid_token", "Authorization header has no bearer token")
-    claims = decode_access_token(request.app.state.settings, credentials.credentials)
-    request.state.user_id = claims.user_id
-    return claims
+    return decode_access_token(request.app.state.settings, token)
 
 
-# Proves only that the token is authentic. `CurrentUser` also checks that it is not revoked.
-CurrentClaims = Annotated[AccessClaims, Depends(get_claims)]
+class Authenticator(SecurityBase):
+    """One dependency instead of a chain, because FastAPI's cost per dependency is significant."""
 
+    scheme_name = "AccessToken"
+    model = HTTPBearer(bearerFormat="JWT")
 
-async def get_current_user(claims: CurrentClaims, session: DatabaseSession) -> User:
-    return await load_session_user(session, claims.session_id)
+    def __init__(self, *roles: Role) -> None:
+        self.roles = roles
 
-
-CurrentUser = Annotated[User, Depends(get_current_user)]
-
-
-def require_role(*roles: Role) -> Callable[[User], Awaitable[User]]:
-    async def check_role(user: CurrentUser) -> User:
-        if user.role not in roles:
+    async def __call__(self, request: Request, session: DatabaseSession) -> User:
+        claims = await get_claims(request)
+        request.state.user_id = claims.user_id
+        user = await load_session_user(session, claims.session_id)
+        if user.role not in self.roles:
+            allowed = ",".join(self.roles)
             raise ForbiddenError(
-                "forbidden", f"Role is not allowed: role={user.role}, allowed={','.join(roles)}"
+                "forbidden", f"Role is not allowed: role={user.role}, allowed={allowed}"
             )
         return user
 
-    return check_role
 
+get_current_user = Authenticator(*Role)
 
-ClientUser = Annotated[User, Depends(require_role(Role.CLIENT))]
-StaffUser = Annotated[User, Depends(require_role(Role.TEAM, Role.ADMIN))]
-AdminUser = Annotated[User, Depends(require_role(Role.ADMIN))]
+CurrentUser = Annotated[User, Depends(get_current_user)]
+ClientUser = Annotated[User, Depends(Authenticator(Role.CLIENT))]
+StaffUser = Annotated[User, Depends(Authenticator(Role.TEAM, Role.ADMIN))]
+AdminUser = Annotated[User, Depends(Authenticator(Role.ADMIN))]
+
+# Use it together with one of the parameters above: it does not check for revocation.
+CurrentClaims = Annotated[AccessClaims, Depends(get_claims)]

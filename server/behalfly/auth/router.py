@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request
 
 from behalfly.auth import login, sessions
-from behalfly.auth.dependencies import BearerCredentials, get_claims
+from behalfly.auth.dependencies import get_claims
 from behalfly.auth.models import AuthSession
 from behalfly.auth.schemas import (
     LoginRequest,
@@ -31,14 +31,11 @@ async def refresh_session(
 
 @router.post("/logout", status_code=204)
 async def log_out(
-    request: Request,
-    session: DatabaseSession,
-    credentials: BearerCredentials,
-    body: RefreshTokenRequest | None = None,
+    request: Request, session: DatabaseSession, body: RefreshTokenRequest | None = None
 ) -> None:
     """Revoke the refresh token's session or, without a body, the access token's. Idempotent."""
     if body is None:
-        claims = await get_claims(request, credentials)
+        claims = await get_claims(request)
         await sessions.revoke_sessions(session, AuthSession.id == claims.session_id)
     else:
         await sessions.revoke_sessions(session, sessions.match_refresh_token(body.refresh_token))

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
+from psycopg import AsyncRawCursor
 from sqlalchemy import URL, exc, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -36,7 +37,13 @@ def to_driver_url(database_url: str) -> URL:
 def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
     return create_async_engine(
         to_driver_url(database_url),
-        connect_args={**CONNECTION_PARAMETERS, "options": "-c timezone=UTC"},
+        # With native placeholders, psycopg does not parse a long statement on each execution.
+        paramstyle="numeric_dollar",
+        connect_args={
+            **CONNECTION_PARAMETERS,
+            "cursor_factory": AsyncRawCursor,
+            "options": "-c timezone=UTC",
+        },
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -60,11 +67,15 @@ async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
         await engine.dispose()
 
 
-async def open_request_transaction(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory() as session:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    # Under READ COMMITTED each statement has its own snapshot, so a transaction would change
+    # nothing for a request that only reads. Autocommit saves it two round trips.
+    state = request.app.state
+    factory = state.autocommit_session_factory if request.method == "GET" else state.session_factory
+    async with factory() as session:
         yield session
         await session.commit()
 
 
 # The function scope commits before the response starts, so a 2xx means that the write is durable.
-DatabaseSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
