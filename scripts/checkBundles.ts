@@ -12,6 +12,8 @@ import {
   runExpoRelease,
 } from './runExpoRelease';
 
+const MAX_BYTECODE_BYTES = 6_000_000;
+
 const testPassword = execFileSync(
   '.venv/bin/python',
   ['-c', 'from dev.settings import TEST_PASSWORD; print(TEST_PASSWORD)'],
@@ -34,6 +36,11 @@ for (const platform of ['ios', 'android']) {
     test('holds the native services and the configured API address', () => {
       assert.ok(sources.includes('/src/lib/device/native/push.ts'));
       assert.ok(bytecode.includes(RELEASE_API_URL));
+    });
+
+    test('has at most 6 MB of bytecode', (context) => {
+      context.diagnostic(`${platform} bytecode: ${bytecode.length} bytes`);
+      assert.ok(bytecode.length <= MAX_BYTECODE_BYTES);
     });
 
     test('holds no module from dev/ or test/', () => {

@@ -24,7 +24,8 @@ export function CheckInScreen(): ReactElement {
   const officesQuery = useOfficesQuery();
   const historyQuery = useAttendanceHistoryQuery();
 
-  const header = (
+  // The history supplies the default office, so the card waits for it.
+  const header = historyQuery.data && (
     <>
       <QueryBoundary query={currentQuery} skeleton={CARD_SKELETON}>
         {(record) => (
@@ -33,7 +34,7 @@ export function CheckInScreen(): ReactElement {
               <CheckInCard
                 record={record}
                 officeNames={offices.map(({ name }) => name)}
-                lastOfficeName={historyQuery.data?.pages[0]?.items[0]?.office}
+                lastOfficeName={historyQuery.data.pages[0]?.items[0]?.office}
               />
             )}
           </QueryBoundary>
