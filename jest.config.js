@@ -6,6 +6,8 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@notifee',
   'nativewind',
+  'fast-check',
+  'pure-rand',
 ];
 
 function createProject(platform) {
@@ -14,12 +16,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
-    setupFilesAfterEnv: [
-      '<rootDir>/test/setup/nativeMocks.ts',
-      '<rootDir>/test/setup/console.ts',
-      '<rootDir>/test/setup/stores.ts',
-      '<rootDir>/test/setup/runtime.ts',
-    ],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/index.ts'],
     globalSetup: '<rootDir>/test/setup/startServer.ts',
     globalTeardown: '<rootDir>/test/setup/stopServer.ts',
     moduleNameMapper: {

@@ -4,7 +4,9 @@ import type { Credentials } from './accounts';
 
 /** Waits until the button is on screen and enabled, then presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  // `press` would wait for the handler's promise, which a confirmation dialog keeps pending.
+  await fireEvent(button, 'click', {});
 }
 
 /** Replaces the text of the field with this label. */

@@ -1,0 +1,4 @@
+import './console';
+import './nativeMocks';
+import './runtime';
+import './stores';
