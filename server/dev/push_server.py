@@ -45,6 +45,12 @@ class PushRequest:
         is_ios = self.platform == DevicePlatform.IOS
         return dict(self.payload["body"] if is_ios else self.payload["message"]["data"])
 
+    @property
+    def collapse_id(self) -> str:
+        if self.platform == DevicePlatform.IOS:
+            return self.headers["apns-collapse-id"]
+        return str(self.payload["message"]["android"]["notification"]["tag"])
+
 
 class PushServer:
     def __init__(self) -> None:
