@@ -26,3 +26,5 @@ gateways = WorkerGateways(
 )
 session_factory = create_session_factory(create_engine(settings.database_url))
 app = create_celery_app(settings.broker_url, list_periodic_jobs(session_factory, gateways))
+# Without these, a connection to a Redis host that has vanished blocks beat for many minutes.
+app.conf.broker_transport_options = {"socket_connect_timeout": 5, "socket_timeout": 10}

@@ -29,6 +29,7 @@ APNS_TEAM_ID = "TEAM123456"
 APNS_TOPIC = "com.behalfly.app"
 FCM_PROJECT_ID = "behalfly-test"
 MAX_PAYLOAD_BYTES = 4096
+MAX_STREAM_COUNT = 20
 
 
 @dataclass(frozen=True)
@@ -150,6 +151,7 @@ async def run_push_server(directory: Path) -> AsyncIterator[PushServer]:
         keyfile=str(directory / "server.pem"),
         loglevel="warning",
         graceful_timeout=0,
+        h2_max_concurrent_streams=MAX_STREAM_COUNT,
         keep_alive_timeout=600,
         keep_alive_max_requests=1_000_000,
     )

@@ -47,12 +47,16 @@ async def attempt_send(notification: QueuedNotification, send: Awaitable[None]) 
         attempt_count=notification.attempt_count,
     )
     try:
-        await asyncio.wait_for(send, SEND_TIMEOUT_SECONDS)
+        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+            await send
     except PermanentDeliveryError as error:
         log.error("notification_rejected", reason=str(error))
     except TransientDeliveryError as error:
         log.warning("notification_deferred", reason=str(error))
         return error.retry_after
+    except TimeoutError:
+        log.warning("notification_deferred", reason="Send timed out")
+        return timedelta(0)
     except Exception:
         log.exception("notification_deferred")
         return timedelta(0)

@@ -1,3 +1,4 @@
+import asyncio
 import time
 from dataclasses import replace
 
@@ -10,7 +11,7 @@ from behalfly.gateways.errors import (
     UnregisteredTokenError,
 )
 from behalfly.gateways.push import ApnsEnvironment, Device, DevicePlatform
-from dev.push_server import create_apns_error
+from dev.push_server import MAX_STREAM_COUNT, create_apns_error
 
 DEVICE = Device(DevicePlatform.IOS, "a1b2c3")
 
@@ -85,3 +86,25 @@ async def test_refusal_is_classified(
         await apns.send_push(DEVICE, alert)
 
     assert raised.type is expected_error
+
+
+async def test_push_succeeds_after_more_abandoned_requests_than_a_connection_has_streams(
+    apns, push_server, alert
+):
+    released = asyncio.Event()
+
+    async def cancel_sender_and_hang(push):
+        send.cancel()
+        await released.wait()
+        return create_apns_error(503, "ServiceUnavailable")
+
+    push_server.intercept = cancel_sender_and_hang
+    for _ in range(MAX_STREAM_COUNT + 1):
+        send = asyncio.create_task(apns.send_push(DEVICE, alert))
+        await asyncio.wait([send])
+    push_server.intercept = None
+
+    await apns.send_push(DEVICE, alert)
+
+    released.set()
+    assert len(push_server.accepted) == 1
