@@ -33,14 +33,16 @@ class AppClient:
             base_url=deployment.base_url, verify=deployment.tls_context, timeout=60, trust_env=False
         )
 
-    async def sign_in(self, platform):
+    async def sign_in(self):
         credentials = {"email": self.user.email, "password": TEST_PASSWORD}
         self.tokens = await self.request_json("POST", "/auth/login", json=credentials)
         self.http.headers["Authorization"] = f"Bearer {self.tokens['accessToken']}"
-        registration = {"token": self.push_token, "platform": platform}
-        (await self.send_request("PUT", "/me/push-token", json=registration)).raise_for_status()
         conversations = await self.request_json("GET", "/conversations?section=general")
         self.conversation_path = f"/conversations/{conversations['items'][0]['id']}"
+
+    async def register_push_token(self, platform):
+        registration = {"token": self.push_token, "platform": platform}
+        (await self.send_request("PUT", "/me/push-token", json=registration)).raise_for_status()
 
     async def send_request(self, method, path, **options):
         """Repeat the request until its status is not 503."""

@@ -53,14 +53,16 @@ def print_logged_problems(deployment):
 
 @pytest.fixture
 def sign_in_pair(deployment):
-    async def sign_in():
+    async def sign_in(has_push_tokens=True):
         """Return a new client on iOS and their recruiter on Android."""
         async with open_transaction(deployment.database_url) as session:
             client = await create_test_user(session)
             member = await create_test_user(session, [client], role="team", team_type="recruiter")
         pair = AppClient(deployment, client, client.id), AppClient(deployment, member, client.id)
         for app_client, platform in zip(pair, ["ios", "android"], strict=True):
-            await app_client.sign_in(platform)
+            await app_client.sign_in()
+            if has_push_tokens:
+                await app_client.register_push_token(platform)
         return pair
 
     return sign_in

@@ -12,7 +12,9 @@ def read_worker_log(deployment):
 
 
 @pytest.mark.parametrize("fault", [refuse_requests, hold_requests])
-async def test_pushes_are_sent_once_their_servers_recover(deployment, workload, read_worker_log, fault):
+async def test_pushes_are_sent_once_their_servers_recover(
+    deployment, workload, read_worker_log, fault
+):
     with fault(deployment.push_server):
         await wait_until(lambda: "APNs request failed" in read_worker_log(), "APNs fails")
         await wait_until(lambda: "FCM request failed" in read_worker_log(), "FCM fails")
@@ -39,3 +41,19 @@ async def test_push_is_sent_while_a_mail_hangs(deployment, sign_in_pair, read_wo
         await wait_until(lambda: list_displayed_pushes(deployment, client), "the push arrives")
 
         assert "SMTP" not in read_worker_log()
+
+
+async def test_fcm_is_called_while_apns_hangs(deployment, sign_in_pair, read_worker_log):
+    client, recruiter = await sign_in_pair()
+
+    with hold_requests(deployment.push_server) as pushes:
+
+        def has_push_for(app_client):
+            return any(push.token == app_client.push_token for push in pushes)
+
+        await recruiter.send_message(text="Hello")
+        await wait_until(lambda: has_push_for(client), "the APNs push is in flight")
+        await client.send_message(text="Hello")
+        await wait_until(lambda: has_push_for(recruiter), "the FCM push is in flight")
+
+        assert "APNs" not in read_worker_log()
