@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Hero } from '@/components/shared/layout/Hero';
 import { useOpenExternalLink } from '@/lib/core/externalLink';
 import { useCurrentTime } from '@/lib/core/useCurrentTime';
-import { formatMeetingCountdown } from '@/lib/features/home/formatting';
+import { formatMeetingCountdown, formatMeetingTitle } from '@/lib/features/home/formatting';
 import { formatEventTime, hasEnded } from '@/lib/features/schedule/eventTimes';
 import type { ScheduleEvent } from '@/lib/features/schedule/eventTypes';
 
@@ -34,7 +34,7 @@ export function NextMeetingHero({ meeting }: { meeting: ScheduleEvent | null }) 
     <Hero
       gradient="client"
       overline={formatMeetingCountdown(meeting.start, now)}
-      title={meeting.title}
+      title={formatMeetingTitle(meeting)}
       description={hostName ? `${time}\nwith ${hostName}` : time}
       action={
         joinUrl ? { label: 'Join', icon: 'videocam', onPress: () => openLink(joinUrl) } : undefined

@@ -20,7 +20,10 @@ export function AnnouncementsScreen(): ReactElement {
         query={announcementsQuery}
         renderItem={({ item }) => <AnnouncementCard announcement={item} />}
         empty={
-          <EmptyState icon="megaphone-outline" message="No announcements yet. Tap + to post one." />
+          <EmptyState
+            icon="megaphone-outline"
+            message="No announcements yet. Tap + to share news with everyone."
+          />
         }
         hasFloatingAction
       />

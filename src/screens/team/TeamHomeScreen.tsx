@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { AnnouncementBanner } from '@/components/announcements/AnnouncementBanner';
 import { ClientCard } from '@/components/clients/ClientCard';
@@ -7,6 +8,7 @@ import { NoClientsState } from '@/components/clients/NoClientsState';
 import { AttentionCard } from '@/components/home/AttentionCard';
 import { TeamHero } from '@/components/home/TeamHero';
 import { IconButton } from '@/components/shared/buttons/IconButton';
+import { TextButton } from '@/components/shared/buttons/TextButton';
 import { InlineNotice } from '@/components/shared/display/InlineNotice';
 import { SearchField } from '@/components/shared/forms/SearchField';
 import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
@@ -25,10 +27,16 @@ export function TeamHomeScreen(): ReactElement {
   const navigation = useNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
   const [searchText, setSearchText] = useState('');
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
   const clientsQuery = useClientListQuery(searchText);
   const homeQuery = useTeamHomeQuery();
   const home = homeQuery.data;
+
+  function endSearch(): void {
+    Keyboard.dismiss();
+    setSearchText('');
+    setIsSearching(false);
+  }
 
   const summary = (
     <>
@@ -71,13 +79,17 @@ export function TeamHomeScreen(): ReactElement {
         header={
           <>
             {/* During a search, the summary would push the results under the keyboard. */}
-            {!isSearchFocused && searchText === '' && summary}
-            <SearchField
-              placeholder="Search clients"
-              value={searchText}
-              onChangeText={setSearchText}
-              onFocusChange={setIsSearchFocused}
-            />
+            {!isSearching && summary}
+            <View className="mx-4 flex-row gap-3">
+              <SearchField
+                placeholder="Search clients"
+                value={searchText}
+                onChangeText={setSearchText}
+                onFocus={() => setIsSearching(true)}
+                className="flex-1"
+              />
+              {isSearching && <TextButton label="Cancel" onPress={endSearch} />}
+            </View>
           </>
         }
       />

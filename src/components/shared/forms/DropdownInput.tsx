@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { useMemo, useRef, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import type { Option } from '../buttons/ChipGroup';
 import { Icon } from '../display/Icon';
+import { ActionSheet } from '../overlays/ActionSheet';
 import { FieldFrame } from './FieldFrame';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
@@ -33,13 +34,15 @@ export function DropdownInput<Value extends string>({
   disabled = false,
 }: DropdownInputProps<Value>) {
   const colors = useThemeColors();
+  const dropdownRef = useRef<IDropdownRef>(null!);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Dropdown writes an `_index` property into each item.
   const items = useMemo(() => options.map((option) => ({ ...option })), [options]);
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Dropdown
-        accessibilityLabel={label}
+        ref={dropdownRef}
         data={items}
         labelField="label"
         valueField="value"
@@ -53,7 +56,7 @@ export function DropdownInput<Value extends string>({
         autoScroll={false}
         inverted={false}
         renderRightIcon={() => <Icon name="chevron-down" size={18} />}
-        selectedTextProps={{ numberOfLines: 1 }}
+        selectedTextProps={{ numberOfLines: 1, accessible: false, importantForAccessibility: 'no' }}
         activeColor={colors.accentTint}
         iconColor={colors.muted}
         style={styles.dropdown}
@@ -65,6 +68,28 @@ export function DropdownInput<Value extends string>({
           styles.list,
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
+      />
+      {/* Dropdown has no role and its list is one element to VoiceOver, which gets a sheet instead. */}
+      <Pressable
+        role="combobox"
+        aria-label={label}
+        aria-valuetext={options.find((option) => option.value === value)?.label ?? placeholder}
+        disabled={disabled}
+        onPress={() => dropdownRef.current.open()}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => setIsSheetOpen(!disabled)}
+        onAccessibilityTap={() => setIsSheetOpen(!disabled)}
+        className="absolute inset-0 opacity-40 active:bg-surface"
+      />
+      <ActionSheet
+        isVisible={isSheetOpen}
+        title={label}
+        onClose={() => setIsSheetOpen(false)}
+        actions={options.map((option) => ({
+          label: option.label,
+          isSelected: option.value === value,
+          onPress: () => onChange(option.value),
+        }))}
       />
     </FieldFrame>
   );

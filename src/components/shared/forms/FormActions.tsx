@@ -1,20 +1,31 @@
 import { View } from 'react-native';
 
+import type { Action } from '../buttons/action';
 import { Button } from '../buttons/Button';
 import { InlineNotice } from '../display/InlineNotice';
 import type { FormSubmission } from './useFormSubmission';
 
 export function FormActions({ submission }: { submission: FormSubmission }) {
-  const { errorMessage, primaryButton, secondaryButton } = submission;
+  const { errorMessage, primaryButton, secondaryButton, runningLabel, isBlocked } = submission;
+
+  function renderButton(action: Action, variant: 'primary' | 'secondary') {
+    return (
+      <Button
+        {...action}
+        variant={variant}
+        isLoading={runningLabel === action.label}
+        disabled={isBlocked}
+        className="max-w-full grow"
+      />
+    );
+  }
 
   return (
     <View className="gap-3">
       {errorMessage ? <InlineNotice tone="danger" message={errorMessage} /> : null}
       <View className="flex-row flex-wrap gap-2">
-        {secondaryButton && (
-          <Button {...secondaryButton} variant="secondary" className="max-w-full grow" />
-        )}
-        <Button {...primaryButton} className="max-w-full grow" />
+        {secondaryButton && renderButton(secondaryButton, 'secondary')}
+        {renderButton(primaryButton, 'primary')}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  onFocusChange?: (isFocused: boolean) => void;
+  onFocus?: () => void;
   className?: string;
 }
 
@@ -20,7 +20,7 @@ export function SearchField({
   placeholder,
   value,
   onChangeText,
-  onFocusChange,
+  onFocus,
   className = 'mx-4',
 }: SearchFieldProps) {
   const colors = useThemeColors();
@@ -40,8 +40,7 @@ export function SearchField({
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => onFocusChange?.(true)}
-        onBlur={() => onFocusChange?.(false)}
+        onFocus={onFocus}
         maxLength={MAX_SEARCH_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

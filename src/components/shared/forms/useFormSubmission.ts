@@ -5,6 +5,8 @@ import { applyServerErrors, type ErrorMessages } from '@/lib/api/errors';
 import { requestConfirmation } from '@/lib/core/confirmation';
 import { useIsOnline } from '@/lib/core/network';
 
+import type { Action } from '../buttons/action';
+
 export interface SubmitAction<Output> {
   label: string;
   /** Receives valid values. If it rejects, the error is shown and the input is kept. */
@@ -24,17 +26,13 @@ export interface FormSubmissionOptions<Values extends FieldValues, Output> {
 }
 
 export interface FormSubmission {
-  primaryButton: SubmitButton;
-  secondaryButton: SubmitButton | undefined;
+  primaryButton: Action;
+  secondaryButton: Action | undefined;
+  /** The label of the button whose submission is in progress. */
+  runningLabel: string | null;
+  isBlocked: boolean;
   errorMessage: string | undefined;
   hasUnsavedChanges: boolean;
-}
-
-interface SubmitButton {
-  label: string;
-  onPress: () => void;
-  isLoading: boolean;
-  disabled: boolean;
 }
 
 /** Lets a field's return key submit the form around it. */
@@ -70,18 +68,17 @@ export function useFormSubmission<Values extends FieldValues, Output>({
     }
   }
 
-  function createButton(action: SubmitAction<Output>): SubmitButton {
-    return {
-      label: action.label,
-      onPress: () => void runAction(action),
-      isLoading: runningLabel === action.label,
-      disabled: isBlocked,
-    };
-  }
-
   return {
-    primaryButton: createButton({ label: submitLabel, onSubmit }),
-    secondaryButton: secondaryAction && createButton(secondaryAction),
+    primaryButton: {
+      label: submitLabel,
+      onPress: () => void runAction({ label: submitLabel, onSubmit }),
+    },
+    secondaryButton: secondaryAction && {
+      label: secondaryAction.label,
+      onPress: () => void runAction(secondaryAction),
+    },
+    runningLabel,
+    isBlocked,
     errorMessage: errors.root?.message,
     hasUnsavedChanges: isDirty && runningLabel === null,
   };

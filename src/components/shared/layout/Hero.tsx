@@ -50,7 +50,9 @@ export function Hero({ gradient, overline, title, description, action, onPress }
       </View>
       <View className="flex-row flex-wrap items-center gap-3" style={styles.touchTransparent}>
         <View className="pointer-events-none grow basis-32">
-          <Text className="text-[15px] leading-[22px] text-on-fill">{description}</Text>
+          <Text numberOfLines={4} className="text-[15px] leading-[22px] text-on-fill">
+            {description}
+          </Text>
         </View>
         {action && (
           <Pressable

@@ -32,7 +32,7 @@ export function ScreenHeader({ title, subtitle, leading, actions }: ScreenHeader
       className={clsx('bg-surface', title !== undefined && 'border-b border-border')}
       style={{ paddingTop: insets.top }}
     >
-      <View className="min-h-[60px] flex-row items-center gap-3 px-4 py-1.5">
+      <View className="min-h-[60px] flex-row items-center gap-3 px-4 pb-2.5 pt-1.5">
         {hasBackButton && (
           <IconButton
             label="Back"

@@ -10,6 +10,7 @@ import {
 import { api } from '@/lib/api/client';
 import { pageParamOptions } from '@/lib/api/pagination';
 import type { Schema } from '@/lib/api/types';
+import { useIsOnline } from '@/lib/core/network';
 import { useDebouncedValue } from '@/lib/core/useDebouncedValue';
 
 export type ClientSummary = Schema<'ClientSummary'>;
@@ -22,6 +23,7 @@ const PAGE_SIZE = 20;
 const LIST_REFETCH_INTERVAL_MS = 5 * 60_000;
 
 export function useClientListQuery(searchText: string) {
+  const isOnline = useIsOnline();
   const search = useDebouncedValue(searchText.trim());
 
   return useInfiniteQuery({
@@ -29,7 +31,8 @@ export function useClientListQuery(searchText: string) {
     queryFn: ({ pageParam: cursor, signal }) =>
       api.get('/clients', { query: { search, cursor, limit: PAGE_SIZE }, signal }),
     ...pageParamOptions,
-    placeholderData: keepPreviousData,
+    // Offline, the previous rows would stay on screen as if they matched the new search.
+    placeholderData: isOnline ? keepPreviousData : undefined,
     refetchInterval: LIST_REFETCH_INTERVAL_MS,
     meta: { persist: search === '' },
   });
@@ -46,7 +49,7 @@ export function useClientQuery(clientId: string | undefined) {
       .find((client) => client.id === clientId);
   }
 
-  return useQuery({
+  return useQuery<ClientSummary>({
     queryKey: [...CLIENTS_QUERY_KEY, 'detail', { clientId }],
     queryFn: clientId
       ? ({ signal }) => api.get('/clients/{client_id}', { path: { client_id: clientId }, signal })

@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { getFirstName, joinDetails } from '@/lib/core/formatting/text';
+import { EVENT_TYPES, type ScheduleEvent } from '@/lib/features/schedule/eventTypes';
 
 export function formatGreeting(name: string, now: Date): string {
   const hour = now.getHours();
@@ -15,4 +16,11 @@ export function formatMeetingCountdown(start: string, now: Date): string {
   const remainingMinutes = differenceInMinutes(start, now, { roundingMethod: 'ceil' });
   if (remainingMinutes <= 0) return 'Happening now';
   return joinDetails('Next meeting', remainingMinutes <= 60 && `in ${remainingMinutes} min`);
+}
+
+/** "Mock interview: System design". The type is omitted where it would add nothing. */
+export function formatMeetingTitle({ type, title }: ScheduleEvent): string {
+  const { label } = EVENT_TYPES[type];
+  const isTypeImplied = type === 'meeting' || title.toLowerCase().includes(label.toLowerCase());
+  return isTypeImplied ? title : `${label}: ${title}`;
 }
