@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -11,8 +12,18 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Dims the app behind `children`. The backdrop, Android's back button and VoiceOver's escape close it. */
-export function Overlay({ onClose, children }: OverlayProps) {
+/** Dims the app behind `children`. The backdrop and the system's back gesture close it. */
+export function Overlay(props: OverlayProps) {
+  const isInsideScreen = use(NavigationContext) !== undefined;
+  return isInsideScreen ? <ScreenOverlay {...props} /> : <OverlayLayer {...props} />;
+}
+
+/** Hides with its screen, for example when a notification tap opens another one. */
+function ScreenOverlay(props: OverlayProps) {
+  return useIsFocused() ? <OverlayLayer {...props} /> : null;
+}
+
+function OverlayLayer({ onClose, children }: OverlayProps) {
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
