@@ -15,7 +15,7 @@ const textMessageSchema = z.object({
 });
 
 export function EditMessageSheet({ message, onClose }: { message: Message; onClose: () => void }) {
-  const editMutation = useEditMessageMutation(message.id);
+  const editMutation = useEditMessageMutation();
   const form = useForm({
     resolver: zodResolver(message.attachment ? captionSchema : textMessageSchema),
     defaultValues: { text: message.text },
@@ -28,7 +28,7 @@ export function EditMessageSheet({ message, onClose }: { message: Message; onClo
       submitLabel="Save"
       errorMessages={CHAT_ERROR_MESSAGES}
       onSubmit={async ({ text }) => {
-        await editMutation.mutateAsync(text);
+        await editMutation.mutateAsync({ messageId: message.id, text });
         onClose();
       }}
       onClose={onClose}

@@ -25,7 +25,7 @@ import type { Message } from './types';
 
 const MESSAGE_PAGE_SIZE = 50;
 
-export function getHistoryOptions(conversationId: string) {
+function getHistoryOptions(conversationId: string) {
   return queryOptions({
     queryKey: chatKeys.history(conversationId),
     queryFn: async ({ client, signal }) => {
@@ -63,10 +63,7 @@ export function useLoadOlderMessagesMutation(conversationId: string) {
   return useMutation({ mutationFn: () => loadOlderMessages(queryClient, conversationId) });
 }
 
-export async function loadOlderMessages(
-  queryClient: QueryClient,
-  conversationId: string,
-): Promise<void> {
+async function loadOlderMessages(queryClient: QueryClient, conversationId: string): Promise<void> {
   const cursor = getHistory(queryClient, conversationId)?.firstSequence;
   const page = await fetchMessagePage(conversationId, cursor);
   updateHistory(queryClient, conversationId, (history) => applyOlderPage(history, page));

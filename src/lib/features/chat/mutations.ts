@@ -7,10 +7,10 @@ import { showErrorToast } from '@/lib/core/toast';
 import { CHAT_ERROR_MESSAGES } from './errorMessages';
 import { receiveMessage } from './historyQuery';
 
-export function useEditMessageMutation(messageId: string) {
+export function useEditMessageMutation() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (text: string) =>
+    mutationFn: ({ messageId, text }: { messageId: string; text: string }) =>
       api.patch('/messages/{message_id}', { path: { message_id: messageId }, body: { text } }),
     onSuccess: (message) => receiveMessage(queryClient, message),
   });

@@ -14,19 +14,16 @@ import { useConversationListQuery } from './queries';
 
 type MessageContent = Pick<OutgoingMessage, 'conversationId' | 'text' | 'file' | 'document'>;
 
-/** Returns a function that adds a message to the outbox. A `file` must already be persisted. */
-export function useEnqueueMessage(): (content: MessageContent) => void {
+/** The function adds a message to the outbox and returns its id. A `file` must be persisted. */
+export function useEnqueueMessage(): (content: MessageContent) => string {
   const { generateUuid } = useDeviceServices();
-  const user = useCurrentUser();
-  return (content) =>
-    addOutgoingMessage({
-      ...content,
-      id: generateUuid(),
-      senderId: user.id,
-      sentAt: new Date(getServerTime()).toISOString(),
-      state: 'pending',
-      failureCount: 0,
-    });
+  const senderId = useCurrentUser().id;
+  return (content) => {
+    const id = generateUuid();
+    const sentAt = new Date(getServerTime()).toISOString();
+    addOutgoingMessage({ ...content, id, senderId, sentAt, state: 'pending', failureCount: 0 });
+    return id;
+  };
 }
 
 /** `conversationId` is undefined, and `send` throws, until the conversation list has loaded. */

@@ -1,0 +1,57 @@
+import { test } from '../support/fixtures';
+
+test('client', async ({ app, page }) => {
+  await app.signIn('maya');
+  await app.openTab('Messages');
+  await app.captureScreen('messages');
+  // The seed's unread counts appear in other scenarios too.
+  await app.stubResponses(/read-mark$/, null);
+
+  await app.pressButton(/Tom Becker/);
+  await app.captureScreen('document-card');
+  await app.goBack();
+
+  await app.pressButton(/Priya, Tom and Daniel/);
+  await app.captureScreen('general');
+  await app.pressButton('Attach a file');
+  await app.captureScreen('attach');
+  await app.pressButton('Close');
+
+  await app.stubResponses(/messages$/, { code: 'invalid_input', detail: 'Stubbed failure' }, 422);
+  await app.fillField('Message', 'Thank you!');
+  await app.pressButton('Send');
+  await page.getByText('Not sent. Tap to retry').waitFor();
+  await app.goOffline();
+  await app.fillField('Message', 'I’ll read the brief on the train.');
+  await app.pressButton('Send');
+  await app.captureScreen('unsent');
+  await app.pressButton('Not sent');
+  await app.captureScreen('unsent-menu');
+});
+
+test('team', async ({ app, page }) => {
+  await app.signIn('priya');
+  await app.openTab('Messages');
+  await app.captureScreen('team-messages');
+
+  await app.pressButton(/Rosa Silva.*Noted/);
+  await app.fillField('Message', 'Three Bristol roles went out this morning.');
+  await app.pressButton('Send');
+  await app.captureScreen('team');
+  await page.getByText(/^Three Bristol roles/).click({ delay: 800 });
+  await app.captureScreen('menu');
+  await app.pressButton('Edit');
+  await app.captureScreen('edit');
+});
+
+test('new client', async ({ app }) => {
+  await app.signIn('omar');
+  await app.openTab('Messages');
+  await app.pressButton(/Tom Becker/);
+  await app.captureScreen('empty');
+  await app.goBack();
+
+  await app.failRequests(/messages$/);
+  await app.pressButton(/Priya and Tom/);
+  await app.captureScreen('error');
+});
