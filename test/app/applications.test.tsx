@@ -195,7 +195,7 @@ describe('detail', () => {
     const app = await launchApp({ account: recruiter });
     await app.navigate('ApplicationDetail', { applicationId: id });
     await pressButton('Change status');
-    await pressButton(/Offer/);
+    await pressButton('Offer');
 
     await pressButton('Undo');
     await pressButton('Undo move');
@@ -209,7 +209,7 @@ describe('detail', () => {
     await app.navigate('Approvals');
 
     await pressButton('Decline Staff Designer at Fernway');
-    await pressButton(/The salary is too low/);
+    await pressButton('The salary is too low');
 
     await screen.findByText(/all caught up/);
     expect(await listStoredApplications()).toMatchObject([
@@ -250,7 +250,7 @@ test('a job goes from proposal through approval to proof', async () => {
   await app.navigate('ApplicationDetail', { applicationId });
   await pressButton('Mark as applied');
   await pressButton(/Add confirmation/);
-  await pressButton(/Choose a PDF/);
+  await pressButton('Choose a PDF');
   await screen.findByText('Confirmation added');
 
   app = await openClientList();

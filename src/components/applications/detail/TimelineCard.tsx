@@ -32,7 +32,7 @@ export function TimelineCard({ application, isStaff }: DetailCardProps) {
       ? {
           label: 'Undo',
           disabled: !isOnline || revertMutation.isPending,
-          onPress: () => revertChange(revertibleChangeId),
+          onPress: () => void revertChange(revertibleChangeId),
         }
       : undefined;
 
