@@ -1,6 +1,10 @@
 import { AxiosError, type AxiosResponse } from 'axios';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import { api } from '@/lib/api/client';
+import { getAppConfig, setAppConfig } from '@/lib/core/config';
 import { getServerTime } from '@/lib/core/serverClock';
 import { endSession, startSession, useSessionStore } from '@/stores/sessionStore';
 
@@ -36,7 +40,10 @@ beforeEach(async () => {
   await signIn(account);
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test.each([
   ['expired', -HOUR_MS],
@@ -92,6 +99,24 @@ test('a refresh that outlives its session leaves the next account signed in', as
 
   await expect(staleRequest).rejects.toMatchObject({ code: 'signed_out' });
   await expect(api.get('/me')).resolves.toMatchObject({ id: nextAccount.id });
+});
+
+test('a request without a response fails as offline after 15 s', async () => {
+  const silentServer = createServer().listen(0, '127.0.0.1');
+  await once(silentServer, 'listening');
+  const { port } = silentServer.address() as AddressInfo;
+  setAppConfig({ ...getAppConfig(), apiUrl: `http://127.0.0.1:${port}` });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+
+  const request = api.get('/me');
+  await once(silentServer, 'request');
+  silentServer.close();
+  jest.advanceTimersByTime(15_000);
+
+  await expect(request).rejects.toMatchObject({
+    code: 'network_error',
+    body: { detail: 'timeout of 15000ms exceeded' },
+  });
 });
 
 test('the server time is independent of the device clock', async () => {

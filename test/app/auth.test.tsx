@@ -4,7 +4,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes';
 import { callControl, createAccount, createSession } from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
-import { enterText, openTab, pressButton, setSwitch, submitSignIn } from '../support/interactions';
+import {
+  enterText,
+  isSwitchEnabled,
+  openTab,
+  pressButton,
+  setSwitch,
+  submitSignIn,
+} from '../support/interactions';
 
 async function openSignIn() {
   const app = await launchApp();
@@ -180,7 +187,7 @@ describe('biometric gate', () => {
     await openSettings(services);
 
     expect(await screen.findByText(/Add a face or fingerprint/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Biometric sign-in')).toHaveProp('disabled', true);
+    expect(isSwitchEnabled('Biometric sign-in')).toBe(false);
   });
 });
 

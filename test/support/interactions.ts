@@ -14,10 +14,15 @@ export async function enterText(label: string | RegExp, text: string): Promise<v
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function setSwitch(name: string, value: boolean): Promise<void> {
-  const control = await screen.findByRole('switch', { name });
-  await waitFor(() => expect(control.props.disabled).toBeFalsy());
-  await fireEvent(control, 'valueChange', value);
+/** Testing Library's role queries and matchers do not recognize Android's native switch. */
+export function isSwitchEnabled(label: string): boolean {
+  const { enabled, disabled } = screen.getByLabelText(label).props;
+  return enabled ?? !disabled;
+}
+
+export async function setSwitch(label: string, value: boolean): Promise<void> {
+  await waitFor(() => expect(isSwitchEnabled(label)).toBe(true));
+  await fireEvent(screen.getByLabelText(label), 'valueChange', value);
 }
 
 /** `routeName` is the tab's route, such as `CheckIn`. */

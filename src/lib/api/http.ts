@@ -5,7 +5,7 @@ import { syncServerClock } from '@/lib/core/serverClock';
 
 import { ApiError, type ErrorBody } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,

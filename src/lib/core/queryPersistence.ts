@@ -15,7 +15,7 @@ type DehydratedQuery = DehydratedState['queries'][number];
 export const QUERY_CACHE_STORAGE_KEY = 'queryCache';
 
 // Android cannot read an AsyncStorage entry over 2 MB, and launch waits for the parse.
-export const MAX_PERSISTED_BYTES = 1_000_000;
+const MAX_PERSISTED_BYTES = 1_000_000;
 
 const storagePersister = createAsyncStoragePersister({
   storage: AsyncStorage,

@@ -26,7 +26,11 @@ export function useSessionLifecycle(services: DeviceServices): void {
       reportError(error);
       endSession('expired');
     });
-    return unsubscribe;
+    return () => {
+      unsubscribe();
+      // Android can close the app and keep its process. Reopening it must still pass the gate.
+      useSessionStore.setState(useSessionStore.getInitialState());
+    };
   }, [services]);
 }
 
