@@ -5,12 +5,7 @@ import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
-import {
-  createTemporaryDirectory,
-  PROJECT_DIRECTORY,
-  RELEASE_API_URL,
-  runExpoRelease,
-} from './runExpoRelease';
+import { PROJECT_DIRECTORY, RELEASE_API_URL, runExpoRelease } from './runExpoRelease';
 
 const MAX_BYTECODE_BYTES = 6_000_000;
 
@@ -20,7 +15,7 @@ const testPassword = execFileSync(
   { cwd: path.join(PROJECT_DIRECTORY, 'server'), encoding: 'utf8' },
 ).trim();
 
-const outputDirectory = createTemporaryDirectory();
+const outputDirectory = path.join(PROJECT_DIRECTORY, 'output/bundles');
 runExpoRelease(['export', '--source-maps', '--output-dir', outputDirectory]);
 
 for (const platform of ['ios', 'android']) {

@@ -2,11 +2,12 @@
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
-import { cpSync, globSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 
-import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpoRelease } from './runExpoRelease';
+import { PROJECT_DIRECTORY, runExpoRelease } from './runExpoRelease';
 
 const USED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
@@ -23,7 +24,8 @@ interface AccessedApi {
   NSPrivacyAccessedAPITypeReasons: string[];
 }
 
-const buildDirectory = createTemporaryDirectory();
+const buildDirectory = mkdtempSync(path.join(tmpdir(), 'behalfly-prebuild-'));
+process.on('exit', () => rmSync(buildDirectory, { recursive: true }));
 for (const name of ['app.config.ts', 'package.json', 'assets']) {
   cpSync(path.join(PROJECT_DIRECTORY, name), path.join(buildDirectory, name), { recursive: true });
 }
