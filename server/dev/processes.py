@@ -6,6 +6,7 @@ import os
 import random
 import signal
 import socket
+import subprocess
 import sys
 from collections.abc import Callable, Mapping, Sequence
 from contextlib import suppress
@@ -14,7 +15,6 @@ from pathlib import Path
 from typing import Self
 
 WAIT_TIMEOUT_SECONDS = 90
-STOP_TIMEOUT_SECONDS = 20
 
 # Below the ephemeral range, so that no outgoing connection takes a port while its server restarts.
 _candidate_ports = random.sample(range(20_000, 30_000), 1000)
@@ -61,19 +61,20 @@ class ChildProcess:
 
     @property
     def is_running(self) -> bool:
-        return self._process.returncode is None
+        return self._process.poll() is None
 
     def read_log(self) -> str:
         return (self.directory / f"{self.name}.log").read_text()
 
     async def start(self) -> None:
         with (self.directory / f"{self.name}.log").open("a") as log:
-            self._process = await asyncio.create_subprocess_exec(
-                *map(str, self.command),
+            self._process = await asyncio.to_thread(
+                subprocess.Popen,
+                [str(argument) for argument in self.command],
                 cwd=self.directory,
                 env={"PATH": os.environ["PATH"], **self.environment},
                 user=self.user,
-                stdin=asyncio.subprocess.DEVNULL,
+                stdin=subprocess.DEVNULL,
                 stdout=log,
                 stderr=log,
             )
@@ -85,19 +86,22 @@ class ChildProcess:
 
     async def run_to_completion(self) -> None:
         await self.start()
-        if await self._process.wait() != 0:
+        await self._wait_for_exit()
+        if self._process.returncode != 0:
             raise RuntimeError(f"Command failed: name={self.name}\n{self.read_log()}")
 
     def send_signal(self, signal_number: signal.Signals) -> None:
-        if self.is_running:
-            self._process.send_signal(signal_number)
+        self._process.send_signal(signal_number)
 
     async def stop(self, signal_number: signal.Signals | None = None) -> None:
         self.send_signal(signal_number or self.stop_signal)
         try:
-            await asyncio.wait_for(self._process.wait(), STOP_TIMEOUT_SECONDS)
+            await self._wait_for_exit()
         finally:
             self.send_signal(signal.SIGKILL)
+
+    async def _wait_for_exit(self) -> None:
+        await wait_until(lambda: not self.is_running, f"{self.name} exits")
 
     def _is_ready(self) -> bool:
         if self.port is None:

@@ -14,7 +14,10 @@ from behalfly.gateways.errors import StorageUnavailableError
 SAVE_TIMEOUT_SECONDS = 10
 RESPONSE_TIMEOUT_SECONDS = 5
 DOWNLOAD_CHUNK_BYTES = 64 * 1024
-# A save buffers whole parts, and S3 accepts no part under 5 MiB, so this bounds memory.
+LOCAL_PART_BYTES = 256 * 1024
+# S3 accepts no smaller part.
+S3_PART_BYTES = 5 * 1024 * 1024
+# A save buffers whole parts, so this bounds memory.
 MAX_CONCURRENT_SAVES = 2
 
 
@@ -25,8 +28,9 @@ class ObjectStorage:
         self._save_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SAVES)
 
     async def save_object(self, key: str, content: BinaryIO) -> None:
+        part_bytes = S3_PART_BYTES if isinstance(self._store, S3Store) else LOCAL_PART_BYTES
         async with _translate_errors(key, SAVE_TIMEOUT_SECONDS), self._save_semaphore:
-            await self._store.put_async(key, content, max_concurrency=1)
+            await self._store.put_async(key, content, chunk_size=part_bytes, max_concurrency=1)
 
     async def open_object(self, key: str) -> AsyncIterator[bytes]:
         async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):
