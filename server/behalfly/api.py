@@ -11,7 +11,7 @@ from starlette.types import Lifespan
 from behalfly.core.discovery import import_domain_modules
 from behalfly.core.error_handlers import EXCEPTION_HANDLERS, handle_outage
 from behalfly.core.errors import ErrorResponse
-from behalfly.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from behalfly.core.middleware import BodyLimitMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from behalfly.gateways.errors import StorageUnavailableError
 from behalfly.realtime.events import RealtimeEvent
 from behalfly.routers import ROUTERS
@@ -55,7 +55,11 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         docs_url=None,
         redoc_url=None,
         redirect_slashes=False,
-        middleware=[Middleware(RequestLogMiddleware), Middleware(BodyLimitMiddleware)],
+        middleware=[
+            Middleware(RequestLogMiddleware),
+            Middleware(NoStoreMiddleware),
+            Middleware(BodyLimitMiddleware),
+        ],
         exception_handlers={**EXCEPTION_HANDLERS, StorageUnavailableError: handle_outage},
         responses={"4XX": ERROR_RESPONSE, 503: ERROR_RESPONSE},
         generate_unique_id_function=lambda route: route.name,

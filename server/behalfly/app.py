@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 
 from behalfly.api import create_api
@@ -18,6 +19,8 @@ from behalfly.realtime.listener import FrameLoader, Listener
 
 # The listener and the monitor each hold one.
 BACKGROUND_CONNECTION_COUNT = 2
+
+logger = structlog.get_logger()
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
@@ -36,6 +39,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
                 task_group.create_task(DatabaseMonitor(engine).run()),
                 task_group.create_task(track_presence(hub, session_factory)),
             ]
+            logger.info("api_started")
             yield
             for task in tasks:
                 task.cancel()

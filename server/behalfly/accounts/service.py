@@ -13,6 +13,7 @@ from behalfly.core.dates import get_now
 from behalfly.core.errors import ConflictError, NotFoundError
 from behalfly.notifications.outbox import enqueue_mail
 from behalfly.users.models import Assignment, Role, User
+from behalfly.users.service import require_database_timezone
 
 INVITATION_TEMPLATE = """\
 Hi {name},
@@ -34,6 +35,7 @@ async def get_user_by_email(session: AsyncSession, email: str) -> User:
 
 async def create_user(session: AsyncSession, fields: UserCreate, password_hash: str | None) -> User:
     """Create a user. Without `password_hash`, mail an invitation to set a password."""
+    await require_database_timezone(session, fields.timezone)
     user = await session.scalar(
         insert(User)
         .values(**fields.model_dump(by_alias=False), password_hash=password_hash)

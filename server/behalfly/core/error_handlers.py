@@ -10,6 +10,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_camel
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from behalfly.core.database import DATABASE_OUTAGE_ERRORS
 from behalfly.core.errors import ApiError, FieldError
@@ -52,6 +53,10 @@ async def handle_http_exception(request: Request, error: HTTPException) -> JSONR
     return create_error_response(error.status_code, code, error.detail, error.headers)
 
 
+async def handle_disconnect(request: Request, error: ClientDisconnect) -> JSONResponse:
+    return create_error_response(400, "bad_request", "Connection closed during the request body")
+
+
 async def handle_outage(request: Request, error: Exception) -> JSONResponse:
     logger.warning("service_unavailable", error=describe_exception(error))
     return create_error_response(
@@ -63,5 +68,6 @@ EXCEPTION_HANDLERS: dict[Any, Any] = {
     **dict.fromkeys(DATABASE_OUTAGE_ERRORS, handle_outage),
     ApiError: handle_api_error,
     RequestValidationError: handle_validation_error,
+    ClientDisconnect: handle_disconnect,
     HTTPException: handle_http_exception,
 }

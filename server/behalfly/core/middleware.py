@@ -4,6 +4,7 @@ import secrets
 import time
 
 import structlog
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -80,3 +81,18 @@ class BodyLimitMiddleware:
                 await send(message)
 
         await self.app(scope, receive, send_with_json_error)
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, which sign-out does not clear."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)

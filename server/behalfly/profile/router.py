@@ -19,8 +19,7 @@ async def get_profile(session: DatabaseSession, user: CurrentUser) -> UserProfil
 async def update_profile(
     body: ProfileUpdate, session: DatabaseSession, user: CurrentUser
 ) -> UserProfile:
-    for name, value in body.get_changes().items():
-        setattr(user, name, value)
+    await service.update_profile(session, user, body)
     return await load_profile(session, user)
 
 

@@ -69,16 +69,19 @@ class Listener:
         self.hub.listening.set()
         while True:
             envelopes = []
+            revoked_ids = set()
             async for notification in driver.notifies(stop_after=1):
                 if notification.channel == REVOCATION_CHANNEL:
-                    self._close_session(UUID(notification.payload))
+                    revoked_ids.add(UUID(notification.payload))
                 else:
                     envelopes.append(Envelope.model_validate_json(notification.payload))
+            if revoked_ids:
+                self._close_sessions(revoked_ids)
             await self._forward_events(database, envelopes)
 
-    def _close_session(self, session_id: UUID) -> None:
+    def _close_sessions(self, session_ids: set[UUID]) -> None:
         for connection in self.hub.get_connections():
-            if connection.claims.session_id == session_id:
+            if connection.claims.session_id in session_ids:
                 connection.close(CloseCode.UNAUTHORIZED)
 
     async def _forward_events(self, database: AsyncConnection, envelopes: list[Envelope]) -> None:

@@ -1,6 +1,9 @@
 from sqlalchemy import select
+from sqlalchemy.exc import DataError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from behalfly.core.dates import get_now, select_local_date
+from behalfly.core.errors import InvalidFieldError
 from behalfly.users.access import select_accessible_client_ids
 from behalfly.users.models import Role, User
 from behalfly.users.schemas import UserProfile
@@ -15,3 +18,13 @@ async def load_profile(session: AsyncSession, user: User) -> UserProfile:
     if user.role != Role.ADMIN:
         profile.client_ids = sorted(await session.scalars(select_accessible_client_ids(user)))
     return profile
+
+
+async def require_database_timezone(session: AsyncSession, timezone: str) -> None:
+    """Refuse a zone that is newer than PostgreSQL's data: it would fail queries across users."""
+    try:
+        await session.execute(select(select_local_date(get_now(), timezone)))
+    except DataError as error:
+        raise InvalidFieldError(
+            "timezone", f"Time zone is unknown to PostgreSQL: name={timezone}"
+        ) from error

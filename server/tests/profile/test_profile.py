@@ -43,6 +43,18 @@ async def test_invalid_update_names_the_field(client_api, field, value):
     assert response.json()["fields"][0]["field"] == field
 
 
+async def test_time_zone_that_postgresql_lacks_is_refused(client_api, monkeypatch):
+    monkeypatch.setattr("behalfly.core.fields.get_timezone_names", lambda: {"Mars/Olympus"})
+
+    response = await client_api.patch("/me", json={"timezone": "Mars/Olympus"})
+
+    assert response.json()["fields"][0]["field"] == "timezone"
+
+
+async def test_response_is_not_cacheable(client_api):
+    assert (await client_api.get("/me")).headers["Cache-Control"] == "no-store"
+
+
 async def test_deletion_request_is_recorded(client_api):
     await client_api.post("/me/deletion-request")
 
