@@ -134,6 +134,7 @@ MAYA_JOBS = [
             {"applied": 32, "interview": 7},
             {"applied": 39, "screening": 32, "interview": 25, "rejected": 15},
             {"applied": 60, "screening": 52, "rejected": 46},
+            {"applied": 46, "withdrawn": 36},
         ],
     ),
 ]

@@ -58,7 +58,9 @@ export function ApplicationDetailScreen({
               </Card>
               <ApprovalCard application={application} isStaff={isStaff} />
               <TimelineCard application={application} isStaff={isStaff} />
-              <ApplicationInterviews application={application} />
+              {application.status !== 'planned' && (
+                <ApplicationInterviews application={application} />
+              )}
               {Boolean(application.notes || application.salaryNote) && (
                 <Card title={isStaff ? 'Notes' : 'Notes from your team'}>
                   <ApplicationNotes application={application} />

@@ -20,6 +20,10 @@ test('client list and detail', async ({ app, page }) => {
   await app.captureScreen('detail');
   await app.goBack();
 
+  await app.pressButton('Orbital Labs');
+  await app.captureScreen('detail-proof');
+  await app.goBack();
+
   await page.getByRole('radio', { name: 'Planned' }).click();
   await app.captureScreen('list-planned');
   await app.pressButton('Harbor & Pine');
@@ -50,6 +54,13 @@ test('new client', async ({ app }) => {
   await app.captureScreen('list-empty');
 });
 
+test('list loading', async ({ app }) => {
+  await app.signIn('maya');
+  await app.stallRequests(LIST_PATH);
+  await app.openTab('Applications');
+  await app.captureScreen('list-loading');
+});
+
 test('list error', async ({ app }) => {
   await app.signIn('maya');
   await app.failRequests(LIST_PATH);
@@ -72,6 +83,9 @@ test('team detail', async ({ app }) => {
   await app.fillField('Search company or role', 'Tandem');
   await app.pressButton(/^Tandem Money/);
   await app.captureScreen('team-detail-approved');
+  await app.pressButton(/^Edit$/);
+  await app.captureScreen('edit-form');
+  await app.goBack();
   await app.pressButton('Change status');
   await app.captureScreen('status-sheet');
 });

@@ -21,6 +21,9 @@ import { ApplicationRow } from './ApplicationRow';
 import { DateRangeSheet } from './DateRangeSheet';
 import { FilterControls } from './FilterControls';
 
+// Keeps the subtitle's line while a count loads, so that the title does not jump.
+const BLANK_LABEL = '\u00a0';
+
 export type ApplicationListParams = {
   clientId: string;
   title?: string;
@@ -42,9 +45,7 @@ export function ApplicationListView({
 
   const totalCount = listQuery.data?.pages[0]?.totalCount ?? null;
   const countLabel =
-    totalCount === null
-      ? '…'
-      : `${formatNumber(totalCount)} ${isFiltered ? 'matching' : 'in total'}`;
+    totalCount !== null && `${formatNumber(totalCount)} ${isFiltered ? 'matching' : 'in total'}`;
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -62,7 +63,7 @@ export function ApplicationListView({
   return (
     <ScreenLayout
       title={title ?? 'Applications'}
-      subtitle={joinDetails(countLabel, clientQuery.data?.name)}
+      subtitle={joinDetails(clientQuery.data?.name, countLabel) || BLANK_LABEL}
       actions={
         <View className="-mr-2 flex-row">
           {title === undefined && <ExportButton clientId={clientId} />}
