@@ -7,7 +7,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from behalfly.core.dates import get_now
 from behalfly.core.errors import InvalidFieldError, NotFoundError
@@ -19,16 +18,13 @@ from behalfly.users.models import Assignment, Role, User
 
 EventSelect = Select[*tuple[Any, ...]]
 
-Client = aliased(User, name="client")
-Host = aliased(User, name="host")
-
 EFFECTIVE_END = func.coalesce(Event.end, Event.start + DEFAULT_DURATION)
 
-# The columns of `EventRead`.
-EVENT_ROWS: EventSelect = (
-    select(*Event.__table__.columns, Client.name.label("client_name"), Host.name.label("host_name"))
-    .join_from(Event, Client, Client.id == Event.client_id)
-    .outerjoin(Host, Host.id == Event.host_id)
+# The columns of `EventRead`. Unlike joins, the subqueries run only for the rows within the limit.
+EVENT_ROWS: EventSelect = select(
+    *Event.__table__.columns,
+    select(User.name).where(User.id == Event.client_id).label("client_name"),
+    select(User.name).where(User.id == Event.host_id).label("host_name"),
 )
 
 
@@ -77,7 +73,7 @@ async def fetch_events(session: AsyncSession, statement: EventSelect) -> list[Ev
 
 async def fetch_event(session: AsyncSession, event_id: UUID, *, lock: bool = False) -> EventRead:
     statement = EVENT_ROWS.where(Event.id == event_id)
-    events = await fetch_events(session, statement.with_for_update(of=Event) if lock else statement)
+    events = await fetch_events(session, statement.with_for_update() if lock else statement)
     if not events:
         raise NotFoundError(f"Event not found: event_id={event_id}")
     return events[0]

@@ -51,7 +51,7 @@ def add_meetings(context: SeedContext) -> None:
         (jonas, -6, 10, EventType.MOCK_INTERVIEW, "Final round practice", coach),
         (jonas, 3, 15, EventType.MEETING, "Salary review", recruiter),
         (rosa, -9, 12, EventType.MEETING, "Kick-off call", recruiter),
-        (maya, 20, 12, EventType.MEETING, "How is it going so far?", context.admin),
+        (maya, 13, 12, EventType.MEETING, "How is it going so far?", context.admin),
     ]:
         start = get_instant(context, client, day_offset, hour)
         meeting = build_event(context, client, event_type, title, start)

@@ -27,12 +27,12 @@ export function GoalCard({ goal: savedGoal }: { goal: Goal }) {
   }
 
   return (
-    <Card className="gap-2">
+    <Card className="gap-1 pb-3">
       <Pressable
         role="button"
         accessibilityHint="Edits the goal"
         onPress={() => navigation.navigate('GoalForm', { goalId: goal.id })}
-        className="min-h-11 active:opacity-60"
+        className="min-h-11 pb-1 active:opacity-60"
       >
         <GoalProgress goal={goal} />
       </Pressable>

@@ -1,6 +1,9 @@
+import { Text } from 'react-native';
+
 import { TaskCard } from '@/components/planner/TaskCard';
+import { Icon } from '@/components/shared/display/Icon';
+import { Card } from '@/components/shared/layout/Card';
 import { RowGroup } from '@/components/shared/layout/RowGroup';
-import { EmptyState } from '@/components/shared/states/EmptyState';
 import type { Agenda } from '@/lib/features/schedule/agenda';
 import { formatAgendaTime } from '@/lib/features/schedule/eventTimes';
 
@@ -12,7 +15,15 @@ interface DayAgendaProps {
 }
 
 export function DayAgenda({ agenda, emptyMessage }: DayAgendaProps) {
-  if (!agenda) return <EmptyState icon="calendar-clear-outline" message={emptyMessage} />;
+  // EmptyState is too tall to show under the month grid on a small phone.
+  if (!agenda) {
+    return (
+      <Card className="flex-row items-center gap-3">
+        <Icon name="calendar-clear-outline" size={28} color="outline" />
+        <Text className="flex-1 pr-10 text-sm text-muted">{emptyMessage}</Text>
+      </Card>
+    );
+  }
   return (
     <>
       {agenda.events.map((event) => (

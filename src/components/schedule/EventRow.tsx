@@ -29,10 +29,11 @@ export function EventRow({
   const openLink = useOpenExternalLink();
   const { label, color } = EVENT_TYPES[event.type];
   const { joinUrl } = event;
-  const attendees = [
+  const hostName = event.hostId === user.id ? 'you' : event.hostName;
+  const details = joinDetails(
     !isClientNameHidden && event.clientId !== user.id && event.clientName,
-    event.hostName && `with ${event.hostId === user.id ? 'you' : event.hostName}`,
-  ].filter(Boolean);
+    hostName ? `${label} with ${hostName}` : label,
+  );
 
   return (
     <View className="flex-row items-center gap-3">
@@ -43,15 +44,13 @@ export function EventRow({
       >
         <View className="w-1 rounded-full" style={{ backgroundColor: colors[color] }} />
         <View className="flex-1">
-          <Text className="text-sm text-muted">{joinDetails(formatPeriod(event, now), label)}</Text>
+          <Text className="text-sm text-muted">{formatPeriod(event, now)}</Text>
           <Text numberOfLines={2} className="text-base font-semibold text-foreground">
             {event.title}
           </Text>
-          {attendees.length > 0 && (
-            <Text numberOfLines={2} className="text-sm text-muted">
-              {attendees.join(' ')}
-            </Text>
-          )}
+          <Text numberOfLines={2} className="text-sm text-muted">
+            {details}
+          </Text>
         </View>
       </Pressable>
       {joinUrl !== null && (

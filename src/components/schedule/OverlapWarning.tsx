@@ -7,7 +7,7 @@ export function OverlapWarning(filters: OverlapFilters) {
   if (overlaps.length === 0) return null;
 
   const lines = overlaps.map(
-    (overlap) => `${overlap.attendeeName} is already booked: ${formatEventTime(overlap)}`,
+    (overlap) => `${overlap.attendeeName} is already booked:\n${formatEventTime(overlap)}`,
   );
   return <InlineNotice tone="warning" message={lines.join('\n')} />;
 }

@@ -7,8 +7,6 @@ import type { Operation } from '@/lib/api/types';
 import { MEETING_TYPES } from './eventTypes';
 import { getMonthInstantRange } from './months';
 
-export type MeetingPeriod = 'upcoming' | 'past';
-
 /** Without `clientId`, the filters apply to the user's own schedule. */
 type EventFilters = Operation<'get', '/events'>['parameters']['query'] & { clientId?: string };
 
@@ -45,11 +43,11 @@ export function useEventListQuery(filters: EventFilters) {
   });
 }
 
-export function useMeetingListQuery(period: MeetingPeriod, clientId?: string) {
+export function useMeetingListQuery(filters: EventFilters) {
   return useInfiniteQuery({
-    queryKey: [...eventKeys.all, 'meetings', { period, clientId }],
+    queryKey: [...eventKeys.all, 'meetings', filters],
     queryFn: ({ pageParam, signal }) =>
-      fetchEventPage({ period, clientId, type: MEETING_TYPES, cursor: pageParam }, signal),
+      fetchEventPage({ ...filters, type: MEETING_TYPES, cursor: pageParam }, signal),
     ...pageParamOptions,
     // No realtime event reports that a meeting has ended.
     staleTime: 0,
