@@ -26,7 +26,7 @@ async function findSampleData(
   }
 }
 
-/** Delivers a notification about one of the user's records. A dialog stands in for its banner. */
+/** Delivers a notification about one of the user's records. */
 export async function emitSampleNotification(
   services: DevServices,
   type: SampleType,
@@ -40,7 +40,7 @@ export async function emitSampleNotification(
 
   const isTapped = await requestConfirmation({
     title: 'Notification',
-    message: JSON.stringify(data, null, 2),
+    message: `This dialog stands in for the banner of the ${type}.`,
     confirmLabel: 'Open',
     cancelLabel: 'Dismiss',
   });

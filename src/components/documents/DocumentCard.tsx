@@ -6,6 +6,7 @@ import { Icon } from '@/components/shared/display/Icon';
 import { TintedIcon } from '@/components/shared/display/TintedIcon';
 import { PressableCard } from '@/components/shared/layout/Card';
 import { formatDay } from '@/lib/core/formatting/dates';
+import { joinDetails } from '@/lib/core/formatting/text';
 import { DOCUMENT_KINDS } from '@/lib/features/documents/labels';
 import type { DocumentSummary } from '@/lib/features/documents/queries';
 
@@ -21,7 +22,7 @@ export function DocumentCard({ document }: { document: DocumentSummary }): React
       <TintedIcon name={kind.icon} size={44} />
       <View className="flex-1 gap-0.5">
         <Text className="text-xs text-muted">
-          {kind.label} · Version {document.version}
+          {joinDetails(document.title !== kind.label && kind.label, `Version ${document.version}`)}
         </Text>
         <Text numberOfLines={2} className="text-base font-bold text-foreground">
           {document.title}

@@ -17,17 +17,22 @@ export function DocumentFileCard({ document }: { document: DocumentSummary }): R
   const openMutation = useRemoteFileMutation('open');
   const shareMutation = useRemoteFileMutation('share');
   const { file } = document;
+  const kindLabel = DOCUMENT_KINDS[document.kind].label;
 
   return (
     <Card className="gap-3">
       <View className="gap-1">
-        <View className="flex-row items-center gap-3">
-          <Text className="flex-1 text-sm text-muted">{DOCUMENT_KINDS[document.kind].label}</Text>
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            {document.title !== kindLabel && (
+              <Text className="text-sm text-muted">{kindLabel}</Text>
+            )}
+            <Text role="heading" className="text-xl font-bold text-foreground">
+              {document.title}
+            </Text>
+          </View>
           <Badge tone="info" label={`Version ${document.version}`} />
         </View>
-        <Text role="heading" className="text-xl font-bold text-foreground">
-          {document.title}
-        </Text>
         <Text className="text-sm text-muted">
           {formatDateTime(document.createdAt)} · {document.author.name}
         </Text>

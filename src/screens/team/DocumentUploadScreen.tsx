@@ -80,7 +80,7 @@ export function DocumentUploadScreen({
         name="notes"
         label={kind === 'profile' ? 'Profile text' : 'Notes'}
         placeholder={kind === 'profile' ? 'Text for the client to copy' : 'What changed, and why'}
-        hint="Optional. Markdown works: **bold**, - lists, ## headings."
+        hint="Optional. You can use Markdown."
         multiline
       />
     </FormScreen>

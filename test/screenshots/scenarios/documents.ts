@@ -48,6 +48,7 @@ test('a writer uploads a document', async ({ app, page }) => {
 
   await app.pressButton(/^Upload$/);
   await app.pressButton(/^Version 1/);
+  await expect(page.getByText('Version 2 uploaded')).not.toBeInViewport();
   await app.captureScreen('earlier-version');
 });
 

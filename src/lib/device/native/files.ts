@@ -60,7 +60,7 @@ export const fileService: FileService = {
     return { uri: file.uri, name, mimeType, size: file.size };
   },
 
-  // The iOS share sheet offers the preview, the viewers and "Save to Files".
+  // The iOS share sheet offers the installed viewers and "Save to Files".
   open: Platform.OS === 'android' ? openInAndroidViewer : shareFile,
 
   share: shareFile,
