@@ -55,6 +55,7 @@ class Application(Base):
         Index(None, "client_id", "company_role_key"),
         Index(None, "client_id", "posting_key", postgresql_where=text("posting_key IS NOT NULL")),
         Index(None, "client_id", "sent_on", postgresql_where=text("sent_on IS NOT NULL")),
+        Index(None, "sent_on", "client_id", postgresql_where=text("sent_on IS NOT NULL")),
         Index(None, "sent_by_id", "sent_at", postgresql_where=text("sent_by_id IS NOT NULL")),
         Index(None, "resume_id", postgresql_where=text("resume_id IS NOT NULL")),
         Index(None, "cover_letter_id", postgresql_where=text("cover_letter_id IS NOT NULL")),

@@ -85,6 +85,10 @@ def select_last_sent_date(client_id: SQLColumnExpression[UUID]) -> ScalarSelect[
     )
 
 
+def select_client_ids_sent_since(first_date: date) -> Select[UUID]:
+    return select(Application.client_id).where(Application.sent_on >= first_date)
+
+
 async def count_sent_today(session: AsyncSession, member: User) -> int:
     """Count the applications that `member` marked as sent today, except backdated ones."""
     today = get_today(member.timezone)

@@ -109,6 +109,7 @@ def create_application_indexes() -> None:
     for columns, predicate in (
         (["client_id", "posting_key"], "posting_key IS NOT NULL"),
         (["client_id", "sent_on"], "sent_on IS NOT NULL"),
+        (["sent_on", "client_id"], "sent_on IS NOT NULL"),
         (["sent_by_id", "sent_at"], "sent_by_id IS NOT NULL"),
         (["resume_id"], "resume_id IS NOT NULL"),
         (["cover_letter_id"], "cover_letter_id IS NOT NULL"),
