@@ -150,7 +150,7 @@ async def run_push_server(directory: Path) -> AsyncIterator[PushServer]:
         certfile=str(directory / "server.pem"),
         keyfile=str(directory / "server.pem"),
         loglevel="warning",
-        graceful_timeout=0,
+        graceful_timeout=1,
         h2_max_concurrent_streams=MAX_STREAM_COUNT,
         keep_alive_timeout=600,
         keep_alive_max_requests=1_000_000,

@@ -19,12 +19,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
 from behalfly.core.errors import ContentTooLargeError, InvalidFieldError
+from behalfly.files.multipart import parse_multipart_form
 from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_FORM_OVERHEAD_BYTES = 256 * 1024
 MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + MAX_FORM_OVERHEAD_BYTES
-MAX_FIELD_COUNT = 20
 UPLOAD_RATE_LIMIT = RateLimit("uploads", max_count=60, window=timedelta(minutes=1))
 
 FieldsT = TypeVar("FieldsT", bound=BaseModel)
@@ -55,10 +55,11 @@ async def receive_upload(
     """
     await enforce_rate_limit(session, UPLOAD_RATE_LIMIT, str(request.state.user_id))
     await session.commit()
-    async with request.form(max_files=1, max_fields=MAX_FIELD_COUNT) as form:
+    form = await parse_multipart_form(request)
+    try:
         file = form.get("file")
         if not isinstance(file, UploadFile):
-            raise InvalidFieldError("file", "Expected a multipart/form-data file part")
+            raise InvalidFieldError("file", "Expected a part with a filename")
         if (file.size or 0) > max_bytes:
             raise ContentTooLargeError(
                 "content_too_large", f"file: Too large: size={file.size}, max_size={max_bytes}"
@@ -70,6 +71,8 @@ async def receive_upload(
             # An empty field counts as absent, as it does for FastAPI's form parameters.
             fields={key: value for key, value in form.items() if isinstance(value, str) and value},
         )
+    finally:
+        await form.close()
 
 
 def build_upload_openapi(fields_model: type[BaseModel] | None = None) -> dict[str, Any]:

@@ -14,7 +14,7 @@ from behalfly.gateways.errors import StorageUnavailableError
 SAVE_TIMEOUT_SECONDS = 10
 RESPONSE_TIMEOUT_SECONDS = 5
 DOWNLOAD_CHUNK_BYTES = 64 * 1024
-LOCAL_PART_BYTES = 256 * 1024
+LOCAL_PART_BYTES = 128 * 1024
 # S3 accepts no smaller part.
 S3_PART_BYTES = 5 * 1024 * 1024
 # A save buffers whole parts, so this bounds memory.

@@ -8,11 +8,12 @@ import pytest
 import time_machine
 
 from behalfly.core.dates import get_now
-from behalfly.files.uploads import MAX_FILE_BYTES, UPLOAD_RATE_LIMIT
+from behalfly.files.uploads import MAX_FILE_BYTES, MAX_UPLOAD_BODY_BYTES, UPLOAD_RATE_LIMIT
 from behalfly.gateways.errors import StorageUnavailableError
 from behalfly.rate_limits.service import enforce_rate_limit
 
 PDF_CONTENT = b"%PDF-1.7\n"
+MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=boundary"}
 
 
 @pytest.fixture
@@ -72,6 +73,33 @@ async def test_oversized_body_is_refused_before_it_is_read(start_upload, sign_in
     access_token = (await sign_in(writer)).access_token
 
     assert await start_upload(access_token, content_length=2 * MAX_FILE_BYTES) == 413
+
+
+async def test_chunked_body_over_the_limit_returns_413(writer_api, client):
+    async def generate_body():
+        yield b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
+        yield bytes(MAX_UPLOAD_BODY_BYTES)
+
+    response = await writer_api.post(
+        f"/clients/{client.id}/documents", content=generate_body(), headers=MULTIPART_HEADERS
+    )
+
+    assert response.status_code == 413
+
+
+async def test_malformed_body_does_not_block_the_next_upload(writer_api, client, upload_file):
+    response = await writer_api.post(
+        f"/clients/{client.id}/documents", content=b"no boundary", headers=MULTIPART_HEADERS
+    )
+
+    assert response.status_code == 422
+    assert (await upload_file()).status_code == 201
+
+
+async def test_stalled_upload_does_not_block_another(start_upload, sign_in, writer, upload_file):
+    await start_upload((await sign_in(writer)).access_token, content_length=MAX_FILE_BYTES)
+
+    assert (await upload_file()).status_code == 201
 
 
 async def test_unauthenticated_body_is_refused_before_it_is_read(start_upload):
