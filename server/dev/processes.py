@@ -8,11 +8,13 @@ import signal
 import socket
 import subprocess
 import sys
-from collections.abc import Callable, Mapping, Sequence
-from contextlib import suppress
+from collections.abc import Callable, Iterator, Mapping, Sequence
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass, field
 from pathlib import Path
 from typing import Self
+
+import psutil
 
 WAIT_TIMEOUT_SECONDS = 90
 
@@ -90,15 +92,26 @@ class ChildProcess:
         if self._process.returncode != 0:
             raise RuntimeError(f"Command failed: name={self.name}\n{self.read_log()}")
 
-    def send_signal(self, signal_number: signal.Signals) -> None:
-        self._process.send_signal(signal_number)
+    @contextmanager
+    def suspend(self) -> Iterator[None]:
+        """Freeze the process and its children, which leaves their connections open."""
+        parent = psutil.Process(self._process.pid)
+        parent.suspend()
+        children = parent.children()
+        for child in children:
+            child.suspend()
+        try:
+            yield
+        finally:
+            for process in [*children, parent]:
+                process.resume()
 
     async def stop(self, signal_number: signal.Signals | None = None) -> None:
-        self.send_signal(signal_number or self.stop_signal)
+        self._process.send_signal(signal_number or self.stop_signal)
         try:
             await self._wait_for_exit()
         finally:
-            self.send_signal(signal.SIGKILL)
+            self._process.kill()
 
     async def _wait_for_exit(self) -> None:
         await wait_until(lambda: not self.is_running, f"{self.name} exits")

@@ -41,6 +41,13 @@ async def test_recovers_from_a_database_restart(deployment, workload, stop_signa
     await assert_recovered(deployment, workload)
 
 
+async def test_api_answers_503_while_the_database_hangs(deployment, workload):
+    with deployment.postgres.suspend():
+        await workload.wait_for_503()
+
+    await assert_recovered(deployment, workload)
+
+
 async def test_token_refresh_during_a_database_outage_returns_503(deployment, workload):
     body = {"refreshToken": workload.client.tokens["refreshToken"]}
 
@@ -71,9 +78,8 @@ async def test_chat_works_while_the_file_store_is_down(deployment, workload):
 
 
 async def test_chat_works_while_the_file_store_hangs(deployment, workload):
-    deployment.file_store.send_signal(signal.SIGSTOP)
-    await workload.wait_for_writes(include_attachments=False)
-    await workload.wait_for_503()
-    deployment.file_store.send_signal(signal.SIGCONT)
+    with deployment.file_store.suspend():
+        await workload.wait_for_writes(include_attachments=False)
+        await workload.wait_for_503()
 
     await assert_recovered(deployment, workload)

@@ -20,7 +20,8 @@ class ApnsSettings(BaseModel):
     key_file: FilePath
     key_id: str
     team_id: str
-    bundle_id: str = "com.behalfly.app"
+    # The app's bundle identifier.
+    topic: str = "com.behalfly.app"
     production_url: str = "https://api.push.apple.com"
     sandbox_url: str = "https://api.sandbox.push.apple.com"
 
@@ -42,7 +43,7 @@ class ApnsGateway:
             build_apns_payload(alert),
             {
                 "authorization": f"bearer {self._provider_token}",
-                "apns-topic": self._settings.bundle_id,
+                "apns-topic": self._settings.topic,
                 "apns-push-type": "alert",
                 "apns-priority": "10",
                 "apns-collapse-id": alert.collapse_id,
