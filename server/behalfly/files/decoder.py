@@ -3,7 +3,7 @@
 Usage: python -m behalfly.files.decoder PATH
 
 It prints a JSON object with `content_type` (null for unsupported or corrupt content), and for an
-image `width` and `height`. It is a separate process because a decoded photo takes 50 to 250 MB,
+image `width` and `height`. It is a separate process because a decoded photo takes 100 MB or more,
 which an API process would not give back, and because a crash in a codec must not end the API.
 """
 
@@ -54,7 +54,9 @@ def _encode_without_metadata(image: Image.Image, path: str) -> dict[str, str | i
     scale = math.sqrt(MAX_OUTPUT_PIXELS / (image.width * image.height))
     image.thumbnail((image.width * scale, image.height * scale), reducing_gap=1)
     ImageOps.exif_transpose(image, in_place=True)
-    image = image.convert("RGBA" if image.has_transparency_data else "RGB")
+    # Conversion would clip 16-bit grey to white, and PNG can store it as it is.
+    if not (is_png and image.mode == "I;16"):
+        image = image.convert("RGBA" if image.has_transparency_data else "RGB")
     image.info.clear()
 
     if is_png:

@@ -68,6 +68,14 @@ def test_transparency_is_kept(path):
     assert Image.open(path).getchannel("A").getextrema() == (0, 0)
 
 
+def test_16_bit_grey_keeps_its_brightness(path):
+    Image.new("I;16", (8, 8), 20_000).save(path, "PNG")
+
+    decode_upload(path)
+
+    assert Image.open(path).getpixel((0, 0)) == 20_000
+
+
 def test_image_over_the_output_limit_is_scaled_down(path, monkeypatch):
     monkeypatch.setattr(decoder, "MAX_OUTPUT_PIXELS", 32 * 24)
     Image.new("RGB", (64, 48)).save(path, "JPEG")

@@ -27,6 +27,16 @@ async def test_largest_file_passes_through_the_proxy_and_the_bucket(client):
     assert download.content == content
 
 
+async def test_download_returns_503_while_the_file_store_hangs(deployment, client):
+    upload = (await upload_attachment(client, b"%PDF-1.7\n")).json()
+    message = await client.send_message(attachmentRef=upload["attachmentRef"])
+
+    with deployment.file_store.suspend():
+        response = await client.http.get(f"/messages/{message['id']}/attachment")
+
+    assert response.status_code == 503
+
+
 async def test_installed_wheel_converts_an_image(client):
     content = BytesIO()
     Image.new("RGB", (64, 48)).save(content, "WEBP")
