@@ -6,8 +6,9 @@ from functools import wraps
 from typing import Any, Concatenate, ParamSpec
 
 import click
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.core.database import open_transaction
@@ -31,6 +32,10 @@ class CommandGroup(click.Group):
         except OperationalError as error:
             reason = str(error.orig).splitlines()[0]
             raise click.ClickException(f"Database at DATABASE_URL failed: {reason}") from error
+        except ProgrammingError as error:
+            if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+                raise
+            raise click.ClickException("Database schema is out of date: run `migrate`") from error
 
 
 def validate_as(annotation: Any) -> Callable[[str], Any]:

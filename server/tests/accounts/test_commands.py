@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from dev.databases import create_temporary_database
 from dev.settings import TEST_PASSWORD
 
 
@@ -171,3 +172,10 @@ async def test_missing_database_url_is_reported(run_command):
     result = await run_command("migrate", env={"DATABASE_URL": None})
 
     assert (result.exit_code, result.stderr) == (1, "Error: database_url: Field required\n")
+
+
+async def test_unmigrated_database_is_reported(run_command):
+    with create_temporary_database(migrate=False) as database_url:
+        result = await run_command("list-users", env={"DATABASE_URL": database_url})
+
+    assert result.stderr == "Error: Database schema is out of date: run `migrate`\n"
