@@ -4,8 +4,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as messageBubbleModule from '@/components/chat/MessageBubble';
 import { parseRemoteNotification } from '@/lib/device/native/remoteNotification';
 import type { Message } from '@/lib/features/chat/types';
+import { addOutgoingMessage } from '@/stores/outboxStore';
 
 import { createFakeFile, readFakeFile } from '../../dev/fakes/files';
+import { createOutgoingMessage } from '../chat/fixtures';
 import { API_URL, callControl, directAnonymousApi, type TestAccount } from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
 import {
@@ -208,6 +210,16 @@ describe('sending', () => {
     await waitFor(async () => expect(await chat.fetchTexts()).toEqual(['First', 'Second']));
   });
 
+  test('a tap on a failed message sends it again', async () => {
+    await launchChat(chat.client);
+    const fields = { conversationId: chat.conversationId, senderId: chat.client.id, text: 'Hello' };
+    addOutgoingMessage(createOutgoingMessage(crypto.randomUUID(), { ...fields, state: 'failed' }));
+
+    await pressButton('Not sent. Tap to retry');
+
+    await waitFor(async () => expect(await chat.fetchTexts()).toEqual(['Hello']));
+  });
+
   test('a draft stays with its conversation', async () => {
     const query = { section: 'resume_updates' } as const;
     const { items } = await chat.client.api.get('/conversations', { query });
@@ -270,7 +282,6 @@ describe('attachments', () => {
     await attachFile(app, 'renamed.pdf', 'application/pdf', Buffer.from('plain text'));
     await pressButton('Send');
 
-    await pressButton('Not sent. Tap to retry');
     expect(await screen.findByText('Only a PDF or an image can be attached.')).toBeOnTheScreen();
     await pressButton('Discard');
     await pressButton('Discard message');

@@ -1,4 +1,4 @@
-import { buildTimeline } from '@/lib/features/chat/timeline';
+import { buildTimeline, type TimelineItem } from '@/lib/features/chat/timeline';
 import type { Message } from '@/lib/features/chat/types';
 
 import { createMessage, createOutgoingMessage } from './fixtures';
@@ -13,6 +13,10 @@ function buildItems(messages: Message[], input: Partial<Parameters<typeof buildT
   });
 }
 
+function getKeys(items: TimelineItem[], type: TimelineItem['type']): string[] {
+  return items.filter((item) => item.type === type).map((item) => item.key);
+}
+
 test('a separator starts each local day', () => {
   const items = buildItems([
     createMessage(1, { sentAt: new Date(2027, 0, 7, 0, 0).toISOString() }),
@@ -20,7 +24,7 @@ test('a separator starts each local day', () => {
     createMessage(3, { sentAt: new Date(2027, 0, 8, 0, 0).toISOString() }),
   ]);
 
-  expect(items.map((item) => item.type)).toEqual(['day', 'message', 'message', 'day', 'message']);
+  expect(getKeys(items, 'day')).toEqual(['day-message-1', 'day-message-3']);
 });
 
 test('an older page only adds rows above the existing ones', () => {
@@ -31,18 +35,14 @@ test('an older page only adds rows above the existing ones', () => {
   expect(items.slice(-keys.length).map((item) => item.key)).toEqual(keys);
 });
 
-test('a group starts when the sender changes', () => {
-  const items = buildItems([
-    createMessage(2),
-    createMessage(3),
-    createMessage(4, { senderId: 'tom' }),
-  ]);
+test('a name precedes each run of another sender’s messages', () => {
+  const senderIds = ['priya', 'priya', 'maya', 'priya'];
 
-  expect(items).toMatchObject([
-    { startsGroup: true },
-    { startsGroup: false },
-    { startsGroup: true },
-  ]);
+  const items = buildItems(
+    senderIds.map((senderId, index) => createMessage(index + 1, { senderId })),
+  );
+
+  expect(getKeys(items, 'sender')).toEqual(['sender-message-1', 'sender-message-4']);
 });
 
 test('only the latest own message that the other side has read is seen', () => {

@@ -4,6 +4,7 @@ Sending and reading messages are the most frequent requests, and creating Python
 message would be most of their cost. The API passes the JSON text through instead.
 """
 
+from datetime import datetime
 from itertools import chain
 from typing import Any
 from uuid import UUID
@@ -49,6 +50,11 @@ def select_related_json(
     return select(build_json(schema, table)).where(table.c.id == foreign_key).scalar_subquery()
 
 
+def format_instant(instant: ColumnElement[datetime]) -> ColumnElement[str]:
+    """Format `instant` as pydantic does in the API's other responses."""
+    return func.to_char(func.timezone("UTC", instant), 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')
+
+
 def build_message_json(messages: FromClause) -> ColumnElement[Any]:
     return build_json(
         MessageDetail,
@@ -57,6 +63,8 @@ def build_message_json(messages: FromClause) -> ColumnElement[Any]:
         attachment_ref=messages.c.attachment_id,
         attachment=select_related_json(FileInfo, StoredFile.__table__, messages.c.attachment_id),
         document=select_related_json(MessageDocument, Document.__table__, messages.c.document_id),
+        sent_at=format_instant(messages.c.sent_at),
+        edited_at=format_instant(messages.c.edited_at),
         state=literal_column("'sent'"),
     )
 

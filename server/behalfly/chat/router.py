@@ -65,14 +65,16 @@ async def list_messages(
     )
 
 
-@router.get("/conversations/{conversation_id}/message-changes")
+@router.get("/conversations/{conversation_id}/message-changes", response_model=MessageChanges)
 async def list_message_changes(
     conversation_id: UUID,
     after_revision: Annotated[int, Query(alias="afterRevision", ge=0, le=MAX_SEQUENCE)],
     session: DatabaseSession,
     user: CurrentUser,
-) -> MessageChanges:
-    return await history.list_message_changes(session, user, conversation_id, after_revision)
+) -> Response:
+    return SerializedJson(
+        await history.get_message_changes_json(session, user, conversation_id, after_revision)
+    )
 
 
 @router.get("/conversations")

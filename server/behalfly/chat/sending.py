@@ -128,7 +128,9 @@ async def send_message(
             )
             push_body = body.text or f"Sent {attachment.name}"
 
-    result = await session.execute(
+    # The session would add the cost of the ORM's result processing.
+    connection = await session.connection()
+    result = await connection.execute(
         SEND_MESSAGE,
         {
             "new_id": body.id,

@@ -38,6 +38,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
           value={text}
           onChangeText={setText}
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           className="mr-1 max-h-32 min-h-11 flex-1 rounded-[22px] bg-subtle px-4 py-3 text-[16px] text-foreground"
         />
         <IconButton label="Send" icon="send" variant="filled" disabled={!canSend} onPress={send} />

@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { type NativeScrollEvent, Text, View } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { type NativeScrollEvent, View } from 'react-native';
 
 import { IconButton } from '@/components/shared/buttons/IconButton';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { QueryFallback } from '@/components/shared/states/QueryFallback';
-import { formatDayWithWeekday } from '@/lib/core/formatting/dates';
 import {
   useLoadOlderMessagesMutation,
   useMessageListQuery,
@@ -21,12 +20,11 @@ import {
 } from '@/lib/features/chat/timeline';
 import type { Conversation, Message } from '@/lib/features/chat/types';
 import { useReadMark } from '@/lib/features/chat/useReadMark';
-import { useOutboxStore } from '@/stores/outboxStore';
 import { useCurrentUser } from '@/stores/sessionStore';
 
-import { MessageRow } from './MessageRow';
 import { MessageSkeleton } from './MessageSkeleton';
 import { OlderMessagesButton } from './OlderMessagesButton';
+import { TimelineRow } from './TimelineRow';
 
 const NO_MESSAGES: Message[] = [];
 /** Within this fraction of the list's height from its end, the list follows new messages. */
@@ -58,29 +56,16 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
   useReadMark(conversation, messages, useIsFocused() && isAtEnd);
 
   // Sending a message leaves the older ones that the user may have scrolled to.
-  useEffect(
-    () =>
-      useOutboxStore.subscribe((outbox, previousOutbox) => {
-        if (outbox.messages.length > previousOutbox.messages.length) listRef.current?.scrollToEnd();
-      }),
-    [],
-  );
+  const lastOutgoingId = outgoingMessages.at(-1)?.id;
+  const revealLastMessage = useEffectEvent(() => {
+    if (!isAtEnd) listRef.current?.scrollToEnd();
+  });
+  useEffect(() => {
+    if (lastOutgoingId) revealLastMessage();
+  }, [lastOutgoingId]);
 
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
-    ({ item }) =>
-      item.type === 'day' ? (
-        <Text role="heading" className="pt-4 text-center text-sm text-muted">
-          {formatDayWithWeekday(item.date)}
-        </Text>
-      ) : (
-        <MessageRow
-          message={item.message}
-          isOwn={item.isOwn}
-          startsGroup={item.startsGroup}
-          isSeen={item.isSeen}
-          onOpenMenu={onOpenMenu}
-        />
-      ),
+    ({ item }) => <TimelineRow item={item} onOpenMenu={onOpenMenu} />,
     [onOpenMenu],
   );
 
@@ -107,12 +92,15 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
         keyExtractor={getItemKey}
         getItemType={getItemType}
         ListHeaderComponent={
-          hasOlderMessages(messages) ? (
-            <OlderMessagesButton
-              status={olderMessagesMutation.status}
-              onPress={loadOlderMessages}
-            />
-          ) : null
+          // The header keeps its height after the oldest page, so that the rows stay in position.
+          <View className="min-h-11 items-center justify-center px-4">
+            {hasOlderMessages(messages) && (
+              <OlderMessagesButton
+                status={olderMessagesMutation.status}
+                onPress={loadOlderMessages}
+              />
+            )}
+          </View>
         }
         onStartReached={loadOlderMessages}
         onStartReachedThreshold={1}
@@ -120,7 +108,6 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingBottom: 8 }}
       />
       {!isAtEnd && (
         <IconButton

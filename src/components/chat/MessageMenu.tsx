@@ -6,11 +6,10 @@ import { useDeviceServices } from '@/lib/device';
 import { getAttachmentFile } from '@/lib/features/chat/attachments';
 import { canModifyMessage } from '@/lib/features/chat/editWindow';
 import { useDeleteMessageMutation } from '@/lib/features/chat/mutations';
-import { retryMessage } from '@/lib/features/chat/outbox';
+import { discardMessage } from '@/lib/features/chat/outbox';
 import type { TimelineMessage } from '@/lib/features/chat/timeline';
 import type { Message } from '@/lib/features/chat/types';
 import { useRemoteFileMutation } from '@/lib/features/files/remoteFiles';
-import { removeOutgoingMessages } from '@/stores/outboxStore';
 import { useCurrentUser } from '@/stores/sessionStore';
 
 interface MessageMenuProps {
@@ -40,25 +39,7 @@ export function MessageMenu({ message, onEdit, onClose }: MessageMenuProps) {
     if (isConfirmed) deleteMutation.mutate(message.id);
   }
 
-  async function discardMessage(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this message?',
-      message: 'It hasn’t been sent, and you won’t be able to get it back.',
-      confirmLabel: 'Discard message',
-      isDestructive: true,
-    });
-    if (isConfirmed) removeOutgoingMessages([message]);
-  }
-
   const actions: SheetAction[] = [];
-  if (message.state === 'failed') {
-    actions.push({
-      label: 'Retry',
-      description: message.failureReason,
-      icon: 'refresh',
-      onPress: () => retryMessage(message.id),
-    });
-  }
   if (message.text) actions.push({ label: 'Copy', icon: 'copy-outline', onPress: copyMessage });
   if (message.state === 'sent' && message.attachment) {
     const file = getAttachmentFile(message.id, message.attachment);
@@ -73,7 +54,7 @@ export function MessageMenu({ message, onEdit, onClose }: MessageMenuProps) {
       label: 'Discard',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: discardMessage,
+      onPress: () => discardMessage(message.id),
     });
   } else if (canModifyMessage(message, user.id, getServerTime())) {
     actions.push(

@@ -1,5 +1,5 @@
 import type { MutationStatus } from '@tanstack/react-query';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { TextButton } from '@/components/shared/buttons/TextButton';
 
@@ -9,15 +9,8 @@ interface OlderMessagesButtonProps {
 }
 
 export function OlderMessagesButton({ status, onPress }: OlderMessagesButtonProps) {
-  const label = status === 'error' ? 'Couldn’t load earlier messages. Retry' : 'Earlier messages';
+  if (status === 'pending') return <ActivityIndicator aria-label="Loading earlier messages" />;
 
-  return (
-    <View className="min-h-11 items-center justify-center px-4">
-      {status === 'pending' ? (
-        <ActivityIndicator aria-label="Loading earlier messages" />
-      ) : (
-        <TextButton label={label} onPress={onPress} />
-      )}
-    </View>
-  );
+  const label = status === 'error' ? 'Couldn’t load earlier messages. Retry' : 'Earlier messages';
+  return <TextButton label={label} onPress={onPress} />;
 }

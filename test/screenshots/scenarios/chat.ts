@@ -1,5 +1,34 @@
 import { test } from '../support/fixtures';
 
+// This scenario runs first, so that Priya is still online in the client's.
+test('team', async ({ app, page }) => {
+  await app.signIn('priya');
+  await app.openTab('Messages');
+  await app.captureScreen('team-messages');
+
+  await app.pressButton(/Rosa Silva.*Noted/);
+  await app.fillField('Message', 'Three Bristol roles went out this morning.');
+  await app.pressButton('Send');
+  await app.captureScreen('team');
+  await page.getByText(/^Three Bristol roles/).click({ delay: 800 });
+  await app.captureScreen('menu');
+  await app.pressButton('Edit');
+  await app.captureScreen('edit');
+  await app.pressButton('Close');
+
+  await app.pressButton('Attach a file');
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressButton('Choose a photo');
+  await (await fileChooser).setFiles('assets/icon.png');
+  await app.fillField('Message', 'Look for this icon on your phone.');
+  await app.captureScreen('photo-attached');
+  await app.pressButton('Send');
+  await page.getByRole('button', { name: 'Photo', exact: true }).waitFor();
+  await app.captureScreen('photo');
+  await app.pressButton(/^Photo$/);
+  await app.captureScreen('photo-viewer');
+});
+
 test('client', async ({ app, page }) => {
   await app.signIn('maya');
   await app.openTab('Messages');
@@ -17,7 +46,7 @@ test('client', async ({ app, page }) => {
   await app.captureScreen('attach');
   await app.pressButton('Close');
 
-  await app.stubResponses(/messages$/, { code: 'invalid_input', detail: 'Stubbed failure' }, 422);
+  await app.failRequests(/messages$/);
   await app.fillField('Message', 'Thank you!');
   await app.pressButton('Send');
   await page.getByText('Not sent. Tap to retry').waitFor();
@@ -25,23 +54,6 @@ test('client', async ({ app, page }) => {
   await app.fillField('Message', 'I’ll read the brief on the train.');
   await app.pressButton('Send');
   await app.captureScreen('unsent');
-  await app.pressButton('Not sent');
-  await app.captureScreen('unsent-menu');
-});
-
-test('team', async ({ app, page }) => {
-  await app.signIn('priya');
-  await app.openTab('Messages');
-  await app.captureScreen('team-messages');
-
-  await app.pressButton(/Rosa Silva.*Noted/);
-  await app.fillField('Message', 'Three Bristol roles went out this morning.');
-  await app.pressButton('Send');
-  await app.captureScreen('team');
-  await page.getByText(/^Three Bristol roles/).click({ delay: 800 });
-  await app.captureScreen('menu');
-  await app.pressButton('Edit');
-  await app.captureScreen('edit');
 });
 
 test('new client', async ({ app }) => {

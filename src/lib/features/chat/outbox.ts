@@ -1,10 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { requestConfirmation } from '@/lib/core/confirmation';
 import { getServerTime } from '@/lib/core/serverClock';
 import { useDeviceServices } from '@/lib/device';
 import {
   addOutgoingMessage,
   type OutgoingMessage,
+  removeOutgoingMessages,
   updateOutgoingMessage,
   useOutboxStore,
 } from '@/stores/outboxStore';
@@ -50,6 +52,17 @@ export function retryMessage(messageId: string): void {
     // The server deletes an upload that no message has used for a day.
     attachmentRef: undefined,
   });
+}
+
+/** Removes an unsent message once the user confirms. */
+export async function discardMessage(messageId: string): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: 'Discard this message?',
+    message: 'It hasn’t been sent, and you won’t be able to get it back.',
+    confirmLabel: 'Discard message',
+    isDestructive: true,
+  });
+  if (isConfirmed) removeOutgoingMessages([{ id: messageId }]);
 }
 
 export function useOutgoingMessages(conversationId: string): OutgoingMessage[] {

@@ -8,15 +8,8 @@ export type TimelineMessage = Message | OutgoingMessage;
 
 export type TimelineItem =
   | { type: 'day'; key: string; date: string }
-  | {
-      type: 'message';
-      key: string;
-      message: TimelineMessage;
-      isOwn: boolean;
-      /** True for the first of one sender's consecutive messages on one day. */
-      startsGroup: boolean;
-      isSeen: boolean;
-    };
+  | { type: 'sender'; key: string; name: string }
+  | { type: 'message'; key: string; message: TimelineMessage; isOwn: boolean; isSeen: boolean };
 
 interface TimelineInput {
   userId: string;
@@ -37,24 +30,30 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
   );
 
   return allMessages.flatMap((message, index): TimelineItem[] => {
-    const previous = allMessages[index - 1];
-    // A separator above the first loaded message would move when an older page arrives, and the
-    // list would scroll to follow it.
-    const startsDay = previous
-      ? !isSameDay(previous.sentAt, message.sentAt)
-      : !hasOlderMessages(messages);
-    const item: TimelineItem = {
-      type: 'message',
-      key: message.id,
-      message,
-      isOwn: message.senderId === userId,
-      startsGroup: startsDay || previous?.senderId !== message.senderId,
-      isSeen: message === lastSeenMessage,
-    };
-    return startsDay
-      ? [{ type: 'day', key: `day-${message.id}`, date: message.sentAt }, item]
-      : [item];
+    const isOwn = message.senderId === userId;
+    // Headings above the first loaded message could disappear when an older page arrives, which
+    // would move the scroll position.
+    const headings =
+      index === 0 && hasOlderMessages(messages)
+        ? []
+        : buildHeadings(message, allMessages[index - 1], isOwn);
+    const isSeen = message === lastSeenMessage;
+    return [...headings, { type: 'message', key: message.id, message, isOwn, isSeen }];
   });
+}
+
+function buildHeadings(
+  message: TimelineMessage,
+  previous: TimelineMessage | undefined,
+  isOwn: boolean,
+): TimelineItem[] {
+  const headings: TimelineItem[] = [];
+  const startsDay = !previous || !isSameDay(previous.sentAt, message.sentAt);
+  if (startsDay) headings.push({ type: 'day', key: `day-${message.id}`, date: message.sentAt });
+  if (!isOwn && message.state === 'sent' && (startsDay || previous.senderId !== message.senderId)) {
+    headings.push({ type: 'sender', key: `sender-${message.id}`, name: message.senderName });
+  }
+  return headings;
 }
 
 export function hasOlderMessages(loadedMessages: Message[]): boolean {
