@@ -5,7 +5,11 @@ from datetime import timedelta
 from sqlalchemy import func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.applications.summaries import list_approved_unsent, select_last_sent_date
+from behalfly.applications.summaries import (
+    list_approved_unsent,
+    select_client_ids_sent_since,
+    select_last_sent_date,
+)
 from behalfly.chat.unanswered import list_unanswered_conversations
 from behalfly.core.dates import get_now, select_local_date
 from behalfly.home.clients import is_active_client_of
@@ -52,6 +56,8 @@ async def list_inactive_clients(
     now = get_now()
     last_sent_on = select_last_sent_date(User.id)
     cutoff_date = select_local_date(now, User.timezone) - INACTIVITY_PERIOD.days
+    # Recent in every time zone. One range scan then spares most clients the lookup of last_sent_on.
+    recent_date = (now - INACTIVITY_PERIOD + timedelta(days=2)).date()
     rows = await session.execute(
         select(
             User.id.label("client_id"),
@@ -61,6 +67,7 @@ async def list_inactive_clients(
         .where(
             is_active_client_of(member),
             User.created_at <= now - INACTIVITY_PERIOD,
+            User.id.not_in(select_client_ids_sent_since(recent_date)),
             func.coalesce(last_sent_on <= cutoff_date, true()),
         )
         .order_by(User.folded_name, User.id)
