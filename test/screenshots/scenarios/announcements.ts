@@ -1,10 +1,9 @@
+import { expect } from '@playwright/test';
+
 import { test } from '../support/fixtures';
 
 test('admin', async ({ app }) => {
   await app.signIn('helen');
-  await app.pressButton('Announcement:');
-  await app.captureScreen('full-text');
-  await app.pressButton('Close');
   await app.pressButton('Announcements');
   await app.captureScreen('list');
   await app.pressButton('New announcement');
@@ -19,4 +18,20 @@ test('empty', async ({ app }) => {
   await app.signIn('helen');
   await app.pressButton('Announcements');
   await app.captureScreen('empty');
+});
+
+test.describe('with motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('banner', async ({ app, page }) => {
+    await app.signIn('maya');
+    const bannerText = page.getByText('Salary workshop');
+    const getTextEnd = () => bannerText.evaluate((text) => text.getBoundingClientRect().right);
+    const dismissBox = await page.getByLabel('Dismiss announcement').boundingBox();
+    await expect.poll(getTextEnd, { timeout: 40_000 }).toBeLessThan((dismissBox?.x ?? 0) + 1);
+    await app.captureScreen('banner-scrolled');
+    await app.pressButton('Announcement:');
+    await page.getByLabel('Close').hover();
+    await app.captureScreen('full-text');
+  });
 });
