@@ -188,6 +188,45 @@ describe('signing out offline', () => {
   });
 });
 
+describe('a launch with a stale cache', () => {
+  const HOME_REQUEST = /GET \/home/;
+
+  async function closeForFiveMinutes() {
+    const app = await launchApp({ account: client });
+    await app.waitForPersistedText('"home"');
+    await app.close();
+    app.network.requestLines.length = 0;
+    const getActualTime = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getActualTime() + 5 * 60_000);
+    return app;
+  }
+
+  afterEach(() => jest.mocked(Date.now).mockRestore());
+
+  test('Home is fetched once', async () => {
+    const app = await closeForFiveMinutes();
+
+    await app.start();
+    await app.waitForSync();
+
+    expect(app.network.countRequests(HOME_REQUEST)).toBe(1);
+  });
+
+  test('Home is fetched on a network that blocks WebSockets', async () => {
+    const app = await closeForFiveMinutes();
+    const send = jest.spyOn(WebSocket.prototype, 'send').mockImplementation(function (
+      this: WebSocket,
+    ) {
+      this.close();
+    });
+
+    await app.start();
+
+    await waitFor(() => expect(app.network.countRequests(HOME_REQUEST)).toBe(1));
+    send.mockRestore();
+  });
+});
+
 describe('the end of an assignment', () => {
   const PRIVATE_TEXT = 'My current salary is confidential';
 

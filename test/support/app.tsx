@@ -7,10 +7,10 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/App';
 import { QUERY_CACHE_STORAGE_KEY } from '@/lib/core/queryPersistence';
-import { useConnectionStore } from '@/lib/core/realtime';
 import { addListener } from '@/lib/device/listeners';
 import { writeStoredSession } from '@/lib/features/auth/sessionStorage';
 import { navigationRef } from '@/navigation/navigationRef';
+import { useConnectionStore } from '@/stores/connectionStore';
 import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
 
 import { createFakeServices, type FakeServices } from '../../dev/fakes';
@@ -128,7 +128,7 @@ export class TestApp {
 
   /** Resolves once the socket is subscribed and the refetch that follows has finished. */
   async waitForSync(): Promise<void> {
-    await waitFor(() => expect(useConnectionStore.getState().isConnected).toBe(true));
+    await waitFor(() => expect(useConnectionStore.getState().status).toBe('connected'));
     await this.waitForRequests();
   }
 

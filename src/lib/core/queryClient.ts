@@ -1,6 +1,7 @@
 import { QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { hasStatus, isTransientError } from '@/lib/api/errors';
+import { useConnectionStore } from '@/stores/connectionStore';
 
 export const CACHE_MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -10,6 +11,7 @@ const STALE_TIME_MS = 60_000;
 /** For a query of device state that the user can change in the system settings. */
 export const DEVICE_QUERY_OPTIONS = {
   networkMode: 'always',
+  refetchOnMount: 'always',
   refetchOnWindowFocus: 'always',
   meta: { persist: false },
 } as const;
@@ -27,7 +29,8 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         gcTime: CACHE_MAX_AGE_MS,
         retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
-        // Both cases reconnect the socket, and every query refetches once that is subscribed.
+        // In these cases the socket is about to connect, and every query refetches once it has.
+        refetchOnMount: () => useConnectionStore.getState().status !== 'pending',
         refetchOnReconnect: false,
         refetchOnWindowFocus: false,
       },

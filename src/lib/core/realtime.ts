@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { create } from 'zustand';
 
 import { discardAccessToken, getAccessToken } from '@/lib/api/accessToken';
 import { addListener } from '@/lib/device/listeners';
+import { useConnectionStore } from '@/stores/connectionStore';
 
 import { useIsForeground } from './appState';
 import { getAppConfig } from './config';
@@ -14,8 +14,6 @@ import { RealtimeConnection, type ServerFrame } from './realtimeConnection';
 export type RealtimeEvent<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>;
 
 const frameListeners = new Set<(frame: ServerFrame) => void>();
-
-export const useConnectionStore = create(() => ({ isConnected: false }));
 
 /** Holds the socket open while the app is online and in the foreground. Mount it once. */
 export function useRealtimeConnection(): void {
@@ -31,14 +29,23 @@ export function useRealtimeConnection(): void {
       getToken: getAccessToken,
       onTokenRejected: discardAccessToken,
       onFrame: (frame) => frameListeners.forEach((listener) => listener(frame)),
-      onDisconnect: () => useConnectionStore.setState({ isConnected: false }),
+      onFailure: () => {
+        // Some networks allow HTTP and block WebSockets, so `ready` may never arrive.
+        if (useConnectionStore.getState().status === 'pending') {
+          void queryClient.refetchQueries({ type: 'active', stale: true });
+        }
+        useConnectionStore.setState({ status: 'reconnecting' });
+      },
     });
-    return () => connection.close();
-  }, [isOnline, isForeground]);
+    return () => {
+      connection.close();
+      useConnectionStore.setState({ status: 'pending' });
+    };
+  }, [isOnline, isForeground, queryClient]);
 
   // A fetch that starts after `ready` sees every change for which no event will arrive.
   useRealtimeEvent('ready', () => {
-    useConnectionStore.setState({ isConnected: true });
+    useConnectionStore.setState({ status: 'connected' });
     void refreshQueries(queryClient);
   });
 }
@@ -55,5 +62,5 @@ export function useRealtimeEvent<Type extends ServerFrame['type']>(
 }
 
 export function useIsRealtimeConnected(): boolean {
-  return useConnectionStore((state) => state.isConnected);
+  return useConnectionStore(({ status }) => status === 'connected');
 }

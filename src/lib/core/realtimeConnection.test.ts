@@ -34,7 +34,7 @@ class FakeSocket {
 const getLastSocket = () => sockets.at(-1)!;
 
 async function openConnection(getToken = async () => 'token') {
-  const callbacks = { onTokenRejected: jest.fn(), onFrame: jest.fn(), onDisconnect: jest.fn() };
+  const callbacks = { onTokenRejected: jest.fn(), onFrame: jest.fn(), onFailure: jest.fn() };
   const connection = new RealtimeConnection({ url: 'ws://localhost/ws', getToken, ...callbacks });
   await jest.advanceTimersByTimeAsync(0);
   return { connection, ...callbacks };

@@ -13,7 +13,8 @@ export interface RealtimeConnectionOptions {
   getToken: () => Promise<string>;
   onTokenRejected: (token: string) => void;
   onFrame: (frame: ServerFrame) => void;
-  onDisconnect: () => void;
+  /** Called when an attempt to connect fails, and when an open socket is lost. */
+  onFailure: () => void;
 }
 
 /** Keeps an authenticated WebSocket open, with heartbeats and reconnection, until `close`. */
@@ -71,6 +72,7 @@ export class RealtimeConnection {
     if (this.isClosed) return;
 
     this.disconnect();
+    this.options.onFailure();
     const backoffMs = Math.min(MIN_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
     this.failureCount += 1;
     // The jitter spreads out the clients that a server restart disconnected at once.
@@ -85,7 +87,6 @@ export class RealtimeConnection {
       this.socket.close();
       this.socket = undefined;
     }
-    this.options.onDisconnect();
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

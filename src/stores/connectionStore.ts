@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+
+/**
+ * The state of the realtime socket. It is `pending` until the first attempt after launch, or after
+ * a period offline or in the background, succeeds or fails.
+ */
+type ConnectionStatus = 'pending' | 'connected' | 'reconnecting';
+
+export const useConnectionStore = create<{ status: ConnectionStatus }>()(() => ({
+  status: 'pending',
+}));
