@@ -191,20 +191,19 @@ describe('signing out offline', () => {
 describe('a launch with a stale cache', () => {
   const HOME_REQUEST = /GET \/home/;
 
-  async function closeForFiveMinutes() {
+  async function closeWithStaleCache() {
     const app = await launchApp({ account: client });
     await app.waitForPersistedText('"home"');
     await app.close();
     app.network.requestLines.length = 0;
-    const getActualTime = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getActualTime() + 5 * 60_000);
+    const cacheJson = (await AsyncStorage.getItem(QUERY_CACHE_STORAGE_KEY))!;
+    const staleJson = cacheJson.replace(/"dataUpdatedAt":\d+/g, '"dataUpdatedAt":1');
+    await AsyncStorage.setItem(QUERY_CACHE_STORAGE_KEY, staleJson);
     return app;
   }
 
-  afterEach(() => jest.mocked(Date.now).mockRestore());
-
   test('Home is fetched once', async () => {
-    const app = await closeForFiveMinutes();
+    const app = await closeWithStaleCache();
 
     await app.start();
     await app.waitForSync();
@@ -213,7 +212,7 @@ describe('a launch with a stale cache', () => {
   });
 
   test('Home is fetched on a network that blocks WebSockets', async () => {
-    const app = await closeForFiveMinutes();
+    const app = await closeWithStaleCache();
     const send = jest.spyOn(WebSocket.prototype, 'send').mockImplementation(function (
       this: WebSocket,
     ) {

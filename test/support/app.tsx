@@ -6,7 +6,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/App';
-import { QUERY_CACHE_STORAGE_KEY } from '@/lib/core/queryPersistence';
+import { QUERY_CACHE_STORAGE_KEY, removePersistedQueryCache } from '@/lib/core/queryPersistence';
 import { addListener } from '@/lib/device/listeners';
 import { writeStoredSession } from '@/lib/features/auth/sessionStorage';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -153,8 +153,10 @@ export class TestApp {
 async function resetStores(): Promise<void> {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   for (const store of createdStores) await store.setState(store.getInitialState(), true);
+  // This cancels a throttled write, which would not have outlived the process.
+  await removePersistedQueryCache();
 
-  // Resetting a persisted store has overwritten its entry.
+  // Both steps have changed the stored entries.
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(entries as [string, string][]);
   for (const store of createdStores) {

@@ -9,6 +9,18 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await fireEvent(button, 'click', {});
 }
 
+/** Cheaper than `pressButton` on a large screen, for a control that has its own label. */
+export async function pressLabel(label: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByLabelText(label));
+}
+
+/** `value` has the form 2027-04-01, 14:30 or 2027-04-01T14:30. */
+export async function pickDate(label: string | RegExp, value: string): Promise<void> {
+  await pressLabel(label);
+  await enterText('Picker value', value);
+  await pressLabel('Confirm picker');
+}
+
 /** Replaces the text of the field with this label. */
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
