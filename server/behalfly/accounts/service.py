@@ -20,8 +20,8 @@ Hi {name},
 
 Your Behalfly account is ready. To choose your password:
 
-1. Open the Behalfly app and tap Sign In.
-2. Tap Forgot password and enter {email}.
+1. Open the Behalfly app and tap "Invited? Set your password".
+2. Enter {email} and tap "Send code".
 3. Enter the code that we email you, and your new password.
 """
 

@@ -49,7 +49,7 @@ async def test_user_created_without_a_password_is_invited(run_create_user, email
 
     [mail] = await deliver_mail()
     assert mail.to == email
-    assert "Forgot password" in mail.text
+    assert "Set your password" in mail.text
 
 
 async def test_invited_user_cannot_sign_in_without_a_password(run_create_user, email, log_in):
