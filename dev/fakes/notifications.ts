@@ -2,10 +2,7 @@ import type { NotificationPermission, NotificationService, NotificationStatus } 
 
 export class FakeNotificationService implements NotificationService {
   permission: NotificationPermission = 'granted';
-  /** The user's answer to the system prompt. */
-  promptAnswer: 'granted' | 'denied' = 'granted';
   exactAlarmsAllowed = true;
-  exactAlarmSettingsOpenCount = 0;
   badgeCount = 0;
 
   async getStatus(): Promise<NotificationStatus> {
@@ -13,12 +10,12 @@ export class FakeNotificationService implements NotificationService {
   }
 
   async requestPermission(): Promise<NotificationPermission> {
-    if (this.permission === 'undetermined') this.permission = this.promptAnswer;
+    if (this.permission === 'undetermined') this.permission = 'granted';
     return this.permission;
   }
 
   async openExactAlarmSettings(): Promise<void> {
-    this.exactAlarmSettingsOpenCount += 1;
+    this.exactAlarmsAllowed = true;
   }
 
   async setBadgeCount(count: number): Promise<void> {

@@ -25,7 +25,7 @@ export interface CrashReporter {
   reportError(error: Error): void;
 }
 
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
+export type HapticFeedback = 'selection' | 'impact' | 'success';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 

@@ -21,7 +21,6 @@ const HAPTIC_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
   selection: () => selectionAsync(),
   impact: () => impactAsync(),
   success: () => notificationAsync(NotificationFeedbackType.Success),
-  error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 
 function getDeviceDetails(): DeviceDetails {
