@@ -14,7 +14,7 @@ import { ReminderField } from './ReminderField';
 
 /** Edits `goal`, or creates one. */
 export function GoalEditor({ goal }: { goal?: Goal }) {
-  const saveMutation = useSaveGoalMutation(goal?.id);
+  const saveMutation = useSaveGoalMutation(goal);
   const form = useForm({
     resolver: zodResolver(createGoalFormSchema(goal?.reminderAt)),
     values: {

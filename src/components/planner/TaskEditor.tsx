@@ -22,7 +22,7 @@ interface TaskEditorProps {
 }
 
 export function TaskEditor({ task, defaultDue = formatIsoDate(new Date()) }: TaskEditorProps) {
-  const saveMutation = useSaveTaskMutation(task?.id);
+  const saveMutation = useSaveTaskMutation(task);
   const form = useForm({
     resolver: zodResolver(createTaskFormSchema(task?.reminderAt)),
     values: {

@@ -37,11 +37,11 @@ interface EventEditorProps {
 export function EventEditor({ event, defaults = {} }: EventEditorProps) {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const saveMutation = useSaveEventMutation(event?.id);
+  const saveMutation = useSaveEventMutation(event);
   const form = useForm({
     resolver: zodResolver(eventFormSchema),
     defaultValues: event ? getSavedEventValues(event) : getNewEventValues(defaults, user.id),
-    // A teammate's change reaches the fields that this user has not edited, so a save keeps it.
+    // A teammate's change shows in the fields that this user has not edited.
     values: event && getSavedEventValues(event),
     resetOptions: { keepDirtyValues: true },
   });

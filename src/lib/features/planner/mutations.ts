@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import { api } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/errors';
+import { getChangedFields } from '@/lib/api/getChangedFields';
 import type { Schema } from '@/lib/api/types';
 import { refreshQueries } from '@/lib/core/queryClient';
 import { showErrorToast } from '@/lib/core/toast';
@@ -35,22 +36,28 @@ function usePlannerMutation<Variables = void>(
   });
 }
 
-/** Edits the task with `taskId`, or creates one. */
-export function useSaveTaskMutation(taskId: string | undefined) {
+/** Edits `task`, or creates one. */
+export function useSaveTaskMutation(task: Task | undefined) {
   return usePlannerMutation({
     mutationFn: (body: Schema<'TaskCreate'>) =>
-      taskId
-        ? api.patch('/tasks/{task_id}', { path: { task_id: taskId }, body })
+      task
+        ? api.patch('/tasks/{task_id}', {
+            path: { task_id: task.id },
+            body: getChangedFields(task, body),
+          })
         : api.post('/tasks', { body }),
   });
 }
 
-/** Edits the goal with `goalId`, or creates one. */
-export function useSaveGoalMutation(goalId: string | undefined) {
+/** Edits `goal`, or creates one. */
+export function useSaveGoalMutation(goal: Goal | undefined) {
   return usePlannerMutation({
     mutationFn: (body: Schema<'GoalCreate'>) =>
-      goalId
-        ? api.patch('/goals/{goal_id}', { path: { goal_id: goalId }, body })
+      goal
+        ? api.patch('/goals/{goal_id}', {
+            path: { goal_id: goal.id },
+            body: getChangedFields(goal, body),
+          })
         : api.post('/goals', { body }),
   });
 }

@@ -2,22 +2,27 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/errors';
+import { getChangedFields } from '@/lib/api/getChangedFields';
 import { refreshQueries } from '@/lib/core/queryClient';
 import { showErrorToast } from '@/lib/core/toast';
 
 import type { EventFormOutput } from './eventForm';
+import type { ScheduleEvent } from './eventTypes';
 import { eventKeys } from './queries';
 
-/** Edits the event with `eventId`, or books a new one. */
-export function useSaveEventMutation(eventId: string | undefined) {
+/** Edits `event`, or books a new one. */
+export function useSaveEventMutation(event: ScheduleEvent | undefined) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ clientId, ...body }: EventFormOutput) =>
-      eventId
-        ? api.patch('/events/{event_id}', { path: { event_id: eventId }, body })
+      event
+        ? api.patch('/events/{event_id}', {
+            path: { event_id: event.id },
+            body: getChangedFields(event, body),
+          })
         : api.post('/clients/{client_id}/events', { path: { client_id: clientId }, body }),
-    onSuccess: (event) => {
-      queryClient.setQueryData(eventKeys.detail(event.id), event);
+    onSuccess: (savedEvent) => {
+      queryClient.setQueryData(eventKeys.detail(savedEvent.id), savedEvent);
       void refreshQueries(queryClient, eventKeys.all);
     },
   });
