@@ -1,17 +1,15 @@
 """Creating and listing conversations."""
 
-from collections import defaultdict
-from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.chat.message_json import MESSAGE_JSON
+from behalfly.chat.message_json import MESSAGE_JSON, build_json, build_json_array
 from behalfly.chat.models import Conversation, ConversationSection, Message, ReadMark
-from behalfly.chat.participants import PARTICIPATIONS, require_participation
+from behalfly.chat.participants import PARTICIPATIONS, build_participations, require_participation
 from behalfly.chat.schemas import (
     ConversationDetail,
     ConversationFilters,
@@ -19,47 +17,68 @@ from behalfly.chat.schemas import (
     Participant,
 )
 from behalfly.chat.unread import (
-    IS_PARTICIPANT_READ_MARK,
     SELECT_PARTICIPATIONS,
     UNREAD_COUNT,
     get_unread_totals,
+    match_read_mark,
 )
-from behalfly.core.pagination import fetch_page
+from behalfly.core.pagination import decode_cursor, encode_cursor
 from behalfly.presence.models import Presence
 from behalfly.users.models import User
 
 # A conversation without messages sorts after all others.
-LAST_ACTIVITY = func.coalesce(Conversation.last_message_at, datetime.fromtimestamp(0, UTC))
+LAST_ACTIVITY = func.coalesce(PARTICIPATIONS.c.last_message_at, datetime.fromtimestamp(0, UTC))
+SORT_KEYS = (LAST_ACTIVITY, PARTICIPATIONS.c.id)
 
-SELECT_CONVERSATIONS = SELECT_PARTICIPATIONS.add_columns(
-    Conversation.id,
-    Conversation.client_id,
-    select(User.name).where(User.id == Conversation.client_id).label("client_name"),
-    Conversation.section,
-    select(MESSAGE_JSON)
-    .where(
-        Message.conversation_id == Conversation.id, Message.sequence == Conversation.last_sequence
+
+def select_participant_json(conversation_id: ColumnElement[UUID]) -> Select[Any]:
+    participations = build_participations()
+    participant_json = build_json(
+        Participant,
+        User.__table__,
+        online=func.coalesce(Presence.online, False),
+        last_seen_at=Presence.last_seen_at,
+        last_read_sequence=func.coalesce(ReadMark.last_read_sequence, 0),
     )
-    .label("last_message"),
-    Conversation.last_message_at,
-    UNREAD_COUNT.label("unread_count"),
+    return (
+        select(participant_json)
+        .join_from(participations, User, User.id == participations.c.user_id)
+        .outerjoin(Presence, Presence.user_id == User.id)
+        .outerjoin(ReadMark, match_read_mark(participations))
+        .where(participations.c.id == conversation_id)
+        .order_by(User.created_at, User.id)
+    )
+
+
+def select_user_conversations() -> Select[*tuple[Any, ...]]:
+    conversation = PARTICIPATIONS.c
+    last_message = select(MESSAGE_JSON).where(
+        Message.conversation_id == conversation.id, Message.sequence == conversation.last_sequence
+    )
+    # The subquery hides the value from the planner. PostgreSQL would otherwise plan the statement
+    # for each request, which takes longer than executing it.
+    user_id = select(bindparam("user_id", type_=Uuid)).scalar_subquery()
+    return SELECT_PARTICIPATIONS.add_columns(
+        conversation.id,
+        conversation.client_id,
+        select(User.name).where(User.id == conversation.client_id).label("client_name"),
+        conversation.section,
+        build_json_array(select_participant_json(conversation.id)).label("participants"),
+        last_message.label("last_message"),
+        conversation.last_message_at,
+        UNREAD_COUNT.label("unread_count"),
+    ).where(conversation.user_id == user_id)
+
+
+# Built once, because every app refetches its list after each message and each reconnection.
+SELECT_CONVERSATION_LIST = (
+    select_user_conversations()
+    .add_columns(LAST_ACTIVITY.label("last_activity"))
+    .order_by(*(key.desc() for key in SORT_KEYS))
+    .limit(bindparam("limit"))
 )
-
-SELECT_PARTICIPANTS = (
-    select(
-        PARTICIPATIONS.c.conversation_id,
-        User.id,
-        User.name,
-        User.role,
-        User.team_type,
-        func.coalesce(Presence.online, False).label("online"),
-        Presence.last_seen_at,
-        func.coalesce(ReadMark.last_read_sequence, 0).label("last_read_sequence"),
-    )
-    .join(User, User.id == PARTICIPATIONS.c.user_id)
-    .outerjoin(Presence, Presence.user_id == User.id)
-    .outerjoin(ReadMark, IS_PARTICIPANT_READ_MARK)
-    .order_by(User.created_at, User.id)
+SELECT_CONVERSATION_DETAIL = select_user_conversations().where(
+    PARTICIPATIONS.c.id == bindparam("conversation_id")
 )
 
 
@@ -73,19 +92,20 @@ async def create_conversations(session: AsyncSession, client_id: UUID) -> None:
 async def list_conversations(
     session: AsyncSession, user: User, filters: ConversationFilters
 ) -> ConversationPage:
-    statement = SELECT_CONVERSATIONS.where(PARTICIPATIONS.c.user_id == user.id)
+    statement = SELECT_CONVERSATION_LIST
     if filters.client_id is not None:
-        statement = statement.where(Conversation.client_id == filters.client_id)
+        statement = statement.where(PARTICIPATIONS.c.client_id == filters.client_id)
     if filters.section is not None:
-        statement = statement.where(Conversation.section == filters.section)
-    rows, next_cursor = await fetch_page(
-        session, statement, filters, keys=[LAST_ACTIVITY, Conversation.id], descending=True
-    )
-    unread_totals = await get_unread_totals(session, [user.id])
+        statement = statement.where(PARTICIPATIONS.c.section == filters.section)
+    if filters.cursor is not None:
+        statement = statement.where(tuple_(*SORT_KEYS) < decode_cursor(filters.cursor, SORT_KEYS))
+    result = await session.execute(statement, {"user_id": user.id, "limit": filters.limit + 1})
+    rows = result.fetchmany(filters.limit)
+    has_next_page = result.first() is not None
     return ConversationPage(
-        items=await add_participants(session, rows),
-        next_cursor=next_cursor,
-        unread_total=unread_totals[user.id],
+        items=[ConversationDetail.model_validate(row._asdict()) for row in rows],
+        next_cursor=encode_cursor([rows[-1].last_activity, rows[-1].id]) if has_next_page else None,
+        unread_total=(await get_unread_totals(session, [user.id]))[user.id],
     )
 
 
@@ -94,29 +114,6 @@ async def get_conversation(
 ) -> ConversationDetail:
     await require_participation(session, user, conversation_id)
     result = await session.execute(
-        SELECT_CONVERSATIONS.where(
-            PARTICIPATIONS.c.user_id == user.id, Conversation.id == conversation_id
-        )
+        SELECT_CONVERSATION_DETAIL, {"user_id": user.id, "conversation_id": conversation_id}
     )
-    [conversation] = await add_participants(session, result.all())
-    return conversation
-
-
-async def add_participants(
-    session: AsyncSession, conversation_rows: Sequence[Row[*tuple[Any, ...]]]
-) -> list[ConversationDetail]:
-    conversation_ids = [row.id for row in conversation_rows]
-    participants: defaultdict[UUID, list[Participant]] = defaultdict(list)
-    for participant_row in await session.execute(
-        SELECT_PARTICIPANTS.where(PARTICIPATIONS.c.conversation_id.in_(conversation_ids))
-    ):
-        participant = Participant.model_validate(participant_row._asdict())
-        participants[participant_row.conversation_id].append(participant)
-    return [
-        ConversationDetail(
-            **row._asdict(),
-            participants=participants[row.id],
-            participant_ids=[participant.id for participant in participants[row.id]],
-        )
-        for row in conversation_rows
-    ]
+    return ConversationDetail.model_validate(result.one()._asdict())

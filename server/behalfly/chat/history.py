@@ -19,7 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from behalfly.chat.message_json import MESSAGE_JSON, build_json
+from behalfly.chat.message_json import MESSAGE_JSON, build_json, build_json_array
 from behalfly.chat.models import Conversation, Message
 from behalfly.chat.participants import (
     fetch_as_participant,
@@ -34,12 +34,11 @@ def build_message_array(
     key: InstrumentedAttribute[int], first: ColumnElement[int], last: SQLColumnExpression[int]
 ) -> ColumnElement[Any]:
     """Build the JSON array of a conversation's messages with `key` from `last` down to `first`."""
-    messages = (
+    return build_json_array(
         select(MESSAGE_JSON)
         .where(Message.conversation_id == Conversation.id, key.between(first, last))
         .order_by(key.desc())
     )
-    return func.array_to_json(func.array(messages.scalar_subquery()))
 
 
 def build_page_statement() -> Select[str, bool]:
@@ -76,7 +75,7 @@ async def get_message_page_json(
     session: AsyncSession, user: User, conversation_id: UUID, cursor: int, limit: int
 ) -> str:
     return await fetch_as_participant(
-        session, user, conversation_id, SELECT_PAGE, cursor=cursor, limit=limit
+        await session.connection(), user, conversation_id, SELECT_PAGE, cursor=cursor, limit=limit
     )
 
 

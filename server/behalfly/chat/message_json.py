@@ -14,6 +14,7 @@ from sqlalchemy import (
     ColumnElement,
     FromClause,
     ScalarSelect,
+    Select,
     SQLColumnExpression,
     Text,
     cast,
@@ -42,6 +43,10 @@ def build_json(
         for name, field in schema.model_fields.items()
     ]
     return func.json_build_object(*chain.from_iterable(entries), type_=JSON)
+
+
+def build_json_array(elements: Select[Any]) -> ColumnElement[Any]:
+    return func.array_to_json(func.array(elements.scalar_subquery()), type_=JSON)
 
 
 def select_related_json(

@@ -13,7 +13,7 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import aliased
 
 from behalfly.chat.models import Conversation, ConversationSection, Message
@@ -24,7 +24,7 @@ ValueT = TypeVar("ValueT")
 
 
 def build_participations() -> Subquery:
-    """Build the relation of every (conversation_id, user_id) pair.
+    """Build a relation that repeats each conversation's row for each participant's `user_id`.
 
     General has the client and all assigned members. Resume Updates has the client and the assigned
     writers, or all members while there is no writer.
@@ -41,11 +41,9 @@ def build_participations() -> Subquery:
         )
         .exists()
     )
-    clients = select(
-        Conversation.id.label("conversation_id"), Conversation.client_id.label("user_id")
-    )
+    clients = select(Conversation, Conversation.client_id.label("user_id"))
     members = (
-        select(Conversation.id, Assignment.team_member_id)
+        select(Conversation, Assignment.team_member_id)
         .join(Assignment, Assignment.client_id == Conversation.client_id)
         .join(User, User.id == Assignment.team_member_id)
         .where(
@@ -57,20 +55,14 @@ def build_participations() -> Subquery:
             ),
         )
     )
-    return union_all(clients, members).subquery("participations")
+    return union_all(clients, members).subquery()
 
 
 PARTICIPATIONS = build_participations()
 
 
 def select_participant_ids(conversation_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
-    return select(PARTICIPATIONS.c.user_id).where(
-        PARTICIPATIONS.c.conversation_id == conversation_id
-    )
-
-
-def select_conversation_ids(user_id: UUID) -> Select[UUID]:
-    return select(PARTICIPATIONS.c.conversation_id).where(PARTICIPATIONS.c.user_id == user_id)
+    return select(PARTICIPATIONS.c.user_id).where(PARTICIPATIONS.c.id == conversation_id)
 
 
 def select_with_participation(value: Any) -> Select[Any, bool]:
@@ -85,14 +77,14 @@ def select_with_participation(value: Any) -> Select[Any, bool]:
 
 
 async def fetch_as_participant(
-    session: AsyncSession,
+    database: AsyncSession | AsyncConnection,
     user: User,
     conversation_id: UUID,
     statement: Select[ValueT, bool],
     **parameters: Any,
 ) -> ValueT:
     """Return the value of `statement`, or raise 404 or 403 unless `user` is a participant."""
-    result = await session.execute(
+    result = await database.execute(
         statement, {"conversation_id": conversation_id, "user_id": user.id, **parameters}
     )
     row = result.one_or_none()

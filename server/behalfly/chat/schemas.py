@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, computed_field
 
 from behalfly.chat.models import ConversationSection
 from behalfly.core.fields import bounded_text
@@ -84,11 +84,14 @@ class ConversationDetail(Schema):
     client_id: UUID
     client_name: str
     section: ConversationSection
-    participant_ids: list[UUID]
     participants: list[Participant]
     last_message: MessageDetail | None
     last_message_at: datetime | None
     unread_count: int
+
+    @computed_field
+    def participant_ids(self) -> list[UUID]:
+        return [participant.id for participant in self.participants]
 
 
 class ConversationFilters(PageParams):

@@ -3,7 +3,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import and_, func, or_, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Subquery,
+    Uuid,
+    and_,
+    bindparam,
+    func,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.chat.events import ConversationRead
@@ -17,38 +29,47 @@ from behalfly.core.dates import get_now
 from behalfly.realtime.publishing import publish_to_users
 from behalfly.users.models import User
 
-IS_PARTICIPANT_READ_MARK = and_(
-    ReadMark.conversation_id == PARTICIPATIONS.c.conversation_id,
-    ReadMark.user_id == PARTICIPATIONS.c.user_id,
-)
-UNREAD_COUNT = Conversation.message_count - func.coalesce(ReadMark.read_count, 0)
 
-# Has one row per participant and conversation, from which UNREAD_COUNT can be selected.
-SELECT_PARTICIPATIONS = (
-    select()
-    .select_from(PARTICIPATIONS)
-    .join(Conversation, Conversation.id == PARTICIPATIONS.c.conversation_id)
-    .outerjoin(ReadMark, IS_PARTICIPANT_READ_MARK)
+def match_read_mark(participations: Subquery) -> ColumnElement[bool]:
+    return and_(
+        ReadMark.conversation_id == participations.c.id,
+        ReadMark.user_id == participations.c.user_id,
+    )
+
+
+UNREAD_COUNT = PARTICIPATIONS.c.message_count - func.coalesce(ReadMark.read_count, 0)
+# The rows from which UNREAD_COUNT can be selected.
+SELECT_PARTICIPATIONS = select().outerjoin_from(
+    PARTICIPATIONS, ReadMark, match_read_mark(PARTICIPATIONS)
 )
+
+
+def build_totals_statement() -> Select[UUID, int]:
+    # The subquery hides the array's length from the planner, so that PostgreSQL reuses one plan.
+    user_ids = select(bindparam("user_ids", type_=ARRAY(Uuid))).scalar_subquery()
+    user_id = func.unnest(user_ids, type_=Uuid).column_valued()
+    total = SELECT_PARTICIPATIONS.add_columns(func.coalesce(func.sum(UNREAD_COUNT), 0)).where(
+        PARTICIPATIONS.c.user_id == user_id
+    )
+    return select(user_id, total.scalar_subquery())
+
+
+SELECT_UNREAD_TOTALS = build_totals_statement()
 
 
 async def get_unread_totals(session: AsyncSession, user_ids: Collection[UUID]) -> dict[UUID, int]:
     """Return the count that each user's tab badge and app icon show."""
-    rows = await session.execute(
-        SELECT_PARTICIPATIONS.add_columns(PARTICIPATIONS.c.user_id, func.sum(UNREAD_COUNT))
-        .where(PARTICIPATIONS.c.user_id.in_(user_ids))
-        .group_by(PARTICIPATIONS.c.user_id)
-    )
-    return dict.fromkeys(user_ids, 0) | dict(rows.all())
+    rows = await session.execute(SELECT_UNREAD_TOTALS, {"user_ids": list(user_ids)})
+    return dict(rows.all())
 
 
 async def count_unread_by_client(
     session: AsyncSession, user_id: UUID, client_ids: Collection[UUID]
 ) -> dict[UUID, int]:
     rows = await session.execute(
-        SELECT_PARTICIPATIONS.add_columns(Conversation.client_id, func.sum(UNREAD_COUNT))
-        .where(PARTICIPATIONS.c.user_id == user_id, Conversation.client_id.in_(client_ids))
-        .group_by(Conversation.client_id)
+        SELECT_PARTICIPATIONS.add_columns(PARTICIPATIONS.c.client_id, func.sum(UNREAD_COUNT))
+        .where(PARTICIPATIONS.c.user_id == user_id, PARTICIPATIONS.c.client_id.in_(client_ids))
+        .group_by(PARTICIPATIONS.c.client_id)
     )
     return dict.fromkeys(client_ids, 0) | dict(rows.all())
 

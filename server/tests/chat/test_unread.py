@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from behalfly.chat.unread import count_unread_by_client
+from behalfly.chat.unread import count_unread_by_client, get_unread_totals
 from tests.support.chat import get_conversation
 
 
@@ -113,6 +113,17 @@ async def test_total_covers_conversations_outside_the_page(client_api, recruiter
     response = await client_api.get("/conversations", params={"limit": 1})
 
     assert response.json()["unreadTotal"] == 2
+
+
+async def test_totals_of_several_users_are_separate(
+    client, recruiter, admin, recruiter_api, send_message, session_factory
+):
+    await send_message(recruiter_api)
+
+    async with session_factory() as session:
+        totals = await get_unread_totals(session, [client.id, recruiter.id, admin.id])
+
+    assert totals == {client.id: 1, recruiter.id: 0, admin.id: 0}
 
 
 async def test_counts_by_client_include_zeros(
