@@ -30,6 +30,7 @@ const lanAddress = getLanAddress();
 console.log(`
 Development build: open it and enter http://${lanAddress}:${METRO_PORT} (see docs/phone-builds.md)
 Browser preview:   http://localhost:${METRO_PORT}
+The menu that drives the fakes is F2 in the preview, and "Fakes" in a phone's developer menu.
 Mail and pushes are printed below. Ctrl-C stops everything.
 `);
 

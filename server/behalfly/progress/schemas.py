@@ -1,9 +1,10 @@
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
+from behalfly.applications.filters import ReachedStage
 from behalfly.core.schemas import Schema
 
 MAX_WEEKLY_TARGET = 500
@@ -20,7 +21,7 @@ class WeekCount(Schema):
 
 
 class FunnelStage(Schema):
-    stage: Literal["applied", "screening", "interview", "offer"]
+    stage: ReachedStage
     count: int
     rate: float | None = Field(description="The fraction of the previous stage's count.")
 

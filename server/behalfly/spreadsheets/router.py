@@ -45,8 +45,5 @@ async def download_applications_csv(
     client = await require_client_access(session, user, client_id)
     return CsvResponse(
         await export_applications(session, client),
-        headers={
-            "Content-Disposition": 'attachment; filename="applications.csv"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="applications.csv"'},
     )

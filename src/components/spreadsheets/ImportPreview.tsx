@@ -100,6 +100,6 @@ function PreviewWarning({ result: { layout, errors } }: { result: ImportResult }
     return <InlineNotice tone="warning" message={`Choose a column for ${labels}.`} />;
   }
   if (errors.length === 0) return null;
-  const message = `${formatCount(errors.length, 'row')} can’t be read and will be left out.`;
+  const message = `${formatCount(errors.length, 'row')} can’t be read and will be left out. Scroll down to see why.`;
   return <InlineNotice tone="warning" message={message} />;
 }
