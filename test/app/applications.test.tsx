@@ -7,7 +7,14 @@ import { createFakeFile } from '../../dev/fakes/files';
 import { createClientWithRecruiter, createFileForm, type TestAccount } from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
 import { changeStatus, createApplication } from '../support/applications';
-import { enterText, openTab, pressButton, setSwitch } from '../support/interactions';
+import {
+  enterText,
+  openTab,
+  pickDate,
+  pressButton,
+  pressLabel,
+  setSwitch,
+} from '../support/interactions';
 
 const JOB_URL = 'https://www.linkedin.com/jobs/view/4100000001';
 const LIST_REQUEST = /GET .*\/applications$/;
@@ -35,12 +42,6 @@ async function openNewApplicationForm(): Promise<TestApp> {
 async function enterJob(company: string, roleTitle = 'Staff Designer'): Promise<void> {
   await enterText('Company', company);
   await enterText('Role', roleTitle);
-}
-
-async function pickDate(label: string, date: string): Promise<void> {
-  await fireEvent.press(await screen.findByLabelText(label));
-  await enterText('Picker value', date);
-  await pressButton('Confirm picker');
 }
 
 async function listStoredApplications() {
@@ -88,7 +89,7 @@ describe('list', () => {
   test('an application leaves a status filter when its status changes', async () => {
     const application = await createApplication(recruiter, client);
     await openClientList();
-    await fireEvent.press(screen.getByLabelText('Applied'));
+    await pressLabel('Applied');
     await screen.findByText('1 matching');
 
     await changeStatus(recruiter, application.id, 'rejected');
@@ -228,7 +229,7 @@ test('a job goes from proposal through approval to proof', async () => {
   await openNewApplicationForm();
   await enterText('Job link', JOB_URL);
   await enterJob('Fernway');
-  await fireEvent.press(screen.getByLabelText('Planned'));
+  await pressLabel('Planned');
   await setSwitch('Ask the client to approve', true);
   await pressButton('Save');
   await screen.findByText('Fernway added');
@@ -236,7 +237,7 @@ test('a job goes from proposal through approval to proof', async () => {
 
   let app = await launchApp({ account: client });
   await pressButton(/1 job waiting for your approval/);
-  await fireEvent.press(await screen.findByLabelText('View job posting'));
+  await pressLabel('View job posting');
   expect(app.services.links.openedUrls).toEqual([JOB_URL]);
   await pressButton('Approve Staff Designer at Fernway');
   await screen.findByText(/all caught up/);
