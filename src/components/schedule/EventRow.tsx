@@ -48,7 +48,7 @@ export function EventRow({
           <Text numberOfLines={2} className="text-base font-semibold text-foreground">
             {event.title}
           </Text>
-          <Text numberOfLines={2} className="text-sm text-muted">
+          <Text numberOfLines={3} className="text-sm text-muted">
             {details}
           </Text>
         </View>

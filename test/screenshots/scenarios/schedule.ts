@@ -5,12 +5,11 @@ test('client', async ({ app, page }) => {
   await app.openTab('Schedule');
   await app.captureScreen('month');
 
-  await app.pressButton(/Mock interview.*System design/);
-  await app.captureScreen('event');
-  await app.goBack();
-
   await app.pressButton('Meetings');
   await app.captureScreen('meetings');
+  await app.pressButton(/System design.*Mock interview/);
+  await app.captureScreen('event');
+  await app.goBack();
   await page.getByRole('radio', { name: 'Past' }).click();
   await app.captureScreen('past-meetings');
   await app.goBack();
@@ -47,10 +46,12 @@ test('new client', async ({ app, page }) => {
 });
 
 test('team', async ({ app }) => {
-  await app.signIn('priya');
+  await app.signIn('daniel');
   await app.openTab('Schedule');
   await app.captureScreen('team-month');
-  await app.pressButton(/Mock interview.*System design/);
+  await app.pressButton('Meetings');
+  await app.captureScreen('team-meetings');
+  await app.pressButton(/System design.*Mock interview/);
   await app.captureScreen('team-event');
   await app.goBack();
 
