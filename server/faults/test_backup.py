@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from obstore.store import S3Store
 
@@ -31,8 +33,7 @@ def read_all_objects(bucket):
 async def test_restore_gives_back_every_record_and_file(deployment, workload, bucket, tmp_path):
     backup_directory = tmp_path / "backup"
     await workload.wait_for_writes()
-    for process in deployment.application_processes:
-        await process.stop()
+    await asyncio.gather(*(process.stop() for process in deployment.application_processes))
     records, objects = await read_all_records(deployment), read_all_objects(bucket)
 
     await deployment.run_command(
@@ -47,6 +48,5 @@ async def test_restore_gives_back_every_record_and_file(deployment, workload, bu
 
     assert await read_all_records(deployment) == records
     assert read_all_objects(bucket) == objects
-    for process in deployment.application_processes:
-        await process.start()
+    await asyncio.gather(*(process.start() for process in deployment.application_processes))
     await assert_recovered(deployment, workload)

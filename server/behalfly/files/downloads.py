@@ -24,6 +24,5 @@ async def stream_file(
             "Content-Length": str(stored_file.size_bytes),
             "Content-Disposition": format_content_disposition(stored_file.name),
             "X-Content-Type-Options": "nosniff",
-            "Cache-Control": "no-store",
         },
     )
