@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
@@ -35,4 +37,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 60_000,
+  // Jest's default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };
