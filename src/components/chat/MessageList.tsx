@@ -55,10 +55,15 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
 
   useReadMark(conversation, messages, useIsFocused() && isAtEnd);
 
+  function scrollToEnd(): void {
+    // An animation would stop short, because the rows that it passes have estimated heights.
+    listRef.current?.scrollToEnd({ animated: false });
+  }
+
   // Sending a message leaves the older ones that the user may have scrolled to.
   const lastOutgoingId = outgoingMessages.at(-1)?.id;
   const revealLastMessage = useEffectEvent(() => {
-    if (!isAtEnd) listRef.current?.scrollToEnd();
+    if (!isAtEnd) scrollToEnd();
   });
   useEffect(() => {
     if (lastOutgoingId) revealLastMessage();
@@ -114,7 +119,7 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
           label="Go to the latest message"
           icon="chevron-down"
           variant="tinted"
-          onPress={() => listRef.current?.scrollToEnd()}
+          onPress={scrollToEnd}
           className="absolute bottom-3 right-4 border border-accent-border"
         />
       )}
