@@ -105,7 +105,7 @@ async def _record_outcomes(
         for notification, retry_delay in zip(notifications, retry_delays, strict=True)
     }
     async with session_factory.begin() as session:
-        # A row that is absent or locked has been, or is being, cancelled or replaced.
+        # A request is cancelling or changing a locked row. A changed one is sent again later.
         rows = await session.scalars(
             select(QueuedNotification)
             .where(QueuedNotification.id.in_(outcomes))

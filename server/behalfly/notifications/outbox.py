@@ -20,6 +20,7 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    update,
 )
 from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -105,6 +106,15 @@ async def enqueue_push_once(
         .returning(PushIdempotencyKey.recipient_id)
     )
     await enqueue_push(session, new_recipient_ids.all(), push)
+
+
+async def update_queued_push_body(session: AsyncSession, key: str, body: str) -> None:
+    """Change the pushes with `key` that are still queued. This queues none."""
+    await session.execute(
+        update(QueuedNotification)
+        .where(QueuedNotification.key == key)
+        .values(content=QueuedNotification.content.concat({"body": body}))
+    )
 
 
 async def cancel_notifications(session: AsyncSession, key: str) -> None:

@@ -10,6 +10,7 @@ from behalfly.notifications.outbox import (
     cancel_notifications,
     enqueue_push,
     enqueue_push_once,
+    update_queued_push_body,
 )
 
 pytestmark = pytest.mark.usefixtures("client_token")
@@ -63,6 +64,27 @@ async def test_push_that_replaces_one_in_flight_is_sent_too(client, queue_push, 
     pushes = await deliver_pushes(before_send=replace_push)
 
     assert [alert.body for _, alert in pushes] == ["Moved to Monday", "Moved to Tuesday"]
+
+
+async def test_queued_push_is_sent_with_its_updated_body(
+    session_factory, client, queue_push, deliver_pushes
+):
+    await queue_push(client, "Monday", key="message")
+    async with session_factory.begin() as session:
+        await update_queued_push_body(session, "message", "Tuesday")
+
+    assert [alert.body for _, alert in await deliver_pushes()] == ["Tuesday"]
+
+
+async def test_updating_the_body_does_not_repeat_a_sent_push(
+    session_factory, client, queue_push, deliver_pushes
+):
+    await queue_push(client, "Monday", key="message")
+    await deliver_pushes()
+    async with session_factory.begin() as session:
+        await update_queued_push_body(session, "message", "Tuesday")
+
+    assert await deliver_pushes() == []
 
 
 async def test_cancelled_push_is_not_sent(session_factory, client, queue_push, deliver_pushes):
