@@ -5,9 +5,11 @@ Run from `server/` once a year: `.venv/bin/python -m scripts.generate_holidays`.
 
 import json
 import shutil
-from datetime import UTC, datetime
+from collections import Counter
+from datetime import UTC, date, datetime
 from importlib.metadata import distribution
 from pathlib import Path
+from statistics import mode
 
 from holidays import BANK, DE_FACTO, GOVERNMENT, OPTIONAL, PUBLIC, country_holidays
 
@@ -60,23 +62,53 @@ REGION_NAMES = {
 DEFAULT_SUBDIVISIONS = {"GB": "ENG"}
 
 # Where banks close on the days of another category than BANK. Sweden's BANK lists half days.
-CATEGORY_OVERRIDES = {"CA": (GOVERNMENT,), "HK": (OPTIONAL,), "SE": (PUBLIC, DE_FACTO)}
+CATEGORY_OVERRIDES = {
+    "BR": (PUBLIC, OPTIONAL),
+    "CA": (GOVERNMENT,),
+    "DK": (PUBLIC, OPTIONAL),
+    "HK": (OPTIONAL,),
+    "IE": (PUBLIC, OPTIONAL),
+    "SE": (PUBLIC, DE_FACTO),
+}
+
+# Federal countries, such as Australia and Switzerland, leave common holidays to their states.
+NATIONWIDE_SUBDIVISION_SHARE = 0.6
+
+
+def get_language(country: str) -> str:
+    local_english = f"en_{country}"
+    is_supported = local_english in country_holidays(country).supported_languages
+    return local_english if is_supported else "en_US"
+
+
+def get_shared_subdivision_holidays(country: str, year: int) -> dict[date, str]:
+    """Return the holidays that most subdivisions have, each under its most common name."""
+    calendars = [
+        country_holidays(country, subdiv=subdivision, years=year, language=get_language(country))
+        for subdivision in country_holidays(country).subdivisions
+    ]
+    day_counts = Counter(day for calendar in calendars for day in calendar)
+    return {
+        day: mode(calendar[day] for calendar in calendars if day in calendar)
+        for day, count in day_counts.items()
+        if count / len(calendars) > NATIONWIDE_SUBDIVISION_SHARE
+    }
 
 
 def get_holiday_names(region: str, year: int) -> dict[str, str]:
     """Return English holiday names by `MM-DD`, with bank holidays and observed days."""
-    country, _, subdivision = region.partition("-")
-    calendar = country_holidays(country)
-    local_english = f"en_{country}"
-    categories = CATEGORY_OVERRIDES.get(country) or [
-        category for category in (PUBLIC, BANK) if category in calendar.supported_categories
-    ]
-    holidays = country_holidays(
+    country, _, region_subdivision = region.partition("-")
+    subdivision = region_subdivision or DEFAULT_SUBDIVISIONS.get(country)
+    categories = CATEGORY_OVERRIDES.get(country) or {PUBLIC, BANK}.intersection(
+        country_holidays(country).supported_categories
+    )
+    holidays = {} if subdivision else get_shared_subdivision_holidays(country, year)
+    holidays |= country_holidays(
         country,
-        subdiv=subdivision or DEFAULT_SUBDIVISIONS.get(country),
+        subdiv=subdivision,
         years=year,
         categories=categories,
-        language=local_english if local_english in calendar.supported_languages else "en_US",
+        language=get_language(country),
     )
     return {f"{day:%m-%d}": name for day, name in sorted(holidays.items())}
 

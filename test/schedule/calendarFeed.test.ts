@@ -7,7 +7,7 @@ test('ical.js reads the feed, with punctuation and line breaks in a long title',
   const { client, recruiter } = await createClientWithRecruiter();
   const body = {
     type: 'interview' as const,
-    title: `Acme, Inc.; round 2\nBring C:\\notes, ${'面接🙂'.repeat(20)}`,
+    title: `Acme, Inc.; round 2\nBring C:\\Notes\\new, ${'面接🙂'.repeat(20)}`,
     start: '2090-06-05T10:00:00.000Z',
     end: '2090-06-05T10:45:00.000Z',
     joinUrl: 'https://meet.example.com/a?b=1,2;3',

@@ -22,7 +22,9 @@ def build_component(event: EventRead, user_id: UUID) -> icalendar.Event:
         sequence=event.revision,
         stamp=event.updated_at,
         last_modified=event.updated_at,
-        summary=summary,
+        # icalendar reads a backslash before "N" as a line break. The NUL separates the two until
+        # `render_calendar` removes it.
+        summary=summary.replace("\\N", "\\\x00N"),
         description=description or None,
         start=event.start.astimezone(UTC),
         end=event.effective_end.astimezone(UTC),

@@ -8,9 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from behalfly.calendar_feed.models import CalendarFeed
 from behalfly.calendar_feed.rendering import render_calendar
 from behalfly.calendar_feed.schemas import CalendarSubscription
-from behalfly.calendar_feed.tokens import create_feed_token, parse_feed_token
+from behalfly.calendar_feed.tokens import authenticate_feed_token, create_feed_token
 from behalfly.core.dates import get_now
-from behalfly.core.errors import NotFoundError
 from behalfly.core.settings import Settings
 from behalfly.schedule.models import Event
 from behalfly.schedule.queries import fetch_events, select_own_schedule
@@ -27,7 +26,7 @@ async def get_subscription(
     feed_id = await session.scalar(select(CalendarFeed.id).where(CalendarFeed.user_id == user.id))
     if feed_id is None:
         return CalendarSubscription(url=None)
-    path = FEED_PATH.format(token=create_feed_token(settings, feed_id))
+    path = FEED_PATH.format(token=create_feed_token(settings, user, feed_id))
     return CalendarSubscription(url=settings.public_url + path)
 
 
@@ -43,12 +42,7 @@ async def revoke_subscription(session: AsyncSession, user: User) -> None:
 
 
 async def render_feed(session: AsyncSession, settings: Settings, token: str) -> bytes:
-    feed_id = parse_feed_token(settings, token)
-    user = await session.scalar(
-        select(User).join(CalendarFeed).where(CalendarFeed.id == feed_id, User.is_active)
-    )
-    if user is None:
-        raise NotFoundError("Calendar feed not found")
+    user = await authenticate_feed_token(session, settings, token)
 
     # Past the limit, the events nearest to the present are kept.
     now = get_now()

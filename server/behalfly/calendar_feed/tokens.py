@@ -6,23 +6,40 @@ The database holds no usable token, yet the user can see their link again on ano
 import hmac
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from behalfly.calendar_feed.models import CalendarFeed
+from behalfly.core.errors import NotFoundError
 from behalfly.core.settings import Settings
+from behalfly.users.models import User
 
 FEED_ID_LENGTH = 32
 SIGNATURE_BYTES = 16
 
 
-def create_feed_token(settings: Settings, feed_id: UUID) -> str:
+def create_feed_token(settings: Settings, user: User, feed_id: UUID) -> str:
     key = settings.jwt_secret.get_secret_value().encode()
-    signature = hmac.digest(key, b"calendar-feed:" + feed_id.bytes, "sha256")
-    return feed_id.hex + signature[:SIGNATURE_BYTES].hex()
+    # With the password hash in the message, a reset voids the link as it does every session.
+    message = f"calendar-feed:{feed_id}:{user.password_hash}".encode()
+    return feed_id.hex + hmac.digest(key, message, "sha256")[:SIGNATURE_BYTES].hex()
 
 
-def parse_feed_token(settings: Settings, token: str) -> UUID | None:
-    """Return the feed id, or None if `token` is malformed or its signature is wrong."""
+def parse_feed_id(token: str) -> UUID | None:
     try:
-        feed_id = UUID(token[:FEED_ID_LENGTH])
+        return UUID(token[:FEED_ID_LENGTH])
     except ValueError:
         return None
-    expected_token = create_feed_token(settings, feed_id)
-    return feed_id if hmac.compare_digest(token.encode(), expected_token.encode()) else None
+
+
+async def authenticate_feed_token(session: AsyncSession, settings: Settings, token: str) -> User:
+    """Return the feed's user. Raise 404 unless the feed is on and the signature is valid."""
+    feed_id = parse_feed_id(token)
+    user = await session.scalar(
+        select(User).join(CalendarFeed).where(CalendarFeed.id == feed_id, User.is_active)
+    )
+    if feed_id and user:
+        expected_token = create_feed_token(settings, user, feed_id)
+        if hmac.compare_digest(token.encode(), expected_token.encode()):
+            return user
+    raise NotFoundError("Calendar feed not found")

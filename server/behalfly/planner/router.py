@@ -45,7 +45,7 @@ async def get_task(task_id: UUID, session: DatabaseSession, client: ClientUser) 
 async def update_task(
     task_id: UUID, body: TaskUpdate, session: DatabaseSession, client: ClientUser
 ) -> Task:
-    return await service.update_item(session, client, Task, task_id, body)
+    return await service.update_item(session, client, Task, task_id, body.get_changes())
 
 
 @router.delete("/tasks/{task_id}", status_code=204)
@@ -74,7 +74,7 @@ async def get_goal(goal_id: UUID, session: DatabaseSession, client: ClientUser) 
 async def update_goal(
     goal_id: UUID, body: GoalUpdate, session: DatabaseSession, client: ClientUser
 ) -> Goal:
-    return await service.update_item(session, client, Goal, goal_id, body)
+    return await service.update_item(session, client, Goal, goal_id, body.get_changes())
 
 
 @router.post("/goals/{goal_id}/progress", response_model=GoalRead)

@@ -1,6 +1,6 @@
 from datetime import date, datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -18,6 +18,7 @@ Period = Literal["current", "past"]
 
 
 class TaskCreate(Schema):
+    id: UUID = Field(default_factory=uuid4, description="A repeated id updates that task.")
     title: Title
     due: CalendarDate
     kind: TaskKind = TaskKind.OTHER
@@ -52,6 +53,7 @@ class TaskFilters(PageParams):
 
 
 class GoalCreate(Schema):
+    id: UUID = Field(default_factory=uuid4, description="A repeated id updates that goal.")
     title: Title
     target: GoalTarget
     current: GoalCount = 0

@@ -1,14 +1,15 @@
 """Writes of tasks and goals, which only their client may make."""
 
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.core.schemas import PatchSchema, Schema
 from behalfly.planner.events import PlannerUpdated
 from behalfly.planner.models import Goal, ItemT, PlannerItem
 from behalfly.planner.queries import get_own_item
-from behalfly.planner.schemas import MAX_GOAL_COUNT
+from behalfly.planner.schemas import MAX_GOAL_COUNT, GoalCreate, TaskCreate
 from behalfly.realtime.publishing import publish_to_users
 from behalfly.users.models import User
 
@@ -18,20 +19,20 @@ async def publish_change(session: AsyncSession, client: User) -> None:
 
 
 async def create_item(
-    session: AsyncSession, client: User, model: type[ItemT], body: Schema
+    session: AsyncSession, client: User, model: type[ItemT], body: TaskCreate | GoalCreate
 ) -> ItemT:
-    item = model(client_id=client.id, **dict(body))
-    session.add(item)
-    await session.flush()
-    await publish_change(session, client)
-    return item
+    """Create the item. A retry after a lost response finds it, and applies any newer values."""
+    await session.execute(
+        insert(model).values(client_id=client.id, **dict(body)).on_conflict_do_nothing()
+    )
+    return await update_item(session, client, model, body.id, dict(body))
 
 
 async def update_item(
-    session: AsyncSession, client: User, model: type[ItemT], item_id: UUID, body: PatchSchema
+    session: AsyncSession, client: User, model: type[ItemT], item_id: UUID, changes: dict[str, Any]
 ) -> ItemT:
     item = await get_own_item(session, client, model, item_id, lock=True)
-    for name, value in body.get_changes().items():
+    for name, value in changes.items():
         setattr(item, name, value)
     await publish_change(session, client)
     return item

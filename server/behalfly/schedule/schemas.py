@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -14,6 +14,7 @@ EventTitle = Annotated[str, bounded_text(200, min_length=1)]
 
 
 class EventCreate(Schema):
+    id: UUID = Field(default_factory=uuid4, description="A repeated id updates that event.")
     type: EventType
     title: EventTitle
     start: Instant

@@ -4,11 +4,12 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.applications.models import Application
 from behalfly.core.dates import get_now
-from behalfly.core.errors import InvalidFieldError
+from behalfly.core.errors import ConflictError, InvalidFieldError
 from behalfly.realtime.publishing import publish_to_client
 from behalfly.schedule.availability import list_hosts
 from behalfly.schedule.events import EventUpdated
@@ -62,11 +63,19 @@ async def create_event(
     if body.application_id:
         await validate_application(session, client_id, body.application_id)
 
-    row = Event(client_id=client_id, created_by=user.id, **dict(body))
-    session.add(row)
-    await session.flush()
+    new_id = await session.scalar(
+        insert(Event)
+        .values(client_id=client_id, created_by=user.id, **dict(body))
+        .on_conflict_do_nothing()
+        .returning(Event.id)
+    )
+    event = await get_event(session, user, body.id)
+    if event.client_id != client_id:
+        raise ConflictError("event_id_in_use", f"Another client has the event: id={body.id}")
+    if new_id is None:
+        # A retry after a lost response, whose form may have been edited in between.
+        return await update_event(session, user, body.id, EventUpdate(**dict(body)))
 
-    event = await fetch_event(session, row.id)
     await publish_change(session, event)
     await push_booking(session, user, event)
     return event

@@ -79,3 +79,17 @@ async def test_clients_team_and_admins_cannot_read_the_planner(
     responses = [await api.get(path) for api in (recruiter_api, admin_api) for path in paths]
 
     assert {response.status_code for response in responses} == {403}
+
+
+async def test_repeated_id_creates_one_task_with_the_latest_values(create_task, client_api):
+    task = await create_task()
+
+    await create_task(id=task["id"], due="2090-07-01")
+
+    assert await list_due_dates(client_api) == ["2090-07-01"]
+
+
+async def test_id_of_another_clients_task_returns_403(create_task, other_client_api):
+    response = await other_client_api.post("/tasks", json=await create_task())
+
+    assert response.status_code == 403

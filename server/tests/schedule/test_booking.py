@@ -131,3 +131,21 @@ async def test_booking_moving_and_cancelling_reach_the_clients_socket(
 
     frames = [await socket.receive_event("event.updated") for _ in range(3)]
     assert [frame["eventId"] for frame in frames] == [event["id"]] * 3
+
+
+async def test_repeated_id_books_one_event_with_the_latest_values(book_event, client_api):
+    event = await book_event()
+
+    retried = await book_event(id=event["id"], title="Edited before the retry")
+
+    assert retried["title"] == "Edited before the retry"
+    assert (await client_api.get("/events")).json()["items"] == [retried]
+
+
+async def test_id_of_another_clients_event_is_refused(
+    book_event, post_event, admin_api, other_client
+):
+    event = await book_event(api=admin_api, client=other_client)
+
+    assert (await post_event(id=event["id"])).status_code == 403
+    assert (await post_event(api=admin_api, id=event["id"])).status_code == 409

@@ -52,14 +52,13 @@ async def test_feed_id_without_its_signature_returns_404(client_api, anonymous_a
     assert response.status_code == 404
 
 
-async def test_deactivated_users_feed_returns_404(
-    client, client_api, anonymous_api, session_factory
+@pytest.mark.parametrize("changes", [{"deactivated_at": get_now()}, {"password_hash": "new"}])
+async def test_deactivation_or_a_new_password_voids_the_address(
+    client, client_api, anonymous_api, session_factory, changes
 ):
     path = await enable_feed(client_api)
     async with session_factory.begin() as session:
-        await session.execute(
-            update(User).where(User.id == client.id).values(deactivated_at=get_now())
-        )
+        await session.execute(update(User).where(User.id == client.id).values(changes))
 
     assert (await anonymous_api.get(path)).status_code == 404
 

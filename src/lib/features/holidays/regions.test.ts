@@ -28,6 +28,12 @@ test.each([
   ['GB', 'Easter Monday'],
   ['GB', 'Late Summer Bank Holiday'],
   ['GB', 'Boxing Day (observed)'],
+  ['AU', 'Christmas Day (observed)'],
+  ['AU', "King's Birthday"],
+  ['CH', 'Good Friday'],
+  ['IE', 'Good Friday'],
+  ['BR', 'Carnival'],
+  ['DK', 'Constitution Day'],
   ['GB-SCT', "Saint Andrew's Day"],
   ['GB-NIR', 'Battle of the Boyne'],
 ])('%s has %s', (regionCode, name) => {
