@@ -13,13 +13,12 @@ interface Asset {
 const WHITE = '#ffffff';
 const MINT = '#6ee7b7';
 
-/** Half a butterfly, whose body and wings form a B. `scale` shrinks it about the canvas centre. */
-function drawMark(scale: number, lowerWingColor: string): string {
+/** A B whose lower half is a speech bubble. `scale` shrinks it about the canvas centre. */
+function drawMark(scale: number, bubbleColor: string): string {
   return `
-    <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
-      <rect x="26" y="22" width="10" height="56" rx="5" fill="${WHITE}" />
-      <path d="M39.5 48V33A11 11 0 0 1 50.5 22H58A13 13 0 0 1 58 48Z" fill="${WHITE}" />
-      <path d="M39.5 52H62A13 13 0 0 1 62 78H50.5A11 11 0 0 1 39.5 67Z" fill="${lowerWingColor}" />
+    <g transform="translate(50 50) scale(${scale}) translate(-50 -51)">
+      <path d="M29 26A6 6 0 0 1 35 20H55.5A13 13 0 0 1 55.5 46H29Z" fill="${WHITE}" />
+      <path d="M29 49.5H60A14 14 0 0 1 60 77.5H41L32 83.5Q29 85.5 29 82Z" fill="${bubbleColor}" />
     </g>`;
 }
 
