@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Announcement } from '@/lib/features/announcements/queries';
@@ -7,7 +7,14 @@ import type { ClientHome } from '@/lib/features/home/queries';
 import { createAccount, createClientWithRecruiter, endAssignment } from '../support/accounts';
 import { launchApp } from '../support/app';
 import { createApplication } from '../support/applications';
-import { enterText, pressButton, submitSignIn } from '../support/interactions';
+import {
+  enterText,
+  pickDate,
+  pressButton,
+  pressLabel,
+  submitSignIn,
+} from '../support/interactions';
+import { createNetworkError } from '../support/network';
 
 const JOIN_URL = 'https://meet.example.com/maya';
 
@@ -132,17 +139,11 @@ describe('announcement composer', () => {
     const app = await launchApp({ account: admin });
     const text = `Workshop ${admin.id}`;
     await app.navigate('Announcements');
-    await fireEvent.press(await screen.findByLabelText('New announcement'));
+    await pressLabel('New announcement');
     await enterText('Text', text);
     await pickDate('Start date', '2099-03-01T09:00');
     await pickDate('End date', '2099-03-01');
     return { app, text };
-  }
-
-  async function pickDate(label: string, value: string) {
-    await fireEvent.press(screen.getByLabelText(label));
-    await enterText('Picker value', value);
-    await fireEvent.press(screen.getByLabelText('Confirm picker'));
   }
 
   test('a double tap posts one announcement', async () => {
@@ -153,7 +154,7 @@ describe('announcement composer', () => {
     await fireEvent.press(screen.getByText('Post announcement'));
     releaseRequests();
 
-    await waitFor(() => expect(app.getCurrentRoute()?.name).toBe('Announcements'));
+    await app.waitForRoute('Announcements');
     expect(await screen.findAllByText(text)).toHaveLength(1);
   });
 
@@ -167,10 +168,38 @@ describe('announcement composer', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue(text);
   });
 
+  test('going back during a slow save closes only the composer', async () => {
+    const { app } = await composeAnnouncement();
+    const releaseRequests = app.network.holdRequests(CREATE_REQUEST);
+    await pressLabel('Post announcement');
+
+    await pressLabel('Back');
+    releaseRequests();
+
+    await screen.findByText('Announcement scheduled', { includeHiddenElements: true });
+    expect(app.getCurrentRoute()?.name).toBe('Announcements');
+  });
+
+  test('a save that fails after going back is reported', async () => {
+    const { app } = await composeAnnouncement();
+    const { promise, resolve: failRequest } = Promise.withResolvers<void>();
+    app.network.intercept(CREATE_REQUEST, () =>
+      promise.then(() => Promise.reject(createNetworkError())),
+    );
+    await pressLabel('Post announcement');
+
+    await pressLabel('Back');
+    failRequest();
+
+    expect(
+      await screen.findByText(/^Not saved/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('going back asks before discarding the text', async () => {
     const { app } = await composeAnnouncement();
 
-    await fireEvent.press(screen.getByLabelText('Back'));
+    await pressLabel('Back');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
     expect(app.getCurrentRoute()?.name).toBe('AnnouncementComposer');

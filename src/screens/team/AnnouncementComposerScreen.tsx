@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { AnnouncementPreview } from '@/components/announcements/AnnouncementPrev
 import { DateField } from '@/components/shared/forms/DateField';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { TextField } from '@/components/shared/forms/TextField';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { showSuccessToast } from '@/lib/core/toast';
 import { useCurrentTime } from '@/lib/core/useCurrentTime';
 import {
@@ -20,7 +20,7 @@ import {
 import { useCreateAnnouncementMutation } from '@/lib/features/announcements/queries';
 
 export function AnnouncementComposerScreen(): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const now = useCurrentTime();
   const createMutation = useCreateAnnouncementMutation();
   const form = useForm({
@@ -38,7 +38,7 @@ export function AnnouncementComposerScreen(): ReactElement {
       onSubmit={async (body) => {
         const { state } = await createMutation.mutateAsync(body);
         showSuccessToast(state === 'scheduled' ? 'Announcement scheduled' : 'Announcement posted');
-        navigation.goBack();
+        closeScreen();
       }}
     >
       <View className="gap-1.5">

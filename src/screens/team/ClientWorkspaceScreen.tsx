@@ -57,9 +57,10 @@ export function ClientWorkspaceScreen({
             },
           ]}
         />
-        <ClientMeetingsSection clientId={clientId} />
         <SectionHeading title="Chats" />
         <ClientConversationList clientId={clientId} />
+        <SectionHeading title="Meetings" />
+        <ClientMeetingsSection clientId={clientId} />
         <SectionHeading title="Earlier applications" />
         <RowGroup>
           <ListRow

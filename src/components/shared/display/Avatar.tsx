@@ -11,7 +11,9 @@ interface AvatarProps {
 }
 
 function selectAvatarColors(name: string) {
-  const checksum = name.split('').reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = name
+    .split('')
+    .reduce((sum, character, index) => sum + character.charCodeAt(0) * (index + 1), 0);
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? AVATAR_COLORS[0];
 }
 

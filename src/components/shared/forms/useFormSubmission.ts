@@ -1,9 +1,10 @@
-import { createContext, useRef, useState } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { applyServerErrors, type ErrorMessages } from '@/lib/api/errors';
+import { applyServerErrors, getErrorMessage, type ErrorMessages } from '@/lib/api/errors';
 import { requestConfirmation } from '@/lib/core/confirmation';
 import { useIsOnline } from '@/lib/core/network';
+import { showErrorToast } from '@/lib/core/toast';
 
 import type { Action } from '../buttons/action';
 
@@ -54,6 +55,14 @@ export function useFormSubmission<Values extends FieldValues, Output>({
   const isRunningRef = useRef(false);
   const isBlocked = isSubmitDisabled || !(isOnline || canSubmitOffline);
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   async function runAction(action: SubmitAction<Output>): Promise<void> {
     if (isBlocked || isRunningRef.current) return;
     isRunningRef.current = true;
@@ -61,7 +70,8 @@ export function useFormSubmission<Values extends FieldValues, Output>({
     try {
       await form.handleSubmit((values) => action.onSubmit(values))();
     } catch (error) {
-      applyServerErrors(form, error, errorMessages);
+      if (isMountedRef.current) applyServerErrors(form, error, errorMessages);
+      else showErrorToast(`Not saved. ${getErrorMessage(error, errorMessages)}`);
     } finally {
       isRunningRef.current = false;
       setRunningLabel(null);
