@@ -1,4 +1,4 @@
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, Text, useWindowDimensions, View } from 'react-native';
 
 import { ColorDot } from '@/components/shared/display/ColorDot';
 import { Card } from '@/components/shared/layout/Card';
@@ -12,6 +12,10 @@ import type { ApplicationStatus } from '@/lib/features/applications/types';
 import { useCurrentUser } from '@/stores/sessionStore';
 import { useThemeColors } from '@/theme/useThemeColors';
 
+// The window width that each column needs at the default text size.
+const WIDTH_PER_COLUMN = 90;
+const MAX_COLUMN_COUNT = 4;
+
 interface ApplicationCountsCardProps {
   counts: Schema<'ApplicationCounts'>;
   /** `status` is undefined for "See all". */
@@ -21,6 +25,11 @@ interface ApplicationCountsCardProps {
 export function ApplicationCountsCard({ counts, onSelect }: ApplicationCountsCardProps) {
   const colors = useThemeColors();
   const isStaff = useCurrentUser().role !== 'client';
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.floor(width / fontScale / WIDTH_PER_COLUMN) || 1,
+  );
 
   if (counts.total === 0) {
     return (
@@ -53,7 +62,8 @@ export function ApplicationCountsCard({ counts, onSelect }: ApplicationCountsCar
             role="button"
             aria-label={`${counts[value]} ${label}`}
             onPress={() => onSelect(value)}
-            className="min-h-11 min-w-[25%] py-1 pr-1 active:opacity-60"
+            className="min-h-11 py-1 active:opacity-60"
+            style={{ width: `${Math.floor(100 / columnCount)}%` }}
           >
             <Text className="text-lg font-bold text-foreground">{formatNumber(counts[value])}</Text>
             <View className="flex-row items-center gap-1">

@@ -17,8 +17,13 @@ export function JobHeading({ application, variant, hasStatusBadge = true }: JobH
 
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-center gap-3">
-        <Text numberOfLines={isRow ? 1 : undefined} className="flex-1 text-sm text-muted">
+      <View
+        className={clsx(
+          'flex-row items-center justify-between gap-x-3 gap-y-1',
+          !isRow && 'flex-wrap-reverse',
+        )}
+      >
+        <Text numberOfLines={isRow ? 1 : undefined} className="shrink text-sm text-muted">
           {application.company}
         </Text>
         {hasStatusBadge && <Badge {...APPLICATION_STATUSES[application.status]} />}

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { InlineNotice } from '@/components/shared/display/InlineNotice';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { SwitchField } from '@/components/shared/forms/SwitchField';
 import { TextField } from '@/components/shared/forms/TextField';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { showSuccessToast } from '@/lib/core/toast';
 import { useClientQuery } from '@/lib/features/clients/queries';
 import { STALE_EDIT_MESSAGES, useVersionedSave } from '@/lib/features/editing/useVersionedSave';
@@ -26,7 +26,7 @@ import { WorkArrangementField } from './WorkArrangementField';
 export const PREFERENCES_TITLE = 'Search preferences';
 
 export function PreferencesForm({ preferences }: { preferences: SearchPreferences }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isClient = useCurrentUser().role === 'client';
   const clientQuery = useClientQuery(isClient ? undefined : preferences.clientId);
   const saveMutation = useSavePreferencesMutation(preferences.clientId);
@@ -44,7 +44,7 @@ export function PreferencesForm({ preferences }: { preferences: SearchPreference
       saveMutation.mutateAsync({ ...values, requiresApproval, version }),
     );
     showSuccessToast('Preferences saved');
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

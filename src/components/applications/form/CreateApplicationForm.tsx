@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ClientField } from '@/components/clients/ClientField';
 import { PreferencesButton } from '@/components/preferences/PreferencesButton';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { showSuccessToast } from '@/lib/core/toast';
 import { APPLICATION_ERROR_MESSAGES } from '@/lib/features/applications/errorMessages';
 import {
@@ -22,7 +22,7 @@ import { OptionalFields } from './OptionalFields';
 
 /** Without `fixedClientId`, the form asks for the client. */
 export function CreateApplicationForm({ fixedClientId }: { fixedClientId?: string }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const saveApplication = useSaveApplication();
   const form = useForm({
     resolver: zodResolver(applicationFormSchema),
@@ -39,7 +39,7 @@ export function CreateApplicationForm({ fixedClientId }: { fixedClientId?: strin
   }
 
   async function saveAndClose(values: ApplicationFormOutput): Promise<void> {
-    if ((await createApplication(values)) && navigation.isFocused()) navigation.goBack();
+    if (await createApplication(values)) closeScreen();
   }
 
   async function saveAndReset(values: ApplicationFormOutput): Promise<void> {

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import { PreferencesButton } from '@/components/preferences/PreferencesButton';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { ScreenFallback } from '@/components/shared/states/ScreenFallback';
 import { APPLICATION_ERROR_MESSAGES } from '@/lib/features/applications/errorMessages';
 import {
@@ -30,7 +30,7 @@ export function EditApplicationForm({ applicationId }: { applicationId: string }
 }
 
 function LoadedForm({ application }: { application: ApplicationDetail }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const clientQuery = useClientQuery(application.clientId);
   const saveApplication = useSaveApplication();
   const form = useForm({
@@ -43,7 +43,7 @@ function LoadedForm({ application }: { application: ApplicationDetail }) {
     const saved = await saveWithVersion((version) =>
       saveApplication({ values, edited: { id: application.id, version } }),
     );
-    if (saved && navigation.isFocused()) navigation.goBack();
+    if (saved) closeScreen();
   }
 
   return (

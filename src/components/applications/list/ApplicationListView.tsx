@@ -45,7 +45,9 @@ export function ApplicationListView({
 
   const totalCount = listQuery.data?.pages[0]?.totalCount ?? null;
   const countLabel =
-    totalCount !== null && `${formatNumber(totalCount)} ${isFiltered ? 'matching' : 'in total'}`;
+    totalCount !== null &&
+    (totalCount > 0 || isFiltered) &&
+    `${formatNumber(totalCount)} ${isFiltered ? 'matching' : 'in total'}`;
 
   const emptyState = isFiltered ? (
     <EmptyState
