@@ -24,7 +24,7 @@ async def lock_client_applications(session: AsyncSession, client_id: UUID) -> No
     await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
-async def begin_write(
+async def lock_application(
     session: AsyncSession, user: User, application_id: UUID, base_version: int | None = None
 ) -> tuple[Application, User]:
     """Authorize `user`, take the lock, and return the current application and its client."""
@@ -37,9 +37,12 @@ async def begin_write(
             f"Application changed: version={base_version}, current_version={application.version}",
             current=await build_detail(session, application_id),
         )
+    return application, client
+
+
+def mark_changed(application: Application) -> None:
     application.version += 1
     application.updated_at = get_now()
-    return application, client
 
 
 async def finish_write(session: AsyncSession, application: Application) -> ApplicationDetail:

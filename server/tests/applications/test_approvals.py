@@ -99,6 +99,10 @@ async def test_team_can_ask_again_after_a_decline(proposal, put_decision, put_re
     assert (application["approval"], application["declineReason"]) == ("pending", None)
 
 
+async def test_repeated_request_is_not_a_change(proposal, put_request):
+    assert (await put_request(proposal)).json() == proposal
+
+
 async def test_sent_application_cannot_be_proposed(create_application, put_request):
     assert (await put_request(await create_application(status="applied"))).status_code == 403
 

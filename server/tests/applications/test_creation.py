@@ -61,6 +61,7 @@ async def test_names_that_expand_under_normalization_are_accepted(post_applicati
         ("notes", "a\x00b"),
         ("jobUrl", "javascript:alert(1)"),
         ("appliedAt", "2026-02-30"),
+        ("appliedAt", "2099-01-01"),
         ("status", "hired"),
     ],
 )

@@ -24,6 +24,7 @@ export function OptionalFields({ control, isNew }: OptionalFieldsProps) {
           name="appliedAt"
           label="Applied on"
           placeholder={isNew ? 'Today' : 'Not set'}
+          maximumDate={new Date()}
           isClearable={isNew}
         />
       )}

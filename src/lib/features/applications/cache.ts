@@ -5,6 +5,9 @@ import { refreshQueries } from '@/lib/core/queryClient';
 import { type ApplicationListData, type ChangedVersions, mergeFirstPage } from './listMerge';
 import { applicationKeys, type ApplicationListKey, fetchApplicationPage } from './queries';
 
+// Enough to keep the scroll position of a user who has left the app to read a posting.
+const MAX_REFETCHED_PAGE_COUNT = 4;
+
 /** Updates a client's lists with one request per open list, however many pages it has loaded. */
 export async function applyApplicationChanges(
   queryClient: QueryClient,
@@ -28,6 +31,15 @@ export async function reloadApplications(
 ): Promise<void> {
   dropLaterPages(queryClient, { queryKey: applicationKeys.lists(clientId) });
   await refreshQueries(queryClient, applicationKeys.client(clientId));
+}
+
+/** Bounds the next refetch of every list, which requests each loaded page in sequence. */
+export function limitLoadedPages(queryClient: QueryClient): void {
+  const filters: QueryFilters = {
+    queryKey: applicationKeys.all,
+    predicate: ({ queryKey }) => queryKey.includes('list'),
+  };
+  dropLaterPages(queryClient, filters, MAX_REFETCHED_PAGE_COUNT);
 }
 
 async function updateOpenList(
@@ -54,10 +66,13 @@ async function reloadLists(queryClient: QueryClient, filters: QueryFilters): Pro
   await queryClient.invalidateQueries(filters);
 }
 
-function dropLaterPages(queryClient: QueryClient, filters: QueryFilters): void {
+function dropLaterPages(queryClient: QueryClient, filters: QueryFilters, pageCount = 1): void {
   queryClient.setQueriesData<ApplicationListData>(
     filters,
     (cached) =>
-      cached && { pages: cached.pages.slice(0, 1), pageParams: cached.pageParams.slice(0, 1) },
+      cached && {
+        pages: cached.pages.slice(0, pageCount),
+        pageParams: cached.pageParams.slice(0, pageCount),
+      },
   );
 }

@@ -4,6 +4,7 @@ import { FILE_TOO_LARGE_MESSAGE } from '@/lib/features/files/fileTypes';
 
 export const APPLICATION_ERROR_MESSAGES = {
   ...STALE_EDIT_MESSAGES,
+  future_date: 'Choose today or an earlier day.',
   company_excluded: 'The client has excluded this company, so nothing can be sent to it.',
   approval_required: 'This client approves every application before it is sent.',
   approval_pending: 'This can’t be sent until the client approves it.',

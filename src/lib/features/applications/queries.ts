@@ -10,6 +10,7 @@ import type { RemoteFile } from '@/lib/features/files/remoteFiles';
 import type { ApplicationFilters, ApplicationPage } from './types';
 
 export const applicationKeys = {
+  all: ['applications'] as const,
   client: (clientId: string) => ['applications', { clientId }] as const,
   lists: (clientId: string) => [...applicationKeys.client(clientId), 'list'] as const,
   list: (clientId: string, filters: ApplicationFilters) =>

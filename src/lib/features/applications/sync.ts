@@ -6,7 +6,7 @@ import { type RealtimeEvent, useRealtimeEvent } from '@/lib/core/realtime';
 import { throttleTask } from '@/lib/core/throttle';
 import { getPreferencesKey } from '@/lib/features/preferences/queries';
 
-import { applyApplicationChanges, reloadApplications } from './cache';
+import { applyApplicationChanges, limitLoadedPages, reloadApplications } from './cache';
 import { applicationKeys } from './queries';
 
 const LIST_UPDATE_INTERVAL_MS = 200;
@@ -15,6 +15,9 @@ export function useApplicationSync(): void {
   const queryClient = useQueryClient();
   const changeQueue = useMemo(() => createChangeQueue(queryClient), [queryClient]);
   useEffect(() => changeQueue.cancel, [changeQueue]);
+
+  // Every query is refetched after this event.
+  useRealtimeEvent('ready', () => limitLoadedPages(queryClient));
 
   useRealtimeEvent('application.updated', (event) => {
     changeQueue.add(event);
