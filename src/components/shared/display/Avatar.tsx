@@ -11,9 +11,7 @@ interface AvatarProps {
 }
 
 function selectAvatarColors(name: string) {
-  const checksum = name
-    .split('')
-    .reduce((sum, character, index) => sum + character.charCodeAt(0) * (index + 1), 0);
+  const checksum = name.split('').reduce((sum, letter) => sum + letter.charCodeAt(0), name.length);
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? AVATAR_COLORS[0];
 }
 

@@ -1,4 +1,11 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
+
+const CLOSE_ACTION = { ...StackActions.pop(), isProgrammatic: true };
 
 /**
  * Returns a function that closes the calling screen, for use after a request. By then the user may
@@ -8,10 +15,14 @@ export function useCloseScreen(): () => void {
   const navigation = useNavigation();
   const route = useRoute();
 
-  return () =>
-    navigation.dispatch({
-      ...StackActions.pop(),
-      source: route.key,
-      target: navigation.getState()?.key,
-    });
+  return () => {
+    const stack = navigation.getState();
+    if (!stack?.routes.some(({ key }) => key === route.key)) return;
+    navigation.dispatch({ ...CLOSE_ACTION, source: route.key, target: stack.key });
+  };
+}
+
+/** Whether `action` comes from the back button or gesture, and not from the screen's own code. */
+export function isBackGesture(action: NavigationAction): boolean {
+  return action.type === 'GO_BACK' || (action.type === 'POP' && !('isProgrammatic' in action));
 }
