@@ -6,6 +6,13 @@ import { create } from 'zustand';
  */
 type ConnectionStatus = 'pending' | 'connected' | 'reconnecting';
 
-export const useConnectionStore = create<{ status: ConnectionStatus }>()(() => ({
+interface ConnectionState {
+  status: ConnectionStatus;
+  /** Whether the API answered the latest HTTP request. */
+  isServerReachable: boolean;
+}
+
+export const useConnectionStore = create<ConnectionState>()(() => ({
   status: 'pending',
+  isServerReachable: true,
 }));

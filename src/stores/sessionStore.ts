@@ -2,7 +2,9 @@ import { create } from 'zustand';
 
 import type { CurrentUser } from '@/lib/api/types';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'biometricsFailed';
+import { useDeviceSettingsStore } from './deviceSettingsStore';
+
+export type SessionEndReason = 'signedOut' | 'expired' | 'biometricsFailed' | 'storageFailed';
 
 export interface Session {
   user: CurrentUser;
@@ -42,6 +44,12 @@ export function endSession(endReason: SessionEndReason): void {
     status: 'signedOut',
     endReason,
   });
+}
+
+/** Turns Remember Me on for the current session. */
+export function rememberSession(): void {
+  useDeviceSettingsStore.setState({ rememberMe: true });
+  useSessionStore.setState({ isRemembered: true });
 }
 
 /** For components that are mounted only while a user is signed in. */

@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes';
-import { callControl, createAccount, createSession } from '../support/accounts';
+import {
+  callControl,
+  createAccount,
+  createClientWithRecruiter,
+  createSession,
+} from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
 import {
   enterText,
@@ -119,6 +124,49 @@ describe('session', () => {
 
     await app.waitForRoute('SignIn');
     await waitFor(async () => expect(await listSessionStorageKeys(app)).toEqual([]));
+  });
+
+  test('without Remember Me, the device registers for pushes only once it is turned on', async () => {
+    const app = await openSignIn();
+    await setSwitch('Remember me', false);
+    await submitSignIn(await createAccount());
+    await app.waitForSync();
+    expect(app.services.push.token).toBeNull();
+
+    await openTab('Settings');
+    await pressButton('Turn on Remember me');
+
+    await waitFor(() => expect(app.network.countRequests(/push-token/)).toBe(1));
+  });
+
+  test('a session that could not be read at launch is restored on return', async () => {
+    const services = createFakeServices();
+    jest
+      .spyOn(services.secureStorage, 'getItem')
+      .mockRejectedValueOnce(new Error('Device is locked'));
+    const app = await launchApp({ account: await createAccount(), services });
+    await app.waitForRoute('SignIn');
+
+    await app.setAppState('background');
+    await app.setAppState('active');
+
+    await app.waitForRoute('Home');
+  });
+
+  test("the next account sees nothing of the previous one's cache", async () => {
+    const { client, recruiter } = await createClientWithRecruiter();
+    const app = await launchApp({ account: recruiter });
+    await screen.findAllByText(client.name);
+    await openTab('Settings');
+    await pressButton('Sign out');
+    app.network.holdRequests(/^GET/);
+
+    await submitSignIn(
+      await createAccount({ role: 'team', teamType: 'coach', name: 'Daniel Okoro' }),
+    );
+
+    await app.waitForRoute('Clients');
+    expect(screen.queryByText(client.name)).not.toBeOnTheScreen();
   });
 
   test("the account takes the device's time zone", async () => {

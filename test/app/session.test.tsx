@@ -15,6 +15,7 @@ import {
   type TestAccount,
 } from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
+import { changeStatus, createApplication } from '../support/applications';
 import { enterText, openTab, pressButton, submitSignIn } from '../support/interactions';
 import { sendMessage } from '../support/jobSearch';
 
@@ -224,6 +225,23 @@ describe('a launch with a stale cache', () => {
     await waitFor(() => expect(app.network.countRequests(HOME_REQUEST)).toBe(1));
     send.mockRestore();
   });
+});
+
+test('a change whose refetch failed shows once the server is reachable again', async () => {
+  const application = await createApplication(recruiter, client);
+  const app = await launchApp({ account: client });
+  await openTab('Applications');
+  await app.waitForSync();
+  const restoreRequests = app.network.dropRequests(/./);
+  await changeStatus(recruiter, application.id, 'interview');
+  // Each query's own retry precedes the first probe.
+  await waitFor(() => expect(app.network.requestLines).toContain('GET /health'));
+
+  restoreRequests();
+
+  expect(
+    await screen.findByRole('button', { name: /Fernway.*Interview/ }, { interval: 500 }),
+  ).toBeOnTheScreen();
 });
 
 describe('the end of an assignment', () => {

@@ -11,12 +11,14 @@ import {
   useNotificationStatus,
   useRequestPermissionMutation,
 } from '@/lib/features/notifications/permission';
+import { rememberSession, useSessionStore } from '@/stores/sessionStore';
 
 /** Explains what keeps notifications from arriving on time, if anything does. */
 export function NotificationWarning(): ReactElement | null {
   const { links, notifications } = useDeviceServices();
   const status = useNotificationStatus();
   const requestPermission = useRequestPermissionMutation();
+  const isRemembered = useSessionStore((state) => state.isRemembered);
   if (!status) return null;
 
   if (status.permission !== 'granted') {
@@ -31,6 +33,17 @@ export function NotificationWarning(): ReactElement | null {
         title="Notifications are off"
         message="You won’t hear about new messages, updates or reminders until you allow notifications for Behalfly."
         action={action}
+      />
+    );
+  }
+
+  if (!isRemembered) {
+    return (
+      <WarningCard
+        icon="notifications-off"
+        title="Notifications need Remember me"
+        message="You’re signed out when the app closes, so we don’t notify this phone about messages and updates."
+        action={{ label: 'Turn on Remember me', onPress: rememberSession }}
       />
     );
   }

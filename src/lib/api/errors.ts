@@ -1,5 +1,7 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { formatCount } from '@/lib/core/formatting/text';
+
 import type { Schema } from './types';
 
 /** Some errors add properties, such as the record that a request conflicts with. */
@@ -10,13 +12,15 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly body: ErrorBody;
+  readonly retryAfterSeconds: number | undefined;
 
-  constructor(status: number, body: ErrorBody) {
+  constructor(status: number, body: ErrorBody, retryAfterSeconds?: number) {
     super(`API request failed: status=${status}, code=${body.code}, detail=${body.detail}`);
     this.name = 'ApiError';
     this.status = status;
     this.code = body.code;
     this.body = body;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 
@@ -42,13 +46,21 @@ const STATUS_MESSAGES: Readonly<Record<number, string>> = {
   404: 'This isn’t available any more.',
   413: 'This is too large to send.',
   422: 'Some of these details aren’t valid. Check them and try again.',
-  429: 'Too many attempts. Wait a few minutes and try again.',
   503: 'Behalfly isn’t available right now. Try again in a moment.',
 };
 
 export function getErrorMessage(error: unknown, messages: ErrorMessages = {}): string {
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
-  return messages[error.code] ?? STATUS_MESSAGES[error.status] ?? DEFAULT_MESSAGE;
+  return messages[error.code] ?? getStatusMessage(error);
+}
+
+function getStatusMessage({ status, retryAfterSeconds = 60 }: ApiError): string {
+  if (status !== 429) return STATUS_MESSAGES[status] ?? DEFAULT_MESSAGE;
+
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const delay =
+    minutes < 60 ? formatCount(minutes, 'minute') : formatCount(Math.ceil(minutes / 60), 'hour');
+  return `Too many attempts. Try again in ${delay}.`;
 }
 
 /** Shows a 422's errors on the form fields that they name, and any other error as `errors.root`. */

@@ -1,11 +1,13 @@
-import { type AxiosError, type AxiosRequestConfig, create, isAxiosError, isCancel } from 'axios';
+import { AxiosError, type AxiosRequestConfig, create, isAxiosError } from 'axios';
 
 import { getAppConfig } from '@/lib/core/config';
 import { syncServerClock } from '@/lib/core/serverClock';
+import { useConnectionStore } from '@/stores/connectionStore';
 
 import { ApiError, type ErrorBody } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const OUTAGE_STATUSES = [0, 502, 503, 504];
 
 export const httpClient = create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -18,9 +20,13 @@ export async function sendRequest<Body>(request: AxiosRequestConfig): Promise<Bo
   try {
     const response = await httpClient.request<Body>({ baseURL: getAppConfig().apiUrl, ...request });
     if (response.headers.date) syncServerClock(response.headers.date);
+    useConnectionStore.setState({ isServerReachable: true });
     return response.data;
   } catch (error) {
-    throw isAxiosError<ErrorBody>(error) && !isCancel(error) ? toApiError(error) : error;
+    if (!isAxiosError<ErrorBody>(error) || error.code === AxiosError.ERR_CANCELED) throw error;
+    const apiError = toApiError(error);
+    useConnectionStore.setState({ isServerReachable: !OUTAGE_STATUSES.includes(apiError.status) });
+    throw apiError;
   }
 }
 
@@ -29,5 +35,9 @@ export function toApiError({ response, message }: AxiosError<ErrorBody>): ApiErr
 
   // A reverse proxy's error page has no `code`.
   const body = response.data?.code ? response.data : { code: 'http_error', detail: message };
-  return new ApiError(response.status, body);
+  return new ApiError(
+    response.status,
+    body,
+    Number(response.headers?.['retry-after']) || undefined,
+  );
 }

@@ -4,37 +4,25 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Text } from 'react-native';
 
-import { TextButton } from '@/components/shared/buttons/TextButton';
+import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { PasswordField } from '@/components/shared/forms/PasswordField';
 import { TextField } from '@/components/shared/forms/TextField';
-import { getErrorMessage } from '@/lib/api/errors';
-import { showErrorToast, showSuccessToast } from '@/lib/core/toast';
+import { showSuccessToast } from '@/lib/core/toast';
 import { AUTH_ERROR_MESSAGES } from '@/lib/features/auth/errorMessages';
 import { MIN_PASSWORD_LENGTH, resetPasswordSchema } from '@/lib/features/auth/formSchemas';
-import {
-  useRequestResetCodeMutation,
-  useResetPasswordMutation,
-} from '@/lib/features/auth/mutations';
+import { useResetPasswordMutation } from '@/lib/features/auth/mutations';
 
 type ResetPasswordScreenProps = StaticScreenProps<{ email: string; isInvited: boolean }>;
 
 export function ResetPasswordScreen({ route }: ResetPasswordScreenProps): ReactElement {
   const { email, isInvited } = route.params;
   const navigation = useNavigation();
-  const requestCode = useRequestResetCodeMutation();
   const resetPassword = useResetPasswordMutation();
   const form = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { code: '', password: '', confirmation: '' },
   });
-
-  function resendCode(): void {
-    requestCode.mutate(email, {
-      onSuccess: () => showSuccessToast('Check your email for a new code.'),
-      onError: (error) => showErrorToast(getErrorMessage(error)),
-    });
-  }
 
   return (
     <FormScreen
@@ -62,13 +50,7 @@ export function ResetPasswordScreen({ route }: ResetPasswordScreenProps): ReactE
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        trailing={
-          <TextButton
-            label="Send a new code"
-            disabled={requestCode.isPending}
-            onPress={resendCode}
-          />
-        }
+        trailing={<ResendCodeButton email={email} />}
       />
       <PasswordField
         control={form.control}

@@ -5,7 +5,7 @@ import { DEVICE_QUERY_OPTIONS } from '@/lib/core/queryClient';
 import { showErrorToast, showSuccessToast } from '@/lib/core/toast';
 import { useDeviceServices } from '@/lib/device';
 import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
-import { endSession, useSessionStore } from '@/stores/sessionStore';
+import { endSession, rememberSession, useSessionStore } from '@/stores/sessionStore';
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -63,8 +63,8 @@ export function useEnableBiometricsMutation() {
       if (result !== 'success') return showErrorToast('We couldn’t confirm it was you. Try again.');
 
       if (!useSessionStore.getState().isRemembered) showSuccessToast('Remember me is now on too.');
-      useDeviceSettingsStore.setState({ biometricEnabled: true, rememberMe: true });
-      useSessionStore.setState({ isRemembered: true });
+      useDeviceSettingsStore.setState({ biometricEnabled: true });
+      rememberSession();
     },
   });
 }

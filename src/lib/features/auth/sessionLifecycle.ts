@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { removePersistedQueryCache } from '@/lib/core/queryPersistence';
@@ -19,15 +20,24 @@ export function useSessionLifecycle(services: DeviceServices): void {
   useEffect(() => {
     const reportError = (error: Error) => services.crashReporter.reportError(error);
 
-    const unsubscribe = useSessionStore.subscribe((state, previousState) => {
+    const unsubscribeFromSession = useSessionStore.subscribe((state, previousState) => {
       applySessionChange(services, state, previousState).catch(reportError);
     });
-    restoreSession(services).catch((error: Error) => {
-      reportError(error);
-      endSession('expired');
+    const startRestore = () =>
+      restoreSession(services).catch((error: Error) => {
+        reportError(error);
+        endSession('storageFailed');
+      });
+    // The keychain is unreadable while an iPhone is locked, so a later attempt can succeed.
+    const unsubscribeFromFocus = focusManager.subscribe((isForeground) => {
+      if (isForeground && useSessionStore.getState().endReason === 'storageFailed')
+        void startRestore();
     });
+    void startRestore();
+
     return () => {
-      unsubscribe();
+      unsubscribeFromSession();
+      unsubscribeFromFocus();
       // Android can close the app and keep its process. Reopening it must still pass the gate.
       useSessionStore.setState(useSessionStore.getInitialState());
     };
@@ -48,9 +58,9 @@ async function restoreSession({ secureStorage }: DeviceServices): Promise<void> 
     useDeviceSettingsStore.persist.rehydrate(),
   ]);
 
-  if (!session) useSessionStore.setState({ status: 'signedOut' });
+  if (!session) useSessionStore.setState({ status: 'signedOut', endReason: null });
   else if (!useDeviceSettingsStore.getState().biometricEnabled) startSession(session);
-  else useSessionStore.setState({ ...session, status: 'locked' });
+  else useSessionStore.setState({ ...session, status: 'locked', endReason: null });
 }
 
 async function applySessionChange(
@@ -62,7 +72,10 @@ async function applySessionChange(
 
   if (user && refreshToken && isRemembered) {
     await writeStoredSession(services.secureStorage, { user, refreshToken });
-  } else if (status === 'signedOut') {
+  } else if (status === 'signedIn') {
+    // A session that could not be read at launch may still be stored.
+    await removeStoredSession(services.secureStorage);
+  } else if (status === 'signedOut' && endReason !== 'storageFailed') {
     await Promise.all([
       clearSessionData(services),
       endReason === 'signedOut' && clearUnsentContent(services),

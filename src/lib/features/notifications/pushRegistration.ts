@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { api } from '@/lib/api/client';
 import { refreshQueries } from '@/lib/core/queryClient';
 import { useDeviceServices } from '@/lib/device';
+import { useSessionStore } from '@/stores/sessionStore';
 
 const QUERY_KEY = ['pushRegistration'];
 
@@ -14,6 +15,7 @@ const QUERY_KEY = ['pushRegistration'];
 export function usePushRegistration(): void {
   const { push } = useDeviceServices();
   const queryClient = useQueryClient();
+  const isRemembered = useSessionStore((state) => state.isRemembered);
 
   useQuery({
     queryKey: QUERY_KEY,
@@ -21,6 +23,8 @@ export function usePushRegistration(): void {
       await api.put('/me/push-token', { body: await push.register(), signal });
       return null;
     },
+    // The server cannot tell when an unremembered session ends, so its pushes would outlive it.
+    enabled: isRemembered,
     meta: { persist: false },
   });
 
