@@ -17,6 +17,7 @@ function generateToken(): string {
 export class FakePushGateway implements PushGateway {
   /** Null until `register`, and again after `unregister`. */
   token: string | null = null;
+  readonly dismissedConversationIds = new Set<string>();
   private readonly dispatcher = new NotificationDispatcher();
   private readonly tokenListeners = new Set<(registration: PushRegistration) => void>();
 
@@ -29,6 +30,10 @@ export class FakePushGateway implements PushGateway {
 
   async unregister(): Promise<void> {
     this.token = null;
+  }
+
+  async dismissConversations(conversationIds: readonly string[]): Promise<void> {
+    conversationIds.forEach((id) => this.dismissedConversationIds.add(id));
   }
 
   onTokenChange(listener: (registration: PushRegistration) => void): Unsubscribe {

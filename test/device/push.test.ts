@@ -16,6 +16,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: 'token-1' }),
   getLastNotificationResponse: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -176,4 +178,21 @@ describe('tokens', () => {
 
     expect(expoMock.dismissAllNotificationsAsync).toHaveBeenCalled();
   });
+});
+
+test('dismissing a conversation removes its delivered pushes and no others', async () => {
+  const [ownTag, otherTag] = ['conversation-1', 'conversation-2'].map(
+    (id) => `expo-notifications://foreign_notifications?tag=${id}.message-1&id=0`,
+  );
+  const displayedByFcm = [ownTag, otherTag].map(
+    (identifier) => ({ request: { identifier, content: {} } }) as Notifications.Notification,
+  );
+  expoMock.getPresentedNotificationsAsync.mockResolvedValue([notification, ...displayedByFcm]);
+
+  await createPushGateway().dismissConversations(['conversation-1']);
+
+  expect(expoMock.dismissNotificationAsync.mock.calls).toEqual([
+    [notification.request.identifier],
+    [ownTag],
+  ]);
 });

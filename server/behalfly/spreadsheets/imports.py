@@ -1,10 +1,8 @@
-from datetime import timedelta
-
 from anyio import CapacityLimiter, to_process
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.applications.imports import import_applications
-from behalfly.core.dates import get_today
+from behalfly.applications.service import get_max_applied_date
 from behalfly.core.errors import InvalidFieldError
 from behalfly.spreadsheets.parsing.errors import UnreadableFileError
 from behalfly.spreadsheets.parsing.files import ParsedFile, parse_file
@@ -42,8 +40,7 @@ async def import_file(
 
 async def parse_in_process(content: bytes, options: ImportOptions, client: User) -> ParsedFile:
     """Parse in another process, because a thread would hold the GIL and delay other requests."""
-    # A tracker may have recorded dates in a time zone that is ahead of the client's.
-    max_date = get_today(client.timezone) + timedelta(days=1)
+    max_date = get_max_applied_date(client)
     try:
         return await to_process.run_sync(
             parse_file, content, options, max_date, cancellable=True, limiter=PARSER_PROCESS_LIMITER

@@ -43,7 +43,7 @@ export function ImportLayoutCard({ layout, onChange }: ImportLayoutCardProps) {
 
   return (
     <Card title="Columns">
-      <Text className="text-sm text-muted">
+      <Text className="pb-2 text-sm text-muted">
         From the header on line {layout.headerLine}. Tap one to change it.
       </Text>
       {layout.sheetNames.length > 1 && (

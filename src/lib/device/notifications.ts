@@ -17,6 +17,8 @@ export interface PushGateway {
   register(): Promise<PushRegistration>;
   /** Invalidates the token and removes delivered notifications from the notification centre. */
   unregister(): Promise<void>;
+  /** Removes these conversations' delivered pushes, which Android's icon badge counts. */
+  dismissConversations(conversationIds: readonly string[]): Promise<void>;
   onTokenChange(listener: (registration: PushRegistration) => void): Unsubscribe;
   /** A push that arrives in the foreground shows a banner unless a handler declines it. */
   onReceive(handler: ForegroundPushHandler): Unsubscribe;

@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { FunnelCard } from '@/components/progress/FunnelCard';
 import { ResumeResultsCard } from '@/components/progress/ResumeResultsCard';
 import { WeeklyCard } from '@/components/progress/WeeklyCard';
+import { InlineNotice } from '@/components/shared/display/InlineNotice';
 import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
 import { ScrollContent } from '@/components/shared/layout/ScrollContent';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
@@ -25,12 +26,17 @@ export function ProgressScreen({ route }: StaticScreenProps<{ clientId: string }
       <QueryBoundary query={progressQuery}>
         {(report) => (
           <ScrollContent onRefresh={progressQuery.refetch}>
+            {report.funnel[0]?.count === 0 && (
+              <InlineNotice
+                className="mx-4"
+                message="Nothing has been sent yet. These figures fill in as the team applies."
+              />
+            )}
             <WeeklyCard report={report} onOpenList={openList} />
             <FunnelCard report={report} onOpenList={openList} />
             <ResumeResultsCard report={report} onOpenList={openList} />
             <Text className="px-6 text-sm text-muted">
-              These figures grow as the team sends applications. Imported history isn’t counted. Tap
-              a figure to see the applications behind it.
+              Imported history isn’t counted. Tap a figure to see the applications behind it.
             </Text>
           </ScrollContent>
         )}

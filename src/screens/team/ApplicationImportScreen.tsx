@@ -1,8 +1,9 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { TextButton } from '@/components/shared/buttons/TextButton';
 import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { ImportPreview } from '@/components/spreadsheets/ImportPreview';
 import { formatCount } from '@/lib/core/formatting/text';
@@ -12,7 +13,7 @@ import { useImportFile } from '@/lib/features/spreadsheets/useImportFile';
 export function ApplicationImportScreen({
   route,
 }: StaticScreenProps<{ clientId: string }>): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { file, pickFile } = useImportFile();
 
   return (
@@ -29,7 +30,7 @@ export function ApplicationImportScreen({
           onPickFile={pickFile}
           onImported={({ added }) => {
             showSuccessToast(`${formatCount(added.length, 'application')} added`);
-            navigation.goBack();
+            closeScreen();
           }}
         />
       ) : (

@@ -2,7 +2,9 @@ import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application'
 import {
   addPushTokenListener,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getDevicePushTokenAsync,
+  getPresentedNotificationsAsync,
   setNotificationHandler,
   unregisterForNotificationsAsync,
 } from 'expo-notifications';
@@ -20,6 +22,17 @@ async function buildRegistration(token: string): Promise<PushRegistration> {
   // App Store and TestFlight builds have no provisioning profile, so they report null.
   const isSandbox = (await getIosPushNotificationServiceEnvironmentAsync()) === 'development';
   return { token, platform: 'ios', environment: isSandbox ? 'sandbox' : 'production' };
+}
+
+async function dismissConversations(conversationIds: readonly string[]): Promise<void> {
+  for (const notification of await getPresentedNotificationsAsync()) {
+    const { identifier } = notification.request;
+    const { conversationId } = parseRemoteNotification(notification);
+    // A notification that FCM displayed has no data. Its identifier holds the server's tag.
+    if (conversationIds.some((id) => id === conversationId || identifier.includes(id))) {
+      await dismissNotificationAsync(identifier);
+    }
+  }
 }
 
 /** Call it while the entry module loads, because Notifee needs its background handler by then. */
@@ -55,6 +68,8 @@ export function createPushGateway(): PushGateway {
       await dismissAllNotificationsAsync();
       await unregisterForNotificationsAsync();
     },
+
+    dismissConversations,
 
     onTokenChange(listener) {
       // The native event also fires for each getDevicePushTokenAsync call.
