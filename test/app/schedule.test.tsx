@@ -173,7 +173,92 @@ describe('events', () => {
     await pressLabel('Book interview');
     await pressButton('Book');
 
+    await app.waitForRoute('ApplicationDetail');
     expect(await screen.findByText('Designer at Northwind')).toBeOnTheScreen();
+  });
+
+  test('an interview can be linked to its application afterwards', async () => {
+    const accounts = await createClientWithRecruiter();
+    const application = await createApplication(accounts.recruiter, accounts.client);
+    const { id: eventId } = await bookEvent(accounts, { type: 'interview' });
+    const app = await launchApp({ account: accounts.recruiter });
+    await app.navigate('EventForm', { eventId });
+
+    await pressLabel('Application');
+    await fireEvent.press(await screen.findByText(application.company));
+    await pressLabel('Save');
+
+    await app.waitForRoute('Clients');
+    const { items } = await accounts.client.api.get('/events');
+    expect(items).toMatchObject([{ applicationId: application.id }]);
+  });
+
+  test('booking again after a lost response makes one event', async () => {
+    const { client, recruiter } = await createClientWithRecruiter();
+    const app = await launchApp({ account: recruiter });
+    await app.navigate('EventForm', { clientId: client.id, title: 'Salary review' });
+    const restoreResponses = app.network.dropResponses(/POST .*events/);
+    await pressButton('Book');
+    await screen.findByText(/offline/);
+
+    restoreResponses();
+    await pressButton('Book');
+
+    await app.waitForRoute('Clients');
+    expect((await client.api.get('/events')).items).toHaveLength(1);
+  });
+
+  test('an end before the start and a link that is not http(s) get inline errors', async () => {
+    const { client, recruiter } = await createClientWithRecruiter();
+    const app = await launchApp({ account: recruiter });
+    await app.navigate('EventForm', { clientId: client.id, title: 'Salary review' });
+
+    await pickDate('Ends', '2020-01-01T10:00');
+    await enterText('Join link', 'zoommtg://join');
+    await pressLabel('Book');
+
+    expect(await screen.findByText(/Enter a web address/)).toBeOnTheScreen();
+    expect(screen.getByText('Choose an end after the start')).toBeOnTheScreen();
+  });
+
+  test('a join link that cannot open can be copied', async () => {
+    const accounts = await createClientWithRecruiter();
+    await bookEvent(accounts);
+    const { services } = await launchApp({ account: accounts.client });
+    services.links.canOpenUrls = false;
+
+    // The press settles only when the dialog is answered.
+    const joinPress = pressLabel('Join');
+    await screen.findByText('This link can’t be opened');
+    await pressLabel('Copy link');
+    await joinPress;
+
+    await waitFor(() => expect(services.system.clipboardText).toBe(JOIN_URL));
+  });
+
+  test('offline, a reminder opens an event that was never opened before', async () => {
+    const accounts = await createClientWithRecruiter();
+    const { id: eventId } = await bookEvent(accounts);
+    const app = await launchApp({ account: accounts.client });
+    await waitForReminderTimes(app, ['2090-06-05T09:45']);
+    await app.setOnline(false);
+
+    await act(() => app.services.push.emitOpen({ type: 'event', eventId }));
+
+    expect(await screen.findByText('Copy join link')).toBeOnTheScreen();
+  });
+
+  test('a launch schedules listed reminders again, as a force stop clears alarms', async () => {
+    const accounts = await createClientWithRecruiter();
+    await bookEvent(accounts);
+    const app = await launchApp({ account: accounts.client });
+    await waitForReminderTimes(app, ['2090-06-05T09:45']);
+    await app.close();
+    const schedule = jest.spyOn(app.services.reminders, 'schedule');
+
+    await app.start();
+
+    await waitFor(() => expect(schedule).toHaveBeenCalled());
   });
 });
 
@@ -211,6 +296,25 @@ describe('planner', () => {
     expect((await client.api.get('/goals')).items).toMatchObject([{ current: 5 }]);
   });
 
+  test('a saved count stays on screen while another goal’s tap is pending', async () => {
+    const client = await createAccount();
+    await client.api.post('/goals', { body: NEW_GOAL });
+    const slowGoal = await client.api.post('/goals', { body: { ...NEW_GOAL, title: 'Chats' } });
+    const app = await launchApp({ account: client });
+    await app.waitForSync();
+    await app.navigate('Planner');
+    await screen.findByLabelText('Add one to Calls');
+    app.network.holdRequests(new RegExp(`GET /goals|${slowGoal.id}`));
+    const releaseFirstTap = app.network.holdRequests(/progress/);
+
+    await pressLabel('Add one to Calls');
+    await pressLabel('Add one to Chats');
+    releaseFirstTap();
+
+    await waitFor(() => expect(app.network.countRequests(/progress/)).toBe(2));
+    expect(screen.getAllByText('1 of 10 · 10%')).toHaveLength(2);
+  });
+
   test('editing a stale copy of a goal keeps its newer count', async () => {
     const client = await createAccount();
     const { id: goalId } = await client.api.post('/goals', { body: NEW_GOAL });
@@ -229,6 +333,22 @@ describe('planner', () => {
         target: 20,
       }),
     );
+  });
+
+  test('going back during a slow save closes only the form', async () => {
+    const app = await launchApp({ account: await createAccount() });
+    await app.navigate('Planner');
+    await pressLabel('Add task');
+    await enterText('Title', 'Send portfolio');
+    const releaseRequests = app.network.holdRequests(/POST \/tasks/);
+    await pressLabel('Save');
+
+    await app.goBack();
+    releaseRequests();
+
+    await screen.findByText('Send portfolio');
+    await app.waitForRequests();
+    expect(app.getCurrentRoute()?.name).toBe('Planner');
   });
 
   test('a task added from Schedule has its reminder until it is done', async () => {

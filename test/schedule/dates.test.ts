@@ -122,3 +122,9 @@ test('an event without an end is in progress for an hour', () => {
   expect(hasEnded(period, new Date('2027-01-12T10:59:00Z'))).toBe(false);
   expect(hasEnded(period, new Date('2027-01-12T11:00:00Z'))).toBe(true);
 });
+
+test('moving the start leaves alone an end that was before it', () => {
+  const period = { start: '2027-01-12T10:00:00Z', end: '2027-01-12T09:30:00Z' };
+
+  expect(getMovedEnd(period, '2027-01-12T09:00:00Z')).toBe(period.end);
+});

@@ -142,10 +142,28 @@ describe('reconcileReminders', () => {
     expect(await device.reminders.listScheduled()).toHaveLength(1);
   });
 
+  test('keeps an undelivered reminder for an hour, as Android may deliver it late', async () => {
+    const device = createDevice();
+    const tasks = [1, 2].map((hour) =>
+      buildTask({ id: `${hour}`, reminderAt: getHourInstant(hour) }),
+    );
+    await reconcileReminders(device, getReminders({ tasks }));
+    const undeliveredReminders = await device.reminders.listScheduled();
+    jest.spyOn(device.reminders, 'listScheduled').mockResolvedValue(undeliveredReminders);
+    const cancel = jest.spyOn(device.reminders, 'cancel');
+
+    jest.setSystemTime(addHours(START_TIME, 2.5));
+    await reconcileReminders(device, []);
+
+    expect(cancel).toHaveBeenCalledWith(['task-1']);
+  });
+
   test('schedules nothing after an abort, as at sign-out', async () => {
     const device = createDevice();
 
-    await reconcileReminders(device, getReminders({ events: [buildEvent()] }), AbortSignal.abort());
+    await reconcileReminders(device, getReminders({ events: [buildEvent()] }), {
+      signal: AbortSignal.abort(),
+    });
 
     expect(await device.reminders.listScheduled()).toEqual([]);
   });

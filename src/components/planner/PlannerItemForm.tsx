@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { IconButton } from '@/components/shared/buttons/IconButton';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { requestConfirmation } from '@/lib/core/confirmation';
 import { useIsOnline } from '@/lib/core/network';
 import { useDeleteItemMutation } from '@/lib/features/planner/mutations';
@@ -25,13 +25,13 @@ export function PlannerItemForm<Values extends FieldValues, Output>({
   onSave,
   children,
 }: PlannerItemFormProps<Values, Output>) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
-  const deleteMutation = useDeleteItemMutation(itemType, () => navigation.goBack());
+  const deleteMutation = useDeleteItemMutation(itemType, closeScreen);
 
   async function saveItem(values: Output): Promise<void> {
     await onSave(values);
-    navigation.goBack();
+    closeScreen();
   }
 
   async function deleteItem(id: string): Promise<void> {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/shared/layout/Card';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import { useIsOnline } from '@/lib/core/network';
+import { getInterviewTitle } from '@/lib/features/schedule/eventForm';
 import { useEventListQuery } from '@/lib/features/schedule/queries';
 import { useCurrentUser } from '@/stores/sessionStore';
 
@@ -14,13 +15,13 @@ interface ApplicationInterviewsProps {
 
 /** An application's events. The team can book one, and a client sees no card until they have. */
 export function ApplicationInterviews({ application }: ApplicationInterviewsProps) {
-  const { id: applicationId, clientId, company, roleTitle } = application;
+  const { id: applicationId, clientId } = application;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const canBook = useCurrentUser().role !== 'client';
   const eventsQuery = useEventListQuery({ clientId, applicationId });
 
-  const title = `${roleTitle} at ${company}`;
+  const title = getInterviewTitle(application);
   const bookAction = {
     label: 'Book interview',
     disabled: !isOnline,

@@ -62,7 +62,7 @@ export function CalendarDay({ date, marking = {}, onPress }: CalendarDayProps) {
         <Text
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className="text-[10px] leading-3 tracking-[-0.4px] text-muted"
+          className="px-0.5 text-[10px] leading-3 tracking-[-0.4px] text-muted"
         >
           {holidayName}
         </Text>

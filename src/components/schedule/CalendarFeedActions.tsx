@@ -34,7 +34,7 @@ export function CalendarFeedActions({ url }: { url: string }) {
       <InlineNotice
         tone="neutral"
         icon="lock-closed-outline"
-        message="Anyone with this link can see your events and their join links. Turn it off if it reaches someone else."
+        message="Anyone with this link can see your events and their join links. Turn it off if it reaches someone else. Resetting your password changes the link."
         className="mx-4"
       />
     </>

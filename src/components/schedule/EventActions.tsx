@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/shared/layout/ListRow';
 import { RowGroup } from '@/components/shared/layout/RowGroup';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { requestConfirmation } from '@/lib/core/confirmation';
 import { useIsOnline } from '@/lib/core/network';
 import type { ScheduleEvent } from '@/lib/features/schedule/eventTypes';
@@ -10,8 +11,9 @@ import { useCancelEventMutation } from '@/lib/features/schedule/mutations';
 /** The team's commands for an event. */
 export function EventActions({ event }: { event: ScheduleEvent }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
-  const cancelMutation = useCancelEventMutation(event.id, () => navigation.goBack());
+  const cancelMutation = useCancelEventMutation(event.id, closeScreen);
   const isDisabled = !isOnline || cancelMutation.isPending;
 
   async function cancelEvent(): Promise<void> {

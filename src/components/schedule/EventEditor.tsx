@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { ClientField } from '@/components/clients/ClientField';
@@ -8,6 +7,7 @@ import { DateField } from '@/components/shared/forms/DateField';
 import { DropdownField } from '@/components/shared/forms/DropdownField';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { TextField } from '@/components/shared/forms/TextField';
+import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { showSuccessToast } from '@/lib/core/toast';
 import {
   EVENT_ERROR_MESSAGES,
@@ -26,6 +26,7 @@ import { useSaveEventMutation } from '@/lib/features/schedule/mutations';
 import { useBookingOptionsQuery } from '@/lib/features/schedule/queries';
 import { useCurrentUser } from '@/stores/sessionStore';
 
+import { ApplicationField } from './ApplicationField';
 import { OverlapWarning } from './OverlapWarning';
 
 interface EventEditorProps {
@@ -35,7 +36,7 @@ interface EventEditorProps {
 }
 
 export function EventEditor({ event, defaults = {} }: EventEditorProps) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const user = useCurrentUser();
   const saveMutation = useSaveEventMutation(event);
   const form = useForm({
@@ -46,9 +47,9 @@ export function EventEditor({ event, defaults = {} }: EventEditorProps) {
     resetOptions: { keepDirtyValues: true },
   });
   const { control } = form;
-  const [clientId, start, end, hostId] = useWatch({
+  const [clientId, type, start, end, hostId] = useWatch({
     control,
-    name: ['clientId', 'start', 'end', 'hostId'],
+    name: ['clientId', 'type', 'start', 'end', 'hostId'],
   });
   const { data: bookingOptions } = useBookingOptionsQuery(clientId);
 
@@ -57,10 +58,15 @@ export function EventEditor({ event, defaults = {} }: EventEditorProps) {
     form.setValue('end', newEnd, { shouldDirty: true, shouldValidate: true });
   }
 
+  function suggestTitle(title: string): void {
+    if (form.getValues('title') !== '') return;
+    form.setValue('title', title, { shouldDirty: true, shouldValidate: true });
+  }
+
   async function saveEvent(values: EventFormOutput): Promise<void> {
     const { clientName } = await saveMutation.mutateAsync(values);
     showSuccessToast(event ? 'Event updated' : `Booked for ${clientName}`);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -73,9 +79,23 @@ export function EventEditor({ event, defaults = {} }: EventEditorProps) {
       errorMessages={EVENT_ERROR_MESSAGES}
     >
       {!event && !defaults.clientId && (
-        <ClientField control={control} name="clientId" label="Client" />
+        <ClientField
+          control={control}
+          name="clientId"
+          label="Client"
+          onChange={() => form.setValue('applicationId', null)}
+        />
       )}
       <ChoiceField control={control} name="type" label="Type" options={EVENT_TYPE_OPTIONS} />
+      {type === 'interview' && clientId !== '' && (
+        <ApplicationField
+          control={control}
+          name="applicationId"
+          label="Application"
+          clientId={clientId}
+          onSelect={suggestTitle}
+        />
+      )}
       <TextField control={control} name="title" label="Title" returnKeyType="done" />
       <DateField
         control={control}

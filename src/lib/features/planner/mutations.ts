@@ -1,12 +1,14 @@
 import { useMutation, type UseMutationOptions, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { api } from '@/lib/api/client';
 import { getErrorMessage } from '@/lib/api/errors';
 import { getChangedFields } from '@/lib/api/getChangedFields';
 import type { Schema } from '@/lib/api/types';
+import { replaceCachedRecord } from '@/lib/core/cachedRecords';
 import { refreshQueries } from '@/lib/core/queryClient';
 import { showErrorToast } from '@/lib/core/toast';
+import { useDeviceServices } from '@/lib/device';
 
 import type { Goal } from './goals';
 import { plannerKeys } from './queries';
@@ -16,28 +18,26 @@ function showError(error: Error): void {
   showErrorToast(getErrorMessage(error));
 }
 
-/**
- * Planner writes reach the server in the order of the taps. The last one stays pending until the
- * lists have refetched, so a row can show a pending value without flickering back.
- */
-function usePlannerMutation<Variables = void>(
-  options: UseMutationOptions<unknown, Error, Variables>,
+/** Planner writes reach the server in the order of the taps, and the last one refetches. */
+function usePlannerMutation<Variables>(
+  options: UseMutationOptions<Task | Goal | void, Error, Variables>,
 ) {
   const queryClient = useQueryClient();
   return useMutation({
     ...options,
     mutationKey: plannerKeys.all,
     scope: { id: 'planner' },
-    onSettled: async (_, error) => {
-      if (queryClient.isMutating({ mutationKey: plannerKeys.all }) > 1) return;
-      const refresh = refreshQueries(queryClient, plannerKeys.all);
-      if (!error) await refresh;
+    onSettled: (savedItem) => {
+      if (savedItem) replaceCachedRecord(queryClient, plannerKeys.all, savedItem);
+      const isLast = queryClient.isMutating({ mutationKey: plannerKeys.all }) === 1;
+      if (isLast) void refreshQueries(queryClient, plannerKeys.all);
     },
   });
 }
 
-/** Edits `task`, or creates one. */
+/** Edits `task`, or creates one. A retry sends the same id, so it creates no second one. */
 export function useSaveTaskMutation(task: Task | undefined) {
+  const [id] = useState(useDeviceServices().generateUuid);
   return usePlannerMutation({
     mutationFn: (body: Schema<'TaskCreate'>) =>
       task
@@ -45,12 +45,13 @@ export function useSaveTaskMutation(task: Task | undefined) {
             path: { task_id: task.id },
             body: getChangedFields(task, body),
           })
-        : api.post('/tasks', { body }),
+        : api.post('/tasks', { body: { ...body, id } }),
   });
 }
 
-/** Edits `goal`, or creates one. */
+/** Edits `goal`, or creates one. A retry sends the same id, so it creates no second one. */
 export function useSaveGoalMutation(goal: Goal | undefined) {
+  const [id] = useState(useDeviceServices().generateUuid);
   return usePlannerMutation({
     mutationFn: (body: Schema<'GoalCreate'>) =>
       goal
@@ -58,7 +59,7 @@ export function useSaveGoalMutation(goal: Goal | undefined) {
             path: { goal_id: goal.id },
             body: getChangedFields(goal, body),
           })
-        : api.post('/goals', { body }),
+        : api.post('/goals', { body: { ...body, id } }),
   });
 }
 

@@ -1,9 +1,19 @@
-import { queryOptions, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  queryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { api } from '@/lib/api/client';
 import { fetchAllPages, pageParamOptions } from '@/lib/api/pagination';
 import type { Schema } from '@/lib/api/types';
+import { findCachedRecord } from '@/lib/core/cachedRecords';
 import { getMonthDateRange } from '@/lib/features/schedule/months';
+
+import type { Goal } from './goals';
+import type { Task } from './tasks';
 
 export type PlannerPeriod = 'current' | 'past';
 
@@ -31,8 +41,10 @@ export function useTaskListQuery(period: PlannerPeriod) {
 }
 
 export function useTaskQuery(taskId: string | undefined) {
-  return useQuery({
+  const queryClient = useQueryClient();
+  return useQuery<Task>({
     queryKey: [...plannerKeys.all, 'task', taskId],
+    placeholderData: () => findCachedRecord<Task>(queryClient, plannerKeys.all, taskId),
     queryFn: taskId
       ? ({ signal }) => api.get('/tasks/{task_id}', { path: { task_id: taskId }, signal })
       : skipToken,
@@ -48,8 +60,10 @@ export function useGoalListQuery(period: PlannerPeriod) {
 }
 
 export function useGoalQuery(goalId: string | undefined) {
-  return useQuery({
+  const queryClient = useQueryClient();
+  return useQuery<Goal>({
     queryKey: [...plannerKeys.all, 'goal', goalId],
+    placeholderData: () => findCachedRecord<Goal>(queryClient, plannerKeys.all, goalId),
     queryFn: goalId
       ? ({ signal }) => api.get('/goals/{goal_id}', { path: { goal_id: goalId }, signal })
       : skipToken,

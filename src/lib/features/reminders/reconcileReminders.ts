@@ -2,6 +2,20 @@ import type { DeviceServices, Reminder, ScheduledReminder } from '@/lib/device';
 
 /** The system rejects a trigger whose time passes while it is being scheduled. */
 const MIN_LEAD_TIME_MS = 5_000;
+/** Android can deliver an inexact alarm this late. */
+const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
+
+interface ReconcileOptions {
+  /** A force stop on Android clears the alarms, while their reminders remain listed. */
+  shouldRescheduleAll?: boolean;
+  /** Nothing more is scheduled once it is aborted. */
+  signal?: AbortSignal;
+}
+
+function isAwaitingDelivery({ timestamp }: Reminder): boolean {
+  const delay = Date.now() - timestamp;
+  return delay >= 0 && delay < MAX_DELIVERY_DELAY_MS;
+}
 
 function isSameReminder(first: Reminder, second: Reminder): boolean {
   return (
@@ -12,24 +26,22 @@ function isSameReminder(first: Reminder, second: Reminder): boolean {
   );
 }
 
-/**
- * Makes the device's pending reminders equal `expectedReminders` with the fewest native calls.
- * It schedules nothing more once `signal` is aborted.
- */
+/** Makes the device's pending reminders equal `expectedReminders`. */
 export async function reconcileReminders(
   { reminders, notifications }: Pick<DeviceServices, 'reminders' | 'notifications'>,
   expectedReminders: Reminder[],
-  signal?: AbortSignal,
+  { shouldRescheduleAll = false, signal }: ReconcileOptions = {},
 ): Promise<void> {
   const { permission, exactAlarmsAllowed } = await notifications.getStatus();
   const scheduledReminders = await reminders.listScheduled();
   const isMatch = (scheduled: ScheduledReminder, expected: Reminder) =>
-    isSameReminder(scheduled, expected) && scheduled.isExact === exactAlarmsAllowed;
+    !shouldRescheduleAll &&
+    isSameReminder(scheduled, expected) &&
+    scheduled.isExact === exactAlarmsAllowed;
 
   const obsoleteIds = scheduledReminders
     .filter((scheduled) => !expectedReminders.some((expected) => isMatch(scheduled, expected)))
-    // An overdue reminder is an inexact Android alarm that is about to be delivered, so it stays.
-    .filter(({ timestamp }) => timestamp > Date.now())
+    .filter((scheduled) => !isAwaitingDelivery(scheduled))
     .map(({ id }) => id);
   if (obsoleteIds.length > 0) await reminders.cancel(obsoleteIds);
 

@@ -24,6 +24,7 @@ export function useReminderSync(): void {
     limit: 2 * MAX_SCHEDULED_REMINDERS,
   });
   const lastRun = useRef(Promise.resolve());
+  const hasCompletedRun = useRef(false);
 
   useEffect(() => {
     // Without data, as after an offline launch, the device's reminders are the best ones known.
@@ -33,7 +34,13 @@ export function useReminderSync(): void {
 
     // Runs are sequential, so that each one lists everything that the previous one scheduled.
     lastRun.current = lastRun.current
-      .then(() => reconcileReminders(services, expectedReminders, controller.signal))
+      .then(async () => {
+        const { signal } = controller;
+        if (signal.aborted) return;
+        const shouldRescheduleAll = !hasCompletedRun.current;
+        await reconcileReminders(services, expectedReminders, { shouldRescheduleAll, signal });
+        hasCompletedRun.current ||= !signal.aborted;
+      })
       .catch((error: Error) => services.crashReporter.reportError(error));
     return () => controller.abort();
   }, [events, notificationStatus, now, plannerItems, services, userId]);

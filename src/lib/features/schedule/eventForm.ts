@@ -19,6 +19,8 @@ export const NO_HOST = 'none';
 
 export const EVENT_ERROR_MESSAGES: ErrorMessages = {
   invalid_event_end: 'Choose an end after the start',
+  event_id_in_use:
+    'This was already booked for the client you chose first. Go back to start again.',
   invalid_host: 'This person is not on the client’s team',
 };
 
@@ -53,6 +55,10 @@ export type NewEventDefaults = {
   date?: string;
 };
 
+export function getInterviewTitle(application: { company: string; roleTitle: string }): string {
+  return `${application.roleTitle} at ${application.company}`;
+}
+
 export function getNewEventValues(
   { clientId = '', applicationId, title = '', date }: NewEventDefaults,
   userId: string,
@@ -84,9 +90,10 @@ export function getSavedEventValues(event: ScheduleEvent): EventFormInput {
   };
 }
 
-/** The end that keeps the length of `period` when it starts at `newStart`. */
+/** The end that keeps the length of `period` when it starts at `newStart`, if it has a length. */
 export function getMovedEnd({ start, end }: EventPeriod, newStart: string): string | null {
-  return end && addMinutes(parseDate(newStart), differenceInMinutes(end, start)).toISOString();
+  if (!end || parseDate(end) <= parseDate(start)) return end;
+  return addMinutes(parseDate(newStart), differenceInMinutes(end, start)).toISOString();
 }
 
 export function getClientTimeHint(

@@ -1,10 +1,17 @@
-import { queryOptions, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  queryOptions,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { api } from '@/lib/api/client';
 import { fetchAllPages, pageParamOptions } from '@/lib/api/pagination';
 import type { Operation } from '@/lib/api/types';
+import { findCachedRecord } from '@/lib/core/cachedRecords';
 
-import { MEETING_TYPES } from './eventTypes';
+import { MEETING_TYPES, type ScheduleEvent } from './eventTypes';
 import { getMonthInstantRange } from './months';
 
 /** Without `clientId`, the filters apply to the user's own schedule. */
@@ -55,8 +62,10 @@ export function useMeetingListQuery(filters: EventFilters) {
 }
 
 export function useEventQuery(eventId: string | undefined) {
-  return useQuery({
+  const queryClient = useQueryClient();
+  return useQuery<ScheduleEvent>({
     queryKey: eventKeys.detail(eventId),
+    placeholderData: () => findCachedRecord<ScheduleEvent>(queryClient, eventKeys.all, eventId),
     queryFn: eventId
       ? ({ signal }) => api.get('/events/{event_id}', { path: { event_id: eventId }, signal })
       : skipToken,
