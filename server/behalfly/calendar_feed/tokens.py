@@ -9,20 +9,20 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from behalfly.auth.tokens import compute_keyed_hash
 from behalfly.calendar_feed.models import CalendarFeed
 from behalfly.core.errors import NotFoundError
 from behalfly.core.settings import Settings
 from behalfly.users.models import User
 
 FEED_ID_LENGTH = 32
-SIGNATURE_BYTES = 16
+SIGNATURE_LENGTH = 32
 
 
 def create_feed_token(settings: Settings, user: User, feed_id: UUID) -> str:
-    key = settings.jwt_secret.get_secret_value().encode()
     # With the password hash in the message, a reset voids the link as it does every session.
-    message = f"calendar-feed:{feed_id}:{user.password_hash}".encode()
-    return feed_id.hex + hmac.digest(key, message, "sha256")[:SIGNATURE_BYTES].hex()
+    signature = compute_keyed_hash(settings, "calendar-feed", f"{feed_id}:{user.password_hash}")
+    return feed_id.hex + signature[:SIGNATURE_LENGTH]
 
 
 def parse_feed_id(token: str) -> UUID | None:

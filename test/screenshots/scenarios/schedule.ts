@@ -45,7 +45,7 @@ test('new client', async ({ app, page }) => {
   await app.captureScreen('calendar-subscription');
 });
 
-test('team', async ({ app }) => {
+test('team', async ({ app, page }) => {
   await app.signIn('daniel');
   await app.openTab('Schedule');
   await app.captureScreen('team-month');
@@ -60,6 +60,9 @@ test('team', async ({ app }) => {
   await app.pressButton('Maya Chen');
   await app.fillField('Title', 'Offer review');
   await app.captureScreen('event-form');
+  await page.getByRole('radio', { name: 'Interview', exact: true }).click();
+  await app.pressButton(/^Application/);
+  await app.captureScreen('application-picker');
 });
 
 test('long text, an error and offline', async ({ app }) => {
