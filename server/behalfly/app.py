@@ -24,10 +24,16 @@ logger = structlog.get_logger()
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    # Changing a connection's isolation level costs time, so the default is that of most requests.
     engine = create_engine(
-        settings.database_url, settings.database_pool_size + BACKGROUND_CONNECTION_COUNT
+        settings.database_url,
+        settings.database_pool_size + BACKGROUND_CONNECTION_COUNT,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
     )
-    session_factory = create_session_factory(engine)
+    session_factory = create_session_factory(
+        engine.execution_options(isolation_level="READ COMMITTED")
+    )
     hub = SocketHub()
     message_loader = FrameLoader(MESSAGE_EVENT_TYPES, load_message_frames)
 
@@ -49,8 +55,6 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.settings = settings
     app.state.gateways = gateways
     app.state.session_factory = session_factory
-    app.state.autocommit_session_factory = create_session_factory(
-        engine.execution_options(isolation_level="AUTOCOMMIT")
-    )
+    app.state.autocommit_session_factory = create_session_factory(engine)
     app.state.hub = hub
     return app

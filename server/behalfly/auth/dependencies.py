@@ -14,25 +14,33 @@ from behalfly.core.errors import ForbiddenError, UnauthorizedError
 from behalfly.users.models import Role, User
 
 
-async def get_claims(request: Request) -> AccessClaims:
+def get_claims(request: Request) -> AccessClaims:
     scheme, token = get_authorization_scheme_param(request.headers.get("Authorization"))
     if scheme.lower() != "bearer":
         raise UnauthorizedError("invalid_token", "Authorization header has no bearer token")
-    return decode_access_token(request.app.state.settings, token)
+    claims = decode_access_token(request.app.state.settings, token)
+    request.state.user_id = claims.user_id
+    return claims
 
 
-class Authenticator(SecurityBase):
-    """One dependency instead of a chain, because FastAPI's cost per dependency is significant."""
-
+class AccessTokenScheme(SecurityBase):
     scheme_name = "AccessToken"
     model = HTTPBearer(bearerFormat="JWT")
+
+
+class ClaimsReader(AccessTokenScheme):
+    async def __call__(self, request: Request) -> AccessClaims:
+        return get_claims(request)
+
+
+class Authenticator(AccessTokenScheme):
+    """One dependency instead of a chain, because FastAPI's cost per dependency is significant."""
 
     def __init__(self, *roles: Role) -> None:
         self.roles = roles
 
     async def __call__(self, request: Request, session: DatabaseSession) -> User:
-        claims = await get_claims(request)
-        request.state.user_id = claims.user_id
+        claims = get_claims(request)
         user = await load_session_user(session, claims.session_id)
         if user.role not in self.roles:
             allowed = ",".join(self.roles)
@@ -49,5 +57,5 @@ ClientUser = Annotated[User, Depends(Authenticator(Role.CLIENT))]
 StaffUser = Annotated[User, Depends(Authenticator(Role.TEAM, Role.ADMIN))]
 AdminUser = Annotated[User, Depends(Authenticator(Role.ADMIN))]
 
-# Use it together with one of the parameters above: it does not check for revocation.
-CurrentClaims = Annotated[AccessClaims, Depends(get_claims)]
+# It does not check for revocation: a route without one of the parameters above must do so itself.
+CurrentClaims = Annotated[AccessClaims, Depends(ClaimsReader())]

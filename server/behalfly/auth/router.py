@@ -35,7 +35,7 @@ async def log_out(
 ) -> None:
     """Revoke the refresh token's session or, without a body, the access token's. Idempotent."""
     if body is None:
-        claims = await get_claims(request)
+        claims = get_claims(request)
         await sessions.revoke_sessions(session, AuthSession.id == claims.session_id)
     else:
         await sessions.revoke_sessions(session, sessions.match_refresh_token(body.refresh_token))

@@ -34,7 +34,7 @@ def to_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+def create_engine(database_url: str, pool_size: int = 5, **options: Any) -> AsyncEngine:
     return create_async_engine(
         to_driver_url(database_url),
         # With native placeholders, psycopg does not parse a long statement on each execution.
@@ -48,6 +48,7 @@ def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
+        **options,
     )
 
 
@@ -67,15 +68,25 @@ async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
         await engine.dispose()
 
 
+async def open_autocommit_session(request: Request) -> AsyncIterator[AsyncSession]:
+    async with request.app.state.autocommit_session_factory() as session:
+        yield session
+
+
 async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
     # Under READ COMMITTED each statement has its own snapshot, so a transaction would change
     # nothing for a request that only reads. Autocommit saves it two round trips.
-    state = request.app.state
-    factory = state.autocommit_session_factory if request.method == "GET" else state.session_factory
-    async with factory() as session:
-        yield session
-        await session.commit()
+    if request.method == "GET":
+        async with request.app.state.autocommit_session_factory() as session:
+            yield session
+    else:
+        async with request.app.state.session_factory() as session:
+            yield session
+            await session.commit()
 
 
 # The function scope commits before the response starts, so a 2xx means that the write is durable.
 DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
+
+# For a route whose whole write is one statement. Nothing is rolled back on an error.
+AutocommitSession = Annotated[AsyncSession, Depends(open_autocommit_session, scope="function")]

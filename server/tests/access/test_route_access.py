@@ -28,10 +28,14 @@ def test_every_openapi_operation_has_an_entry(app):
 
 
 @pytest.mark.parametrize("route", RESTRICTED_ROUTES, ids=lambda route: route.operation)
-async def test_route_refuses_callers_without_access(route, route_context, outsider_apis):
+async def test_route_refuses_callers_without_access(
+    route, route_context, outsider_apis, create_api
+):
     method, path = route.operation.split()
     url = path.format(**await route.create_path_parameters(route_context))
     callers = {name: api for name, api in outsider_apis.items() if name not in route.open_to}
+    callers["signed_out"] = await create_api(getattr(route_context, route.allowed))
+    await callers["signed_out"].post("/auth/logout")
     if route.is_staff_only:
         callers["client"] = route_context.client_api
 
@@ -42,5 +46,7 @@ async def test_route_refuses_callers_without_access(route, route_context, outsid
     allowed_api = getattr(route_context, f"{route.allowed}_api")
     allowed_response = await allowed_api.request(method, url, **route.request)
 
-    assert status_codes == {name: 401 if name == "anonymous" else 403 for name in callers}
+    assert status_codes == {
+        name: 401 if name in ("anonymous", "signed_out") else 403 for name in callers
+    }
     assert allowed_response.is_success, allowed_response.text
