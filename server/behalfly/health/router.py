@@ -18,8 +18,3 @@ async def get_health(session: DatabaseSession) -> Health:
     """Answer 200 while the database is reachable, and 503 otherwise."""
     await session.execute(select(1))
     return Health()
-
-
-@router.get("/reachability", status_code=204)
-async def check_reachability() -> None:
-    """Answer without using the database. The app polls this route to detect that it is online."""

@@ -79,12 +79,6 @@ async def test_request_during_an_outage_returns_503(api, proxy, path):
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
 
-async def test_reachability_does_not_depend_on_the_database(api, proxy):
-    proxy.stop()
-
-    assert (await api.get("/reachability")).status_code == 204
-
-
 async def test_session_survives_an_outage(api, proxy, client, sign_in):
     body = {"refreshToken": (await sign_in(client)).refresh_token}
     proxy.stop()

@@ -2,7 +2,6 @@ from tests.access.rules import EVERYONE, SIGNED_IN, Route
 
 ROUTES = [
     Route("GET /health", open_to=EVERYONE),
-    Route("GET /reachability", open_to=EVERYONE),
     Route("POST /auth/login", open_to=EVERYONE),
     Route("POST /auth/refresh", open_to=EVERYONE),
     Route("POST /auth/logout", open_to=EVERYONE),
