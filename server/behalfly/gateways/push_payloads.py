@@ -30,6 +30,8 @@ def build_apns_payload(alert: PushAlert) -> Payload:
 
 
 def build_fcm_payload(token: str, alert: PushAlert) -> Payload:
+    # The app sees only the tag of a notification that FCM displayed, and dismisses by thread.
+    tag = f"{alert.thread_id}.{alert.collapse_id}"
     return _fit_body(
         alert.body,
         lambda body: {
@@ -42,7 +44,7 @@ def build_fcm_payload(token: str, alert: PushAlert) -> Payload:
                 "data": dict(alert.data),
                 "android": {
                     "priority": "high",
-                    "notification": {"channel_id": alert.channel_id, "tag": alert.collapse_id},
+                    "notification": {"channel_id": alert.channel_id, "tag": tag},
                 },
             }
         },

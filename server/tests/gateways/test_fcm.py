@@ -24,7 +24,7 @@ async def test_push_has_the_payload_that_the_app_reads(fcm, push_server, alert):
         "token": "instance:token",
         "notification": {"title": "Priya", "body": "Your resume is ready"},
         "data": {"type": "message", "conversationId": "c1"},
-        "android": {"priority": "high", "notification": {"channel_id": "messages", "tag": "m1"}},
+        "android": {"priority": "high", "notification": {"channel_id": "messages", "tag": "c1.m1"}},
     }
 
 
