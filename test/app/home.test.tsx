@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Announcement } from '@/lib/features/announcements/queries';
@@ -174,10 +174,24 @@ describe('announcement composer', () => {
     await pressLabel('Post announcement');
 
     await pressLabel('Back');
+    await pressLabel('Leave');
     releaseRequests();
 
     await screen.findByText('Announcement scheduled', { includeHiddenElements: true });
     expect(app.getCurrentRoute()?.name).toBe('Announcements');
+  });
+
+  test('the question about leaving disappears when the slow save succeeds', async () => {
+    const { app } = await composeAnnouncement();
+    const releaseRequests = app.network.holdRequests(CREATE_REQUEST);
+    await pressLabel('Post announcement');
+    await pressLabel('Back');
+    const question = await screen.findByText('Still saving');
+
+    releaseRequests();
+
+    await app.waitForRoute('Announcements');
+    await waitFor(() => expect(question).not.toBeOnTheScreen());
   });
 
   test('a save that fails after going back is reported', async () => {
@@ -189,6 +203,7 @@ describe('announcement composer', () => {
     await pressLabel('Post announcement');
 
     await pressLabel('Back');
+    await pressLabel('Leave');
     failRequest();
 
     expect(

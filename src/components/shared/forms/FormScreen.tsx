@@ -8,13 +8,14 @@ import { ScreenFooter } from '../layout/ScreenFooter';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ScreenLayout } from '../layout/ScreenLayout';
 import { useBottomInset } from '../layout/useBottomInset';
+import { isBackGesture } from '../layout/useCloseScreen';
 import { FormActions } from './FormActions';
 import {
-  confirmDiscard,
   SubmitFormContext,
   useFormSubmission,
   type FormSubmissionOptions,
 } from './useFormSubmission';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 // Keeps the focused field's error in view, between its caret and the footer.
 const FIELD_CLEARANCE = 48;
@@ -38,10 +39,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const submission = useFormSubmission(submissionOptions);
+  const isSaving = submission.runningLabel !== null;
+  const confirmLeave = useLeaveConfirmation(isSaving);
   const [footerHeight, setFooterHeight] = useState(0);
 
   usePreventRemove(shouldConfirmDiscard && submission.hasUnsavedChanges, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
+    const isSaveComplete = isSaving && !isBackGesture(data.action);
+    if (isSaveComplete || (await confirmLeave())) navigation.dispatch(data.action);
   });
 
   return (

@@ -4,11 +4,11 @@ import type { FieldValues } from 'react-hook-form';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { FormActions } from './FormActions';
 import {
-  confirmDiscard,
   SubmitFormContext,
   useFormSubmission,
   type FormSubmissionOptions,
 } from './useFormSubmission';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends FormSubmissionOptions<
   Values,
@@ -29,10 +29,11 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...submissionOptions
 }: FormSheetProps<Values, Output>) {
   const submission = useFormSubmission(submissionOptions);
+  const confirmLeave = useLeaveConfirmation(submission.runningLabel !== null);
 
   async function requestClose(): Promise<void> {
     const needsConfirmation = shouldConfirmDiscard && submission.hasUnsavedChanges;
-    if (!needsConfirmation || (await confirmDiscard())) onClose();
+    if (!needsConfirmation || (await confirmLeave())) onClose();
   }
 
   return (

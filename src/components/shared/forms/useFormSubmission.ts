@@ -2,7 +2,6 @@ import { createContext, useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { applyServerErrors, getErrorMessage, type ErrorMessages } from '@/lib/api/errors';
-import { requestConfirmation } from '@/lib/core/confirmation';
 import { useIsOnline } from '@/lib/core/network';
 import { showErrorToast } from '@/lib/core/toast';
 
@@ -90,16 +89,6 @@ export function useFormSubmission<Values extends FieldValues, Output>({
     runningLabel,
     isBlocked,
     errorMessage: errors.root?.message,
-    hasUnsavedChanges: isDirty && runningLabel === null,
+    hasUnsavedChanges: isDirty,
   };
-}
-
-export function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Discard changes?',
-    message: 'What you entered has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-    isDestructive: true,
-  });
 }
