@@ -54,6 +54,20 @@ describe('Home', () => {
     expect(app.services.links.openedUrls).toEqual([JOIN_URL]);
   });
 
+  test('a failed pull to refresh is reported', async () => {
+    const app = await launchApp({ account: await createAccount() });
+    await app.waitForSync();
+    await screen.findByText('Goals');
+    app.network.dropRequests(/^GET \/home$/);
+    const [scrollView] = screen.container.queryAll(({ props }) => props.refreshControl);
+
+    await scrollView?.props.refreshControl.props.onRefresh();
+
+    expect(
+      await screen.findByText(/^Couldn’t refresh/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('a count follows a new application and opens the filtered list', async () => {
     const { client, recruiter } = await createClientWithRecruiter();
     const app = await launchApp({ account: client });

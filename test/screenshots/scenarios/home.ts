@@ -46,6 +46,35 @@ test('team with long text', async ({ app }) => {
   await app.captureScreen('workspace-empty');
 });
 
+test('needs attention', async ({ app }) => {
+  const clientFields = { clientId: 'client', clientName: 'Maya Chen' };
+  const attentionItems = {
+    approvedApplications: ['Tandem Money', 'Ledgerline'].map((company) => ({
+      ...clientFields,
+      applicationId: company,
+      company,
+      roleTitle: 'Lead Designer',
+    })),
+    unansweredConversations: [{ ...clientFields, conversationId: 'general', preview: 'Any news?' }],
+    inactiveClients: [{ ...clientFields, lastSentOn: null }],
+  };
+  await app.stubResponses(/attention-items/, attentionItems);
+  await app.stubResponses(/team-home/, {
+    attentionItems,
+    announcements: [],
+    clientCount: 4,
+    sentToday: 0,
+    staleAt: new Date(Date.now() + 3_600_000),
+  });
+  await app.signIn('priya');
+  await app.pressButton('See all');
+  await app.captureScreen('needs-attention');
+  await app.goBack();
+  await app.pressButton('Add application');
+  await app.pressButton(/^Client$/);
+  await app.captureScreen('client-picker');
+});
+
 test('team error', async ({ app, page }) => {
   await app.failRequests(/home|clients/);
   await app.signIn('helen');

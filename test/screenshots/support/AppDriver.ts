@@ -69,7 +69,11 @@ export class AppDriver {
 
   /** Produces the error state. */
   async failRequests(pathPattern: RegExp): Promise<void> {
-    await this.stubResponses(pathPattern, { code: 'unavailable', detail: 'Stubbed failure' }, 503);
+    await this.stubResponses(
+      pathPattern,
+      { code: 'internal_error', detail: 'Stubbed failure' },
+      500,
+    );
   }
 
   /** Produces a list's empty state, or any state that `json` describes. */
