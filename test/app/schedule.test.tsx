@@ -344,6 +344,7 @@ describe('planner', () => {
     await pressLabel('Save');
 
     await app.goBack();
+    await pressLabel('Leave');
     releaseRequests();
 
     await screen.findByText('Send portfolio');
