@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Schema } from '@/lib/api/types';
 import * as labels from '@/lib/features/applications/labels';
 import type { ApplicationSummary } from '@/lib/features/applications/types';
 
@@ -42,6 +43,13 @@ async function openNewApplicationForm(): Promise<TestApp> {
 async function enterJob(company: string, roleTitle = 'Staff Designer'): Promise<void> {
   await enterText('Company', company);
   await enterText('Role', roleTitle);
+}
+
+async function savePreferences(body: Schema<'SearchPreferencesUpdate'>): Promise<void> {
+  await client.api.patch('/clients/{client_id}/preferences', {
+    path: { client_id: client.id },
+    body,
+  });
 }
 
 async function listStoredApplications() {
@@ -158,12 +166,33 @@ describe('form', () => {
     expect(await listStoredApplications()).toHaveLength(2);
   });
 
+  test('the duplicate warning says that the client declined the job', async () => {
+    const { id } = await createApplication(recruiter, client, {
+      status: 'planned',
+      requestApproval: true,
+    });
+    await client.api.put('/applications/{application_id}/approval', {
+      path: { application_id: id },
+      body: { decision: 'declined', reason: 'Too far' },
+    });
+    await openNewApplicationForm();
+
+    await enterJob('Fernway');
+
+    expect(await screen.findByText(/The client declined it: “Too far”/)).toBeOnTheScreen();
+  });
+
+  test('the client’s preferences open from the form', async () => {
+    await savePreferences({ locations: ['Leeds'] });
+    await openNewApplicationForm();
+
+    await pressLabel('Preferences');
+
+    expect(await screen.findByText('Leeds')).toBeOnTheScreen();
+  });
+
   test('a company that the client has excluded is flagged as soon as it is entered', async () => {
-    const clientApp = await launchApp({ account: client });
-    await clientApp.navigate('SearchPreferences', { clientId: client.id });
-    await enterText('Excluded companies', 'Meta');
-    await pressButton('Save');
-    await screen.findByText('Preferences saved');
+    await savePreferences({ excludedCompanies: ['Meta'] });
     await openNewApplicationForm();
 
     await enterText('Company', 'META, Inc.');
@@ -204,6 +233,19 @@ describe('detail', () => {
     expect(await screen.findByText(/Priya Nair · Undone/)).toBeOnTheScreen();
   });
 
+  test('the client sees an edit that was made after sending', async () => {
+    const { id } = await createApplication(recruiter, client);
+    const app = await launchApp({ account: client });
+    await app.navigate('ApplicationDetail', { applicationId: id });
+
+    await recruiter.api.patch('/applications/{application_id}', {
+      path: { application_id: id },
+      body: { company: 'Other Corp' },
+    });
+
+    expect(await screen.findByText('Company was “Fernway”')).toBeOnTheScreen();
+  });
+
   test('a decline takes one tap on a reason', async () => {
     await createApplication(recruiter, client, { status: 'planned', requestApproval: true });
     const app = await launchApp({ account: client });
@@ -217,6 +259,21 @@ describe('detail', () => {
       { declineReason: 'The salary is too low' },
     ]);
   });
+});
+
+test('Home’s invitation goes once preferences are saved, with the entry still being typed', async () => {
+  const app = await launchApp({ account: client });
+  await pressButton(/Tell your team what you want/);
+
+  await enterText('Excluded companies', 'Meta');
+  await pressButton('Save');
+
+  await app.waitForRoute('Home');
+  await waitFor(() => expect(screen.queryByText('Tell your team what you want')).toBeNull());
+  const preferences = await client.api.get('/clients/{client_id}/preferences', {
+    path: { client_id: client.id },
+  });
+  expect(preferences.excludedCompanies).toEqual(['Meta']);
 });
 
 test('a job goes from proposal through approval to proof', async () => {

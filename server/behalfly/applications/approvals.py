@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.applications.filters import has_approval
 from behalfly.applications.models import Application, ApprovalState
 from behalfly.applications.schemas import ApplicationDetail, ApprovalDecision
 from behalfly.applications.send_rules import require_allowed_company
@@ -20,11 +19,17 @@ from behalfly.applications.writes import (
 from behalfly.core.dates import get_now
 from behalfly.core.errors import ForbiddenError, InvalidFieldError
 from behalfly.notifications.outbox import Push, enqueue_push
-from behalfly.preferences.schemas import SearchPreferencesDetail
-from behalfly.preferences.service import get_preferences, store_approval_requirement
+from behalfly.preferences.schemas import SearchPreferencesDetail, SearchPreferencesUpdate
+from behalfly.preferences.service import (
+    get_preferences,
+    store_approval_requirement,
+    update_preferences,
+)
 from behalfly.users.models import User
 
-# A request sends no push while another request from this period is still pending.
+OPEN_APPROVALS = (ApprovalState.PENDING, ApprovalState.APPROVED)
+
+# After a request has sent a push, further requests send none for this period.
 PUSH_SUPPRESSION_PERIOD = timedelta(minutes=30)
 
 
@@ -82,24 +87,58 @@ async def set_approval_requirement(
             Application.approval == ApprovalState.PENDING, ~Application.is_approval_explicit
         )
     await session.execute(statement)
-    return await store_approval_requirement(session, client_id, is_required)
+    preferences = await store_approval_requirement(session, client_id, is_required)
+    await _clear_excluded_approvals(session, preferences)
+    return preferences
+
+
+async def apply_preferences(
+    session: AsyncSession, client_id: UUID, body: SearchPreferencesUpdate
+) -> SearchPreferencesDetail:
+    await lock_client_applications(session, client_id)
+    preferences = await update_preferences(session, client_id, body)
+    await _clear_excluded_approvals(session, preferences)
+    return preferences
+
+
+async def _clear_excluded_approvals(
+    session: AsyncSession, preferences: SearchPreferencesDetail
+) -> None:
+    """Stop asking the client to approve, and the team to send, jobs at excluded companies."""
+    proposals = await session.scalars(
+        select(Application).where(
+            Application.client_id == preferences.client_id,
+            Application.furthest_stage == ApplicationStatus.PLANNED,
+            Application.approval.in_(OPEN_APPROVALS),
+        )
+    )
+    for application in proposals:
+        if preferences.excludes_company(application.company):
+            clear_approval(application)
+            application.version += 1
+
+
+def clear_approval(application: Application) -> None:
+    application.approval = None
+    application.approval_updated_at = None
 
 
 async def mark_approval_pending(session: AsyncSession, application: Application) -> None:
     now = get_now()
-    has_recent_request = await session.scalar(
+    has_recent_push = await session.scalar(
         select(
             exists().where(
                 Application.client_id == application.client_id,
-                has_approval(ApprovalState.PENDING),
-                Application.approval_updated_at > now - PUSH_SUPPRESSION_PERIOD,
+                Application.approval.is_not(None),
+                Application.approval_pushed_at > now - PUSH_SUPPRESSION_PERIOD,
             )
         )
     )
     application.approval = ApprovalState.PENDING
     application.approval_updated_at = now
     application.decline_reason = None
-    if not has_recent_request:
+    if not has_recent_push:
+        application.approval_pushed_at = now
         push = Push(
             title="Your approval is needed",
             body="Have a look at what your team would like to apply for.",

@@ -7,10 +7,12 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from behalfly.applications.corrections import list_corrections
 from behalfly.applications.models import Application, StatusChange
 from behalfly.applications.schemas import (
     ApplicationDetail,
     ApplicationSummary,
+    CorrectionEntry,
     StatusChangeEntry,
     Submission,
 )
@@ -76,6 +78,7 @@ async def build_detail(session: AsyncSession, application_id: UUID) -> Applicati
     application = result.one()
     changes = await list_status_changes(session, application)
     revertible_change = find_revertible_change(changes)
+    corrections = await list_corrections(session, application_id)
     blocker = None
     if application.status is ApplicationStatus.PLANNED:
         preferences = await get_preferences(session, application.client_id)
@@ -84,6 +87,7 @@ async def build_detail(session: AsyncSession, application_id: UUID) -> Applicati
         **dict(ApplicationSummary.model_validate(application)),
         submission=Submission.model_validate(application),
         status_changes=[StatusChangeEntry.model_validate(change) for change in changes],
+        corrections=[CorrectionEntry.model_validate(each) for each in corrections],
         next_statuses=list(CLOSED_STATUSES if blocker else get_next_statuses(application.status)),
         send_blocker=blocker,
         revertible_change_id=revertible_change.id if revertible_change else None,

@@ -4,11 +4,11 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.applications.approvals import mark_approval_pending
+from behalfly.applications.approvals import OPEN_APPROVALS, clear_approval, mark_approval_pending
 from behalfly.applications.details import find_revertible_change, list_status_changes
 from behalfly.applications.models import Application, StatusChange
-from behalfly.applications.schemas import ApplicationDetail
-from behalfly.applications.send_rules import require_sendable
+from behalfly.applications.schemas import ApplicationDetail, SendBlocker
+from behalfly.applications.send_rules import get_send_blocker, require_sendable
 from behalfly.applications.statuses import SENT_STAGES, STAGES, ApplicationStatus, get_next_statuses
 from behalfly.applications.submissions import clear_submission, record_submission
 from behalfly.applications.writes import finish_write, lock_application, mark_changed
@@ -65,10 +65,12 @@ async def revert_status_change(
     session.add(revert)
     _set_status(application, change.from_status)
     if application.status is ApplicationStatus.PLANNED:
-        clear_submission(application, change)
-        preferences = await get_preferences(session, client.id)
-        if preferences.requires_approval and application.approval is None:
+        await clear_submission(session, application, change)
+        blocker = get_send_blocker(application, await get_preferences(session, client.id))
+        if blocker is SendBlocker.APPROVAL_REQUIRED:
             await mark_approval_pending(session, application)
+        elif blocker is SendBlocker.COMPANY_EXCLUDED and application.approval in OPEN_APPROVALS:
+            clear_approval(application)
     await cancel_notifications(session, _get_push_key(change))
     return await finish_write(session, application)
 

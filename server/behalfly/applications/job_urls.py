@@ -7,9 +7,9 @@ from urllib.parse import parse_qsl, unquote, urlencode
 from pydantic import AnyHttpUrl
 
 _TRACKING_PARAMETER = re.compile(
-    r"utm_.*|mc_[ce]id|_hs(enc|mi)|_g[al]|(g|d|fb|ms|tt|tw|y)cl(id|kid)|[gw]braid|gad_source"
+    r"utm_.*|mc_[ce]id|_hs(enc|mi)|_g[al]|(g|d|fb|ms|tt|tw|y)cl(id|kid)|[gw]braid|gad_.*"
     r"|igshid|li_fat_id|trk|trkinfo|trackingid|gh_src|lever-(source|origin).*|iisn?"
-    r"|source|src|referr?er"
+    r"|source|src|referr?er|srsltid|mkt_tok|trid|cmpid"
 )
 _NUMERIC_ID = re.compile(r"[0-9]+")
 _LINKEDIN_PATH = re.compile(r"(?:/comm)?/jobs/view/(?:[^/]*-)?([0-9]+)(?:/|$)")
@@ -18,6 +18,7 @@ _GREENHOUSE_PATH = re.compile(r"/[^/]+/jobs/([0-9]+)(?:/|$)")
 _COMPANY_UUID_PATH = re.compile(r"/[^/]+/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:/|$)")
 # The title slug has no underscore, but a requisition id may: Designer_JR_123.
 _WORKDAY_PATH = re.compile(r".*?/(?:job|details)/(?:[^/]+/)?[^/_]*_([^/]+)(?:/apply.*)?$")
+_WORKDAY_SITE_TENANT = re.compile(r".*?/recruiting/([^/]+)")
 
 
 @dataclass(frozen=True)
@@ -48,19 +49,25 @@ def normalize_job_url(job_url: str) -> str:
     for board, extract_id in _ID_EXTRACTORS.items():
         if posting_id := extract_id(url):
             return f"{board}:{posting_id}"
-    return f"//{url.host}{url.path}?{urlencode(url.parameters)}#{url.fragment}"
+    return f"//{url.host}{unquote(url.path)}?{urlencode(url.parameters)}#{url.fragment}"
 
 
 def _parse_job_url(job_url: str) -> _JobUrl:
     parts = AnyHttpUrl(job_url)
     host = (parts.host or "").removeprefix("www.")
-    parameters = [
+    path = (parts.path or "").rstrip("/")
+    # A single-page site keeps a second path and query in the fragment.
+    route, _, route_query = (parts.fragment or "").partition("?")
+    fragment = f"{route.rstrip('/')}?{urlencode(_parse_query(route_query))}"
+    return _JobUrl(host, path, _parse_query(parts.query or ""), fragment)
+
+
+def _parse_query(query: str) -> list[tuple[str, str]]:
+    return sorted(
         (name.lower(), value)
-        for name, value in parse_qsl(parts.query or "", keep_blank_values=True)
+        for name, value in parse_qsl(query, keep_blank_values=True)
         if not _TRACKING_PARAMETER.fullmatch(name.lower())
-    ]
-    path = unquote(parts.path or "").rstrip("/")
-    return _JobUrl(host, path, sorted(parameters), parts.fragment or "")
+    )
 
 
 def _extract_linkedin_id(url: _JobUrl) -> str | None:
@@ -93,11 +100,13 @@ def _extract_ashby_id(url: _JobUrl) -> str | None:
 
 
 def _extract_workday_id(url: _JobUrl) -> str | None:
-    if not url.has_domain("myworkdayjobs.com"):
-        return None
-    requisition_id = url.match_path(_WORKDAY_PATH)
     # Requisition ids are unique only within one employer's tenant.
-    tenant = url.host.partition(".")[0]
+    tenant = None
+    if url.has_domain("myworkdayjobs.com"):
+        tenant = url.host.partition(".")[0]
+    elif url.has_domain("myworkdaysite.com"):
+        tenant = url.match_path(_WORKDAY_SITE_TENANT)
+    requisition_id = tenant and url.match_path(_WORKDAY_PATH)
     return requisition_id and f"{tenant}:{requisition_id}"
 
 

@@ -21,6 +21,18 @@ class ApprovalState(StrEnum):
     DECLINED = "declined"
 
 
+class CorrectedField(StrEnum):
+    """The `Application` columns that describe what was sent."""
+
+    COMPANY = "company"
+    ROLE_TITLE = "role_title"
+    JOB_URL = "job_url"
+    APPLIED_AT = "applied_at"
+    RESUME = "resume_id"
+    COVER_LETTER = "cover_letter_id"
+    CONFIRMATION = "confirmation_id"
+
+
 class Application(Base):
     __tablename__ = "applications"
     __table_args__ = (
@@ -89,6 +101,8 @@ class Application(Base):
 
     approval: Mapped[ApprovalState | None]
     approval_updated_at: Mapped[datetime | None]
+    # When the request for this approval sent a push.
+    approval_pushed_at: Mapped[datetime | None]
     # False if the approval is pending only because the client requires it for all applications.
     is_approval_explicit: Mapped[bool] = mapped_column(server_default="false")
     decline_reason: Mapped[str | None]
@@ -136,5 +150,21 @@ class StatusChange(Base):
     # The defaults that this change set, which reverting it clears.
     defaulted_applied_at: Mapped[bool] = mapped_column(server_default="false")
     defaulted_resume: Mapped[bool] = mapped_column(server_default="false")
+
+    by_user: Mapped[User] = relationship(lazy="raise")
+
+
+class Correction(Base):
+    __tablename__ = "application_corrections"
+    __table_args__ = (check_enum("field", CorrectedField),)
+
+    application_id: Mapped[UUID] = mapped_column(
+        ForeignKey("applications.id", ondelete="CASCADE"), primary_key=True
+    )
+    application_version: Mapped[int] = mapped_column(primary_key=True)
+    field: Mapped[CorrectedField] = mapped_column(primary_key=True)
+    previous_value: Mapped[str | None]
+    by_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    at: Mapped[datetime]
 
     by_user: Mapped[User] = relationship(lazy="raise")

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from behalfly.applications.models import ApprovalState
+from behalfly.applications.models import ApprovalState, CorrectedField
 from behalfly.applications.statuses import ApplicationStatus
 from behalfly.core.fields import CalendarDate, Link, bounded_text
 from behalfly.core.pagination import Page
@@ -119,6 +119,13 @@ class StatusChangeEntry(Schema):
     is_reverted: bool
 
 
+class CorrectionEntry(Schema):
+    field: CorrectedField
+    previous_value: str | None
+    by_user: UserSummary
+    at: datetime
+
+
 class SentDocument(Schema):
     id: UUID
     title: str
@@ -139,6 +146,7 @@ class Submission(Schema):
 class ApplicationDetail(ApplicationSummary):
     submission: Submission
     status_changes: list[StatusChangeEntry] = Field(description="Oldest first.")
+    corrections: list[CorrectionEntry] = Field(description="Edits after sending, oldest first.")
     next_statuses: list[ApplicationStatus]
     send_blocker: SendBlocker | None
     revertible_change_id: UUID | None

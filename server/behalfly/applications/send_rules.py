@@ -15,7 +15,8 @@ def get_send_blocker(
         return SendBlocker.APPROVAL_PENDING
     if application.approval is ApprovalState.DECLINED:
         return SendBlocker.APPROVAL_DECLINED
-    if application.approval is None and preferences.requires_approval:
+    needs_approval = preferences.requires_approval or application.is_approval_explicit
+    if needs_approval and application.approval is None:
         return SendBlocker.APPROVAL_REQUIRED
     return None
 

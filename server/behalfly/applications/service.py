@@ -6,7 +6,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.applications.approvals import mark_approval_pending
+from behalfly.applications.approvals import clear_approval, mark_approval_pending
+from behalfly.applications.corrections import record_corrections
 from behalfly.applications.details import build_detail
 from behalfly.applications.duplicates import (
     compute_lookup_keys,
@@ -116,15 +117,16 @@ async def update_application(
         or keys["posting_key"] != application.posting_key
     )
     mark_changed(application)
+    if application.sent_at:
+        await record_corrections(session, application, user, changes)
     for name, value in {**changes, **keys}.items():
         setattr(application, name, value)
     # An approval covers only the job that the client saw.
-    if (
-        is_another_job
-        and application.status is ApplicationStatus.PLANNED
-        and application.approval is ApprovalState.APPROVED
-    ):
-        await mark_approval_pending(session, application)
+    if is_another_job and application.approval is ApprovalState.APPROVED:
+        if application.status is ApplicationStatus.PLANNED:
+            await mark_approval_pending(session, application)
+        else:
+            clear_approval(application)
     return await finish_write(session, application)
 
 

@@ -1,6 +1,7 @@
 """The record of what was sent: documents, confirmation, sender and time."""
 
 from collections.abc import Mapping
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -8,11 +9,11 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.applications.models import Application, StatusChange
-from behalfly.core.dates import to_local_date
+from behalfly.applications.corrections import list_corrections
+from behalfly.applications.models import Application, CorrectedField, StatusChange
+from behalfly.core.dates import get_day_start, to_local_date
 from behalfly.core.errors import InvalidFieldError, NotFoundError
 from behalfly.documents.models import Document, DocumentKind
-from behalfly.documents.service import get_latest_resume_id
 from behalfly.files.models import StoredFile
 from behalfly.files.service import get_own_upload
 from behalfly.users.models import User
@@ -40,20 +41,41 @@ async def validate_submission_ids(
 async def record_submission(
     session: AsyncSession, application: Application, client: User, change: StatusChange
 ) -> None:
-    if application.resume_id is None:
-        application.resume_id = await get_latest_resume_id(session, client.id)
-        change.defaulted_resume = True
     if application.applied_at is None:
         application.applied_at = to_local_date(change.at, client.timezone)
         change.defaulted_applied_at = True
+    if application.resume_id is None:
+        application.resume_id = await find_resume_id(session, client, application.applied_at)
+        change.defaulted_resume = True
     application.sent_at = change.at
     application.sent_by_id = change.by_user_id
 
 
-def clear_submission(application: Application, reverted_change: StatusChange) -> None:
-    if reverted_change.defaulted_resume:
+async def find_resume_id(session: AsyncSession, client: User, day: date) -> UUID | None:
+    """Return the client's latest resume version that existed on `day`."""
+    day_end = get_day_start(day + timedelta(days=1), client.timezone)
+    resume_ids = await session.scalars(
+        select(Document.id)
+        .filter_by(client_id=client.id, kind=DocumentKind.RESUME)
+        .where(Document.created_at < day_end)
+        .order_by(Document.created_at.desc())
+        .limit(1)
+    )
+    return resume_ids.first()
+
+
+async def clear_submission(
+    session: AsyncSession, application: Application, reverted_change: StatusChange
+) -> None:
+    """Undo `record_submission`, except for the values that the team has corrected since."""
+    corrected_fields = {
+        correction.field
+        for correction in await list_corrections(session, application.id)
+        if correction.application_version > reverted_change.application_version
+    }
+    if reverted_change.defaulted_resume and CorrectedField.RESUME not in corrected_fields:
         application.resume_id = None
-    if reverted_change.defaulted_applied_at:
+    if reverted_change.defaulted_applied_at and CorrectedField.APPLIED_AT not in corrected_fields:
         application.applied_at = None
     application.sent_at = None
     application.sent_by_id = None

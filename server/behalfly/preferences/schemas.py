@@ -1,4 +1,5 @@
 from enum import StrEnum
+from functools import cached_property
 from typing import Annotated
 from uuid import UUID
 
@@ -6,7 +7,7 @@ from pydantic import Field
 
 from behalfly.core.fields import bounded_text
 from behalfly.core.schemas import PatchSchema, Schema, omitted
-from behalfly.preferences.normalization import normalize_company
+from behalfly.preferences.normalization import CompanySet
 
 Entry = Annotated[str, bounded_text(200, min_length=1)]
 EntryList = Annotated[list[Entry], Field(max_length=50)]
@@ -42,4 +43,8 @@ class SearchPreferencesDetail(Schema):
     requires_approval: bool = False
 
     def excludes_company(self, company: str) -> bool:
-        return normalize_company(company) in map(normalize_company, self.excluded_companies)
+        return company in self._excluded_company_set
+
+    @cached_property
+    def _excluded_company_set(self) -> CompanySet:
+        return CompanySet(self.excluded_companies)

@@ -169,3 +169,46 @@ async def test_team_cannot_approve_for_the_client(proposal, recruiter_api):
     )
 
     assert response.status_code == 403
+
+
+@pytest.mark.parametrize("status", ["withdrawn", "applied"])
+async def test_approval_does_not_carry_over_to_another_job_through_a_revert(
+    proposal, put_decision, change_status, patch_application, post_revert, status
+):
+    await put_decision(proposal, "approved")
+    await change_status(proposal, status)
+
+    renamed = (await patch_application(proposal, company="Other Corp")).json()
+    reverted = (await post_revert(renamed)).json()
+
+    assert (renamed["approval"], reverted["approval"]) == (None, "pending")
+
+
+async def test_answered_request_still_suppresses_the_next_push(
+    proposal, put_decision, create_application, get_queued_pushes, client
+):
+    await put_decision(proposal, "approved")
+
+    await create_application(requestApproval=True)
+
+    assert len(await get_queued_pushes(client)) == 1
+
+
+async def test_exclusion_clears_pending_and_approved_proposals(
+    proposal, put_decision, create_application, exclude_companies, list_applications
+):
+    await put_decision(proposal, "approved")
+    await create_application(company="Meta", requestApproval=True)
+
+    await exclude_companies("Meta", proposal["company"])
+
+    assert [item["approval"] for item in (await list_applications())["items"]] == [None, None]
+
+
+async def test_ending_an_exclusion_does_not_bypass_a_requested_approval(
+    proposal, exclude_companies, post_status_change
+):
+    await exclude_companies(proposal["company"])
+    await exclude_companies()
+
+    assert (await post_status_change(proposal, "applied")).json()["code"] == "approval_required"

@@ -1,7 +1,23 @@
 import asyncio
 
+from sqlalchemy import text
+
+from behalfly.applications.duplicates import compute_lookup_keys, find_duplicate
+
 POSTING_URL = "https://www.linkedin.com/jobs/view/4100000001"
 OTHER_POSTING_URL = "linkedin.com/jobs/search?currentJobId=4100000001"
+
+INSERT_5000_APPLICATIONS = text("""
+    INSERT INTO applications (id, client_id, company, role_title, status, furthest_stage,
+        created_on, updated_at, company_role_key, posting_key, search_text)
+    SELECT gen_random_uuid(), :client_id, n, 'Designer', 'planned', 'planned',
+        now(), now(), gen_random_uuid(), gen_random_uuid(), ''
+    FROM generate_series(1, 5000) AS n
+""")
+SELECT_READ_ROW_COUNT = text(
+    "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables "
+    "WHERE relname = 'applications'"
+)
 
 
 async def test_same_posting_under_another_url_returns_409_with_the_existing_application(
@@ -71,3 +87,15 @@ async def test_check_finds_a_duplicate_from_the_link_alone(
     )
 
     assert response.json()["duplicate"]["id"] == existing["id"]
+
+
+async def test_check_for_a_new_job_reads_none_of_5000_applications(session_factory, client):
+    keys = compute_lookup_keys("Acme", "Designer", POSTING_URL)
+    async with session_factory() as session:
+        await session.execute(INSERT_5000_APPLICATIONS, {"client_id": client.id})
+        await session.execute(text("ANALYZE applications"))
+        initial_count = await session.scalar(SELECT_READ_ROW_COUNT)
+
+        await find_duplicate(session, client.id, keys)
+
+        assert await session.scalar(SELECT_READ_ROW_COUNT) == initial_count

@@ -11,6 +11,7 @@ EQUIVALENT_URLS = {
     "linkedin": [
         "http://www.linkedin.com/jobs/view/4100000001",
         "https://uk.linkedin.com/jobs/view/designer-2-at-acme-4100000001/?refId=abc",
+        "https://de.linkedin.com/jobs/view/entwickler-m%2Fw%2Fd-at-acme-4100000001",
         "https://www.linkedin.com/comm/jobs/view/4100000001?trk=email",
         "https://www.linkedin.com/jobs/search/?keywords=design&currentJobId=4100000001",
     ],
@@ -38,9 +39,16 @@ EQUIVALENT_URLS = {
         f"{WORKDAY_HOST}/Careers/job/London/Product-Designer_R123",
         f"{WORKDAY_HOST}/en-US/External_Careers/job/London/Product-Designer_R123/apply",
         f"{WORKDAY_HOST}/de-DE/Careers/job/Product-Designer_R123/apply/applyManually",
+        f"{WORKDAY_HOST}/Careers/job/New-York%2FRemote/Designer_R123",
+        "https://wd1.myworkdaysite.com/en-US/recruiting/acme/Careers/job/UK/Designer_R123/apply",
         f"{WORKDAY_HOST}/Careers/details/Product-Designer_R123?q=designer",
     ],
+    "fragment route": [
+        "https://example.com/#/jobs/1",
+        "https://example.com/#/jobs/1/?utm_source=x",
+    ],
     "other": [
+        "https://careers.example.com/jobs?id=17&team=design&gad_campaignid=1&srsltid=2&trid=3",
         "https://careers.example.com/jobs?id=17&team=design",
         "http://WWW.careers.example.com/jobs/?team=design&id=17&utm_source=x&gclid=1&trk=2",
     ],

@@ -106,3 +106,51 @@ async def test_deleting_the_client_deletes_an_application_that_references_docume
         await session.execute(delete(User).where(User.id == client.id))
 
     assert (await admin_api.get(f"/applications/{application['id']}")).status_code == 404
+
+
+async def test_backdated_application_does_not_claim_a_later_resume(
+    create_document, create_application
+):
+    await create_document("resume")
+
+    application = await create_application(status="applied", appliedAt="2026-03-02")
+
+    assert application["submission"]["resume"] is None
+
+
+async def test_edit_after_sending_is_recorded_with_the_previous_values(
+    create_document, create_application, patch_application
+):
+    await create_document("resume")
+    application = await create_application(company="Fernway", status="applied")
+
+    response = await patch_application(
+        application, company="Other Corp", resumeId=await create_document("resume"), notes="Call"
+    )
+
+    assert {entry["field"]: entry["previousValue"] for entry in response.json()["corrections"]} == {
+        "company": "Fernway",
+        "resume_id": "Resume, version 1",
+    }
+
+
+async def test_edit_before_sending_is_not_a_correction(create_application, patch_application):
+    response = await patch_application(await create_application(), company="Other Corp")
+
+    assert response.json()["corrections"] == []
+
+
+async def test_revert_keeps_a_corrected_resume_and_date(
+    create_document, create_application, change_status, patch_application, post_revert
+):
+    resume_id = await create_document("resume")
+    await create_document("resume")
+    application = await change_status(await create_application(), "applied")
+    await patch_application(application, resumeId=resume_id, appliedAt="2026-03-02")
+
+    reverted = (await post_revert(application)).json()
+
+    assert (reverted["submission"]["resume"]["id"], reverted["appliedAt"]) == (
+        resume_id,
+        "2026-03-02",
+    )

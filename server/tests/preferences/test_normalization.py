@@ -1,6 +1,6 @@
 import pytest
 
-from behalfly.preferences.normalization import normalize_company, normalize_role
+from behalfly.preferences.normalization import CompanySet, normalize_company, normalize_role
 
 
 @pytest.mark.parametrize(
@@ -19,6 +19,16 @@ from behalfly.preferences.normalization import normalize_company, normalize_role
         ("ＡＣＭＥ", "Acme"),
         ("株式会社メルカリ", "メルカリ"),
         ("ЯНДЕКС", "Яндекс"),
+        ("ООО «Яндекс»", "Яндекс"),
+        ("AB Volvo", "Volvo"),
+        ("㈜카카오", "카카오"),
+        ("Amazon.com, Inc.", "Amazon"),
+        ("Acme Co.Ltd.", "Acme™"),
+        ("Macy´s", "Macyʼs"),
+        ("Canva Pty. Limited", "Canva"),
+        ("Klarna Bank AB (publ)", "Klarna Bank"),
+        ("Cemex, S.A.B. de C.V.", "Cemex"),
+        ("Acme Limited Liability Company", "Acme"),
     ],
 )
 def test_spellings_of_one_company_have_the_same_key(first, second):
@@ -65,3 +75,16 @@ def test_spellings_of_one_role_have_the_same_key(first, second):
 )
 def test_different_roles_have_different_keys(first, second):
     assert normalize_role(first) != normalize_role(second)
+
+
+@pytest.mark.parametrize(
+    ("entry", "company", "expected"),
+    [
+        ("Pepsi Co", "PepsiCo, Inc.", True),
+        ("Google, Meta", "Meta Inc", True),
+        ("Acme, Inc.", "Globex, Inc.", False),
+        ("Acme,", "", False),
+    ],
+)
+def test_exclusion_entry_matches_the_companies_that_it_names(entry, company, expected):
+    assert (company in CompanySet([entry])) is expected

@@ -63,6 +63,7 @@ export function EntryListField<Values extends FieldValues, Output>({
             submitBehavior={draft ? 'submit' : 'blurAndSubmit'}
             returnKeyType="done"
             autoCapitalize="words"
+            autoCorrect={false}
             className="min-h-11 min-w-0 flex-1 px-0 py-2.5 text-[16px] text-foreground"
           />
           <IconButton

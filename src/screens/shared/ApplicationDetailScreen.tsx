@@ -4,6 +4,7 @@ import { Text, View } from 'react-native';
 
 import { ApplicationNotes } from '@/components/applications/ApplicationNotes';
 import { ApprovalCard } from '@/components/applications/detail/ApprovalCard';
+import { CorrectionsCard } from '@/components/applications/detail/CorrectionsCard';
 import { StatusFooter } from '@/components/applications/detail/StatusFooter';
 import { SubmissionCard } from '@/components/applications/detail/SubmissionCard';
 import { TimelineCard } from '@/components/applications/detail/TimelineCard';
@@ -67,6 +68,7 @@ export function ApplicationDetailScreen({
                 </Card>
               )}
               <SubmissionCard application={application} isStaff={isStaff} />
+              <CorrectionsCard corrections={application.corrections} />
             </ScrollContent>
             {isStaff && <StatusFooter application={application} />}
           </>

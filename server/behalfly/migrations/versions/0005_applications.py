@@ -14,9 +14,11 @@ def upgrade() -> None:
     create_applications_table()
     create_application_indexes()
     create_status_changes_table()
+    create_corrections_table()
 
 
 def downgrade() -> None:
+    op.drop_table("application_corrections")
     op.drop_table("status_changes")
     op.drop_table("applications")
     op.drop_table("search_preferences")
@@ -66,6 +68,7 @@ def create_applications_table() -> None:
         sa.Column("search_text", sa.Text, nullable=False),
         sa.Column("approval", sa.String(32)),
         sa.Column("approval_updated_at", sa.DateTime(timezone=True)),
+        sa.Column("approval_pushed_at", sa.DateTime(timezone=True)),
         sa.Column("is_approval_explicit", sa.Boolean, server_default="false", nullable=False),
         sa.Column("decline_reason", sa.Text),
         sa.Column("furthest_stage", sa.String(32), nullable=False),
@@ -141,4 +144,26 @@ def create_status_changes_table() -> None:
         sa.CheckConstraint(f"from_status IN {STATUSES}", name="from_status"),
         sa.CheckConstraint(f"to_status IN {STATUSES}", name="to_status"),
         sa.UniqueConstraint("application_id", "application_version"),
+    )
+
+
+def create_corrections_table() -> None:
+    op.create_table(
+        "application_corrections",
+        sa.Column(
+            "application_id",
+            sa.Uuid,
+            sa.ForeignKey("applications.id", ondelete="CASCADE"),
+            primary_key=True,
+        ),
+        sa.Column("application_version", sa.Integer, primary_key=True),
+        sa.Column("field", sa.String(32), primary_key=True),
+        sa.Column("previous_value", sa.Text),
+        sa.Column("by_user_id", sa.Uuid, sa.ForeignKey("users.id"), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "field IN ('company', 'role_title', 'job_url', 'applied_at', 'resume_id', "
+            "'cover_letter_id', 'confirmation_id')",
+            name="field",
+        ),
     )

@@ -13,7 +13,11 @@ interface OptionalFieldsProps {
 }
 
 export function OptionalFields({ control, isNew }: OptionalFieldsProps) {
-  const [clientId, status] = useWatch({ control, name: ['clientId', 'status'] });
+  const [clientId, status, appliedAt] = useWatch({
+    control,
+    name: ['clientId', 'status', 'appliedAt'],
+  });
+  const defaultResumeLabel = appliedAt ? 'Latest version on that day' : 'Latest version';
   const isPlanned = status === 'planned';
 
   return (
@@ -33,7 +37,7 @@ export function OptionalFields({ control, isNew }: OptionalFieldsProps) {
           <DocumentVersionField
             control={control}
             kind="resume"
-            placeholder={isNew || isPlanned ? 'Latest version' : 'None'}
+            placeholder={isNew || isPlanned ? defaultResumeLabel : 'None'}
           />
           <DocumentVersionField control={control} kind="cover_letter" placeholder="None" />
         </>

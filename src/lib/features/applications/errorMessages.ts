@@ -6,7 +6,7 @@ export const APPLICATION_ERROR_MESSAGES = {
   ...STALE_EDIT_MESSAGES,
   future_date: 'Choose today or an earlier day.',
   company_excluded: 'The client has excluded this company, so nothing can be sent to it.',
-  approval_required: 'This client approves every application before it is sent.',
+  approval_required: 'This needs the client’s approval before it is sent.',
   approval_pending: 'This can’t be sent until the client approves it.',
   approval_declined: 'The client declined this, so it can’t be sent.',
   approval_not_requested: 'This no longer needs your approval.',

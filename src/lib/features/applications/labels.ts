@@ -34,7 +34,12 @@ export function formatFilterDate({ appliedAt, createdOn }: ApplicationSummary): 
 }
 
 export function formatDuplicateWarning(existing: ApplicationSummary): string {
-  return `This client already has ${formatJob(existing)}. ${formatFilterDate(existing)}.`;
+  const { status, approval, declineReason } = existing;
+  const isWaiting = status === 'planned' && approval === 'pending';
+  const { label } = isWaiting ? APPROVAL_STATES.pending : APPLICATION_STATUSES[status];
+  const state =
+    approval === 'declined' ? `The client declined it: “${declineReason}”` : `Status: ${label}`;
+  return `This client already has ${formatJob(existing)}. ${formatFilterDate(existing)}. ${state}.`;
 }
 
 export function getEmptyListMessage(isStaff: boolean): string {
