@@ -10,12 +10,12 @@ from behalfly.chat.events import MessageEventType, build_message_notify_call
 from behalfly.chat.message_json import get_message_json
 from behalfly.chat.models import Conversation, Message
 from behalfly.chat.participants import require_message_access, select_participant_ids
-from behalfly.chat.sending import get_push_key, require_content
+from behalfly.chat.sending import get_push_body, get_push_key, require_content
 from behalfly.chat.unread import remove_from_counts
 from behalfly.core.dates import get_now
 from behalfly.core.errors import ForbiddenError
 from behalfly.files.service import release_file
-from behalfly.notifications.outbox import cancel_notifications
+from behalfly.notifications.outbox import cancel_notifications, update_queued_push_body
 from behalfly.users.models import User
 
 EDIT_WINDOW = timedelta(minutes=15)
@@ -28,6 +28,7 @@ async def edit_message(session: AsyncSession, user: User, message_id: UUID, text
     require_open_edit_window(message)
     require_content(text, message.attachment_id)
     if text != message.text:
+        await update_queued_push_body(session, get_push_key(message_id), get_push_body(text))
         message.text = text
         message.edited_at = get_now()
         await publish_revision(session, conversation, message, "message.edited")

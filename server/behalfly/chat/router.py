@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Body, Query, Request, Response
 
-from behalfly.auth.dependencies import CurrentUser
+from behalfly.auth.dependencies import CurrentClaims, CurrentUser
 from behalfly.chat import attachments, conversations, editing, history, sending, unread
 from behalfly.chat.schemas import (
     MAX_SEQUENCE,
@@ -18,8 +18,7 @@ from behalfly.chat.schemas import (
     ReadMarkUpdate,
     UploadedAttachment,
 )
-from behalfly.core.database import DatabaseSession
-from behalfly.core.dates import get_now
+from behalfly.core.database import AutocommitSession, DatabaseSession
 from behalfly.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
 from behalfly.files.dependencies import Storage
 from behalfly.files.downloads import FileDownload, stream_file
@@ -41,13 +40,13 @@ async def send_message(
     conversation_id: UUID,
     body: MessageCreate,
     request: Request,
-    session: DatabaseSession,
-    user: CurrentUser,
+    session: AutocommitSession,
+    claims: CurrentClaims,
 ) -> Response:
     """Repeating a request returns the message that is already stored under its `id`."""
     max_per_minute = request.app.state.settings.max_messages_per_minute
     message_json = await sending.send_message(
-        session, user, conversation_id, body, sent_at=get_now(), max_per_minute=max_per_minute
+        session, claims, conversation_id, body, max_per_minute
     )
     return SerializedJson(message_json, status_code=201)
 

@@ -4,10 +4,8 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from behalfly.chat.models import Conversation, ConversationSection
+from behalfly.chat.models import Conversation, ConversationSection, Message
 from behalfly.chat.participants import select_participant_ids
-from behalfly.chat.schemas import MessageCreate
-from behalfly.chat.sending import send_message
 from behalfly.chat.unread import advance_read_mark
 from behalfly.documents.service import get_latest_resume_id
 from behalfly.files.content_types import PDF_OR_IMAGE
@@ -31,7 +29,7 @@ class SeedMessage:
     sender: User
     age_minutes: int
     text: str = ""
-    attachment_ref: UUID | None = None
+    attachment_id: UUID | None = None
     document_id: UUID | None = None
 
 
@@ -43,28 +41,31 @@ async def seed_conversation(
     unread_count: int = 0,
 ) -> None:
     session = context.session
-    conversation_ids = await session.scalars(
-        select(Conversation.id).filter_by(client_id=client.id, section=section)
+    result = await session.scalars(
+        select(Conversation).filter_by(client_id=client.id, section=section)
     )
-    conversation_id = conversation_ids.one()
-    for message in messages:
-        await send_message(
-            session,
-            message.sender,
-            conversation_id,
-            MessageCreate(
+    conversation = result.one()
+    for sequence, message in enumerate(messages, start=1):
+        conversation.last_sequence = conversation.last_revision = sequence
+        conversation.message_count = sequence
+        conversation.last_message_at = context.now - timedelta(minutes=message.age_minutes)
+        session.add(
+            Message(
                 id=uuid4(),
+                conversation_id=conversation.id,
+                sender_id=message.sender.id,
+                sequence=sequence,
+                revision=sequence,
                 text=message.text,
-                attachment_ref=message.attachment_ref,
+                attachment_id=message.attachment_id,
                 document_id=message.document_id,
-            ),
-            sent_at=context.now - timedelta(minutes=message.age_minutes),
-            max_per_minute=100,
+                sent_at=conversation.last_message_at,
+            )
         )
     for participant in await session.scalars(
-        select(User).where(User.id.in_(select_participant_ids(conversation_id)))
+        select(User).where(User.id.in_(select_participant_ids(conversation.id)))
     ):
-        await advance_read_mark(session, participant, conversation_id, len(messages) - unread_count)
+        await advance_read_mark(session, participant, conversation.id, len(messages) - unread_count)
 
 
 async def seed_maya_conversations(context: SeedContext) -> None:
@@ -83,7 +84,7 @@ async def seed_maya_conversations(context: SeedContext) -> None:
         SeedMessage(maya, DAY_MINUTES + 50, "Is this worth a try? https://example.com/jobs/4821"),
         SeedMessage(priya, DAY_MINUTES + 42, "Yes, it’s a strong match. I’m on it."),
         SeedMessage(priya, 34, "Good news: Northwind wants to interview you next week."),
-        SeedMessage(priya, 33, attachment_ref=brief.id),
+        SeedMessage(priya, 33, attachment_id=brief.id),
         SeedMessage(maya, 30, "Brilliant! An afternoon works best for me."),
         SeedMessage(priya, 26, "It’s booked. You’ll find it in your schedule."),
         SeedMessage(daniel, 12, "Congratulations! We’ll rehearse the case study before then."),

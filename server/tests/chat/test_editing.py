@@ -30,6 +30,16 @@ async def test_edit_with_the_same_text_changes_nothing(client_api, send_message)
     assert response.json() == message
 
 
+async def test_edit_replaces_the_text_of_the_queued_push(
+    client_api, recruiter, send_message, get_queued_pushes
+):
+    message = await send_message(client_api)
+
+    await modify_message(client_api, "PATCH", message)
+
+    assert [push.body for push in await get_queued_pushes(recruiter)] == ["Edited"]
+
+
 async def test_edit_to_empty_text_returns_422(client_api, send_message):
     message = await send_message(client_api)
 

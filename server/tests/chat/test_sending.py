@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from behalfly.auth.sessions import revoke_user_sessions
 from behalfly.chat.schemas import MessageDetail
 from behalfly.notifications.outbox import Push
 from tests.support.chat import get_conversation, post_message
@@ -76,6 +77,18 @@ async def test_id_of_another_users_message_returns_409(client_api, other_client_
 
     assert response.status_code == 409
     assert "Private" not in response.text
+
+
+async def test_send_of_a_revoked_session_returns_401_and_stores_nothing(
+    recruiter, recruiter_api, conversation_id, list_messages, session_factory
+):
+    async with session_factory.begin() as session:
+        await revoke_user_sessions(session, recruiter.id)
+
+    response = await post_message(recruiter_api, conversation_id)
+
+    assert response.status_code == 401
+    assert (await list_messages())["items"] == []
 
 
 async def test_refused_send_queues_no_push(
