@@ -141,6 +141,18 @@ describe('receiving', () => {
     await waitFor(() => expect(app.services.notifications.badgeCount).toBe(0));
   });
 
+  test('a conversation’s delivered pushes are removed once it is read', async () => {
+    await chat.sendMessage(chat.recruiter, 'Good news');
+    const app = await launchApp({ account: chat.client });
+    const { dismissedConversationIds } = app.services.push;
+    await waitFor(() => expect(app.services.notifications.badgeCount).toBe(1));
+    expect(dismissedConversationIds).not.toContain(chat.conversationId);
+
+    await app.navigate('Chat', { conversationId: chat.conversationId });
+
+    await waitFor(() => expect(dismissedConversationIds).toContain(chat.conversationId));
+  });
+
   test('Messages marks a team member who connects as online', async () => {
     await launchApp({ account: chat.client });
     await openTab('Messages');
@@ -170,6 +182,19 @@ describe('receiving', () => {
 
     expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
     expect(screen.queryByText('Wrong chat')).toBeNull();
+  });
+
+  test('a failed catch-up is shown above the cached messages', async () => {
+    await chat.sendMessage(chat.recruiter, 'Cached');
+    const app = await launchChat(chat.client);
+    await screen.findByText('Cached');
+    await app.setOnline(false);
+
+    app.network.dropRequests(/message-changes/);
+    await app.setOnline(true);
+
+    expect(await screen.findByText('Couldn’t check for new messages.')).toBeOnTheScreen();
+    expect(screen.getByText('Cached')).toBeOnTheScreen();
   });
 
   test('a tap on a link opens it', async () => {

@@ -11,7 +11,7 @@ import {
 } from '@/lib/features/chat/historyQuery';
 import { useDeleteMessageMutation, useEditMessageMutation } from '@/lib/features/chat/mutations';
 import { useEnqueueMessage, useOutgoingMessages } from '@/lib/features/chat/outbox';
-import { useUnreadTotal } from '@/lib/features/chat/queries';
+import { useConversationListQuery } from '@/lib/features/chat/queries';
 import { useChatSync } from '@/lib/features/chat/sync';
 import { startSession } from '@/stores/sessionStore';
 
@@ -26,7 +26,7 @@ function useChatState(conversationId: string) {
     isConnected: useIsRealtimeConnected(),
     messages: useMessageListQuery(conversationId).data,
     outgoingMessages: useOutgoingMessages(conversationId),
-    unreadTotal: useUnreadTotal(),
+    conversationPage: useConversationListQuery().data?.pages[0],
     enqueueMessage: useEnqueueMessage(),
     editMessage: useEditMessageMutation().mutate,
     deleteMessage: useDeleteMessageMutation().mutate,
@@ -45,7 +45,8 @@ export async function renderChatHooks({ client, conversationId }: TestConversati
   // Garbage collection timers would keep Jest from exiting.
   const { queries, mutations } = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
+    // Without a delay, a fault of a few milliseconds outlasts a query's retries.
+    queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
     mutations: { ...mutations, gcTime: Infinity },
   });
 

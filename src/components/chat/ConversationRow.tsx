@@ -9,7 +9,7 @@ import { PressableCard } from '@/components/shared/layout/Card';
 import { formatTimeOrDay } from '@/lib/core/formatting/dates';
 import { formatMessagePreview, formatParticipantNames } from '@/lib/features/chat/labels';
 import { useOutgoingMessages } from '@/lib/features/chat/outbox';
-import { getCounterparts } from '@/lib/features/chat/participants';
+import { useCounterparts } from '@/lib/features/chat/participants';
 import type { Conversation } from '@/lib/features/chat/types';
 import { useCurrentUser } from '@/stores/sessionStore';
 
@@ -31,7 +31,7 @@ export function ConversationRow({
     (message) => message.state === 'failed',
   );
   const { lastMessage, lastMessageAt, unreadCount } = conversation;
-  const counterparts = getCounterparts(conversation, user.id);
+  const counterparts = useCounterparts(conversation);
   const names = formatParticipantNames(counterparts);
   const avatarParticipant = counterparts.find(({ online }) => online) ?? counterparts[0];
 

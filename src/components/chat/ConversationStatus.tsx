@@ -9,7 +9,7 @@ import {
   formatParticipantNames,
   SECTION_LABELS,
 } from '@/lib/features/chat/labels';
-import { getCounterparts } from '@/lib/features/chat/participants';
+import { useCounterparts } from '@/lib/features/chat/participants';
 import type { Conversation } from '@/lib/features/chat/types';
 import { useCurrentUser } from '@/stores/sessionStore';
 
@@ -18,9 +18,8 @@ export function ConversationStatus({ conversation }: { conversation: Conversatio
   const user = useCurrentUser();
   const isConnected = useIsRealtimeConnected();
   const isConnecting = useIsOnline() && !isConnected;
-  const counterparts = getCounterparts(conversation, user.id);
-  // Cached presence says nothing about now.
-  const onlineText = isConnected ? formatOnlineParticipants(counterparts) : undefined;
+  const counterparts = useCounterparts(conversation);
+  const onlineText = formatOnlineParticipants(counterparts);
   const statusText =
     user.role === 'client'
       ? (onlineText ?? formatParticipantNames(counterparts))

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Text, TextInput, View } from 'react-native';
+import { Text, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { FilePickerSheet } from '@/components/files/FilePickerSheet';
 import { IconButton } from '@/components/shared/buttons/IconButton';
@@ -9,10 +9,15 @@ import { useThemeColors } from '@/theme/useThemeColors';
 
 import { AttachedFileRow } from './AttachedFileRow';
 
+// An empty field is one line high. With text, it grows by itself.
+const FIELD_PADDING = 24;
+const LINE_HEIGHT = 22;
+
 export function MessageComposer({ conversationId }: { conversationId: string }) {
   const { text, setText, file, setFile, error, canSend, send } = useMessageDraft(conversationId);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const colors = useThemeColors();
+  const { fontScale } = useWindowDimensions();
   const bottomInset = useBottomInset();
 
   return (
@@ -38,7 +43,7 @@ export function MessageComposer({ conversationId }: { conversationId: string }) 
           value={text}
           onChangeText={setText}
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
+          style={text === '' && { height: FIELD_PADDING + LINE_HEIGHT * fontScale }}
           className="mr-1 max-h-32 min-h-11 flex-1 rounded-[22px] bg-subtle px-4 py-3 text-[16px] text-foreground"
         />
         <IconButton label="Send" icon="send" variant="filled" disabled={!canSend} onPress={send} />

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } fro
 import { type NativeScrollEvent, View } from 'react-native';
 
 import { IconButton } from '@/components/shared/buttons/IconButton';
+import { InlineNotice } from '@/components/shared/display/InlineNotice';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { QueryFallback } from '@/components/shared/states/QueryFallback';
 import {
@@ -11,7 +12,7 @@ import {
   useMessageListQuery,
 } from '@/lib/features/chat/historyQuery';
 import { useOutgoingMessages } from '@/lib/features/chat/outbox';
-import { getSeenSequence } from '@/lib/features/chat/participants';
+import { useCounterparts } from '@/lib/features/chat/participants';
 import {
   buildTimeline,
   hasOlderMessages,
@@ -47,7 +48,8 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
   const olderMessagesMutation = useLoadOlderMessagesMutation(conversation.id);
   const outgoingMessages = useOutgoingMessages(conversation.id);
   const messages = messagesQuery.data ?? NO_MESSAGES;
-  const seenSequence = getSeenSequence(conversation, userId);
+  const counterparts = useCounterparts(conversation);
+  const seenSequence = Math.max(0, ...counterparts.map(({ lastReadSequence }) => lastReadSequence));
   const items = useMemo(
     () => buildTimeline({ userId, messages, outgoingMessages, seenSequence }),
     [userId, messages, outgoingMessages, seenSequence],
@@ -90,6 +92,18 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
 
   return (
     <View className="flex-1">
+      {messagesQuery.isError && (
+        <InlineNotice
+          tone="warning"
+          message="Couldn’t check for new messages."
+          action={{
+            label: 'Retry',
+            onPress: messagesQuery.refetch,
+            disabled: messagesQuery.isFetching,
+          }}
+          className="mx-4 mt-3"
+        />
+      )}
       <FlashList
         ref={listRef}
         data={items}

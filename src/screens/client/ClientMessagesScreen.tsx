@@ -7,7 +7,7 @@ import { ScrollContent } from '@/components/shared/layout/ScrollContent';
 import { SectionHeading } from '@/components/shared/layout/SectionHeading';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import { SECTION_LABELS, SECTIONS } from '@/lib/features/chat/labels';
-import { getCounterparts } from '@/lib/features/chat/participants';
+import { useCounterparts } from '@/lib/features/chat/participants';
 import { useConversationListQuery } from '@/lib/features/chat/queries';
 
 export function ClientMessagesScreen(): ReactElement {
@@ -17,8 +17,7 @@ export function ClientMessagesScreen(): ReactElement {
     items.filter((conversation) => conversation.section === section),
   );
   // The whole team takes part in General.
-  const [general] = conversations;
-  const members = general ? getCounterparts(general, general.clientId) : [];
+  const members = useCounterparts(items.find(({ section }) => section === 'general'));
   const onlineCount = members.filter((member) => member.online).length;
 
   return (

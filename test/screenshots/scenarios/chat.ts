@@ -20,6 +20,7 @@ test('team', async ({ app, page }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressButton('Choose a photo');
   await (await fileChooser).setFiles('assets/icon.png');
+  await page.getByLabel('Remove attachment').waitFor();
   await app.fillField('Message', 'Look for this icon on your phone.');
   await app.captureScreen('photo-attached');
   await app.pressButton('Send');

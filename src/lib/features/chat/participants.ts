@@ -1,12 +1,14 @@
+import { useIsRealtimeConnected } from '@/lib/core/realtime';
+import { useCurrentUser } from '@/stores/sessionStore';
+
 import type { Conversation, Participant } from './types';
 
 /** Returns the other side of a conversation: the team for the client, the client for the team. */
-export function getCounterparts(conversation: Conversation, userId: string): Participant[] {
-  const { clientId, participants } = conversation;
-  return participants.filter(({ id }) => (userId === clientId ? id !== clientId : id === clientId));
-}
-
-export function getSeenSequence(conversation: Conversation, userId: string): number {
-  const counterparts = getCounterparts(conversation, userId);
-  return Math.max(0, ...counterparts.map((participant) => participant.lastReadSequence));
+export function useCounterparts(conversation: Conversation | undefined): Participant[] {
+  const isClient = useCurrentUser().role === 'client';
+  // Without a socket, cached presence says nothing about now.
+  const isConnected = useIsRealtimeConnected();
+  return (conversation?.participants ?? [])
+    .filter(({ role }) => (role === 'client') !== isClient)
+    .map((participant) => ({ ...participant, online: participant.online && isConnected }));
 }

@@ -7,7 +7,6 @@ export interface ConversationFilters {
 
 export const chatKeys = {
   conversations: ['conversations'],
-  conversationLists: ['conversations', 'list'],
   conversationList: (filters: ConversationFilters) => ['conversations', 'list', filters],
   conversation: (conversationId: string) => ['conversations', 'detail', { conversationId }],
   history: (conversationId: string) => ['messages', { conversationId }],

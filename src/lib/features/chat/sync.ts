@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { useIsForeground } from '@/lib/core/appState';
 import { refreshQueries } from '@/lib/core/queryClient';
 import { useRealtimeEvent } from '@/lib/core/realtime';
+import { throttleTask } from '@/lib/core/throttle';
 import { useDeviceServices } from '@/lib/device';
 import { clearDrafts } from '@/stores/draftStore';
 import { removeOutgoingMessages, useOutboxStore } from '@/stores/outboxStore';
@@ -12,15 +12,17 @@ import { useCurrentUser } from '@/stores/sessionStore';
 import { deliverMessage } from './delivery';
 import { receiveMessage } from './historyQuery';
 import { startOutboxSender } from './outboxSender';
-import { useUnreadTotal } from './queries';
+import { useConversationListQuery } from './queries';
 import { chatKeys } from './queryKeys';
 import type { Message } from './types';
+
+const REFRESH_INTERVAL_MS = 300;
 
 export function useChatSync(): void {
   useChatEvents();
   useOutboxSender();
   useAttachmentCleanup();
-  useAppIconBadge();
+  useNotificationSync();
 }
 
 /** Deletes the unsent messages and drafts of a user who chose to sign out. */
@@ -32,24 +34,24 @@ export function clearChatData(userId: string): void {
 
 function useChatEvents(): void {
   const queryClient = useQueryClient();
-  const user = useCurrentUser();
+  // The server computes unread counts, so conversations are refetched rather than patched.
+  const { schedule: refreshConversations, cancel } = useMemo(
+    () =>
+      throttleTask(() => refreshQueries(queryClient, chatKeys.conversations), REFRESH_INTERVAL_MS),
+    [queryClient],
+  );
+  useEffect(() => cancel, [cancel]);
 
   function handleMessageEvent({ message }: { message: Message }): void {
     receiveMessage(queryClient, message);
-    void refreshQueries(queryClient, chatKeys.conversationLists);
+    refreshConversations();
   }
 
   useRealtimeEvent('message.new', handleMessageEvent);
   useRealtimeEvent('message.edited', handleMessageEvent);
   useRealtimeEvent('message.deleted', handleMessageEvent);
-  useRealtimeEvent('presence', () => refreshQueries(queryClient, chatKeys.conversations));
-  // The user's own read mark changes unread counts, and anyone else's changes "Seen".
-  useRealtimeEvent('read', ({ userId, conversationId }) =>
-    refreshQueries(
-      queryClient,
-      userId === user.id ? chatKeys.conversationLists : chatKeys.conversation(conversationId),
-    ),
-  );
+  useRealtimeEvent('presence', refreshConversations);
+  useRealtimeEvent('read', refreshConversations);
 }
 
 function useOutboxSender(): void {
@@ -83,13 +85,20 @@ function useAttachmentCleanup(): void {
   );
 }
 
-function useAppIconBadge(): void {
-  const { notifications } = useDeviceServices();
-  const unreadTotal = useUnreadTotal();
-  // Pushes set the badge while the app is in the background.
-  const isForeground = useIsForeground();
+/** Updates the app icon's badge, and removes the delivered pushes of read conversations. */
+function useNotificationSync(): void {
+  const { notifications, push } = useDeviceServices();
+  const { data, dataUpdatedAt, isFetchedAfterMount, isSuccess } = useConversationListQuery();
+  // A restored cache knows nothing of the pushes that arrived while the app was closed.
+  const pages = isFetchedAfterMount && isSuccess ? data.pages : undefined;
 
+  // Runs after each fetch, since a push changes the badge even if the list ends up unchanged.
   useEffect(() => {
-    if (isForeground && unreadTotal !== undefined) void notifications.setBadgeCount(unreadTotal);
-  }, [notifications, unreadTotal, isForeground]);
+    if (!pages?.[0]) return;
+    const readConversations = pages
+      .flatMap(({ items }) => items)
+      .filter((item) => item.unreadCount === 0);
+    void push.dismissConversations(readConversations.map(({ id }) => id));
+    void notifications.setBadgeCount(pages[0].unreadTotal);
+  }, [notifications, push, pages, dataUpdatedAt]);
 }

@@ -1,11 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { api } from '@/lib/api/client';
+import { useIsForeground } from '@/lib/core/appState';
+import { useIsOnline } from '@/lib/core/network';
+import { refreshQueries } from '@/lib/core/queryClient';
 import { useIsRealtimeConnected } from '@/lib/core/realtime';
 import { useCurrentUser } from '@/stores/sessionStore';
 
 import { getReadableSequence } from './history';
+import { chatKeys } from './queryKeys';
 import type { Conversation, Message } from './types';
 
 /** Marks `messages` as read while `isVisible` is true. */
@@ -15,11 +19,14 @@ export function useReadMark(
   isVisible: boolean,
 ): void {
   const user = useCurrentUser();
-  // The socket is closed offline and in the background, and reconnecting repeats a failed request.
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
   const isConnected = useIsRealtimeConnected();
   const sequence = getReadableSequence(messages, user.id);
   const participant = conversation.participants.find(({ id }) => id === user.id);
-  const shouldMark = isVisible && isConnected && sequence > (participant?.lastReadSequence ?? 0);
+  const hasUnread = sequence > (participant?.lastReadSequence ?? 0);
+  const shouldMark = hasUnread && isVisible && isForeground && isOnline;
 
   const { mutate: advanceReadMark } = useMutation({
     mutationFn: (lastReadSequence: number) =>
@@ -28,6 +35,10 @@ export function useReadMark(
         body: { lastReadSequence },
       }),
     retry: 2,
+    onSuccess: () => {
+      // Without a socket, no `read` event updates the unread counts.
+      if (!isConnected) void refreshQueries(queryClient, chatKeys.conversations);
+    },
   });
 
   useEffect(() => {
