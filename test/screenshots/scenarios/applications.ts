@@ -109,3 +109,16 @@ test('preferences', async ({ app }) => {
   await app.pressButton(/preferences/i);
   await app.captureScreen('preferences');
 });
+
+test('edit after sending', async ({ app, page }) => {
+  await app.signIn('priya');
+  await app.pressButton(/Rosa Silva.*sent this week/);
+  await app.captureScreen('counts');
+  await app.pressButton(/^See all \d/);
+  await app.pressButton(/^Alder Energy/);
+  await app.pressButton(/^Edit$/);
+  await app.fillField('Role', 'Senior Data Analyst');
+  await app.pressButton(/^Save$/);
+  await page.getByText('Role was').scrollIntoViewIfNeeded();
+  await app.captureScreen('team-detail-corrected');
+});
