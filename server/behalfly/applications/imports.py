@@ -1,13 +1,12 @@
 """Bulk insertion of a client's earlier applications."""
 
 import asyncio
-from collections import defaultdict
-from collections.abc import Hashable, Iterable, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
-from itertools import compress
+from itertools import compress, starmap
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from pydantic_core import to_json
 from sqlalchemy import JSON, Insert, Text, cast, column, func, insert, literal, select
@@ -15,6 +14,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.applications.duplicates import LookupKeys, compute_lookup_keys
 from behalfly.applications.events import ApplicationsImported
+from behalfly.applications.import_matching import JobIdentity, flag_new_jobs
+from behalfly.applications.job_urls import has_board_id
 from behalfly.applications.models import Application, StatusChange
 from behalfly.applications.statuses import ApplicationStatus, get_initial_stage
 from behalfly.applications.writes import lock_client_applications
@@ -36,28 +37,17 @@ class ImportedApplication:
     salary_note: str | None = None
     status_date: date | None = None
     keys: LookupKeys = field(init=False, repr=False)
+    identity: JobIdentity = field(init=False, repr=False)
 
     def __post_init__(self) -> None:
         self.keys = compute_lookup_keys(self.company, self.role_title, self.job_url)
-
-
-class _JobSet:
-    """Jobs are equal by posting, or by `name_key` unless they have two different postings."""
-
-    def __init__(self, jobs: Iterable[tuple[UUID, UUID | None]] = ()) -> None:
-        self._posting_keys: set[UUID | None] = set()
-        self._posting_keys_by_name: dict[Hashable, set[UUID | None]] = defaultdict(set)
-        for name_key, posting_key in jobs:
-            self.add(name_key, posting_key)
-
-    def add(self, name_key: Hashable, posting_key: UUID | None) -> None:
-        self._posting_keys.add(posting_key)
-        self._posting_keys_by_name[name_key].add(posting_key)
-
-    def contains(self, name_key: Hashable, posting_key: UUID | None) -> bool:
-        if posting_key is None:
-            return bool(self._posting_keys_by_name[name_key])
-        return posting_key in self._posting_keys or None in self._posting_keys_by_name[name_key]
+        self.identity = JobIdentity(
+            self.keys["company_role_key"],
+            self.keys["posting_key"],
+            self.applied_at,
+            has_board_id=self.job_url is not None and has_board_id(self.job_url),
+            notes="" if self.job_url else self.notes,
+        )
 
 
 async def import_applications(
@@ -77,35 +67,20 @@ async def import_applications(
     if not dry_run:
         await lock_client_applications(session, client.id)
     stored_keys = await session.execute(
-        select(Application.company_role_key, Application.posting_key).where(
+        select(Application.company_role_key, Application.posting_key, Application.applied_at).where(
             Application.client_id == client.id
         )
     )
-    new_flags = await asyncio.to_thread(_flag_new_rows, rows, stored_keys, keep_repeats)
+    new_flags = await asyncio.to_thread(
+        flag_new_jobs,
+        [row.identity for row in rows],
+        starmap(JobIdentity, stored_keys),
+        keep_repeats=keep_repeats,
+    )
     if any(new_flags) and not dry_run:
         statement = await asyncio.to_thread(_build_insert, compress(rows, new_flags), user, client)
         await session.execute(statement)
         await publish_to_client(session, client.id, ApplicationsImported(client_id=client.id))
-    return new_flags
-
-
-def _flag_new_rows(
-    rows: Sequence[ImportedApplication],
-    stored_keys: Iterable[tuple[UUID, UUID | None]],
-    keep_repeats: bool,
-) -> list[bool]:
-    stored_jobs = _JobSet(stored_keys)
-    file_jobs = _JobSet()
-    new_flags = []
-    for row in rows:
-        name_key, posting_key = row.keys["company_role_key"], row.keys["posting_key"]
-        # Within one file, the same company and role on another date is a second application.
-        dated_key = (name_key, row.applied_at)
-        is_repeat = not keep_repeats and file_jobs.contains(dated_key, posting_key)
-        is_new = not is_repeat and not stored_jobs.contains(name_key, posting_key)
-        if is_new:
-            file_jobs.add(dated_key, posting_key)
-        new_flags.append(is_new)
     return new_flags
 
 

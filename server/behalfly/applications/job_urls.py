@@ -46,10 +46,19 @@ class _JobUrl:
 def normalize_job_url(job_url: str) -> str:
     """Return a key that is equal for every URL of one posting. `job_url` is a valid http(s) URL."""
     url = _parse_job_url(job_url)
+    address = f"//{url.host}{unquote(url.path)}?{urlencode(url.parameters)}#{url.fragment}"
+    return _find_board_id(url) or address
+
+
+def has_board_id(job_url: str) -> bool:
+    return _find_board_id(_parse_job_url(job_url)) is not None
+
+
+def _find_board_id(url: _JobUrl) -> str | None:
     for board, extract_id in _ID_EXTRACTORS.items():
         if posting_id := extract_id(url):
             return f"{board}:{posting_id}"
-    return f"//{url.host}{unquote(url.path)}?{urlencode(url.parameters)}#{url.fragment}"
+    return None
 
 
 def _parse_job_url(job_url: str) -> _JobUrl:

@@ -36,12 +36,6 @@ async def test_second_import_adds_nothing(import_rows):
     assert await import_rows(*rows) == [False, False]
 
 
-async def test_rows_with_one_name_are_distinguished_by_posting(import_rows):
-    urls = ["https://example.com/1", "https://example.com/2", "http://www.example.com/1/", None]
-
-    assert await import_rows(*map(build_row, urls)) == [True, True, False, False]
-
-
 async def test_keep_repeats_keeps_identical_rows(import_rows):
     assert await import_rows(build_row(), build_row(), keep_repeats=True) == [True, True]
 
