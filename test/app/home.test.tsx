@@ -160,8 +160,8 @@ describe('announcement composer', () => {
     return { app, text };
   }
 
-  test('a double tap posts one announcement', async () => {
-    const { app, text } = await composeAnnouncement();
+  test('a double tap sends one request', async () => {
+    const { app } = await composeAnnouncement();
     const releaseRequests = app.network.holdRequests(CREATE_REQUEST);
 
     await fireEvent.press(screen.getByText('Post announcement'));
@@ -169,6 +169,20 @@ describe('announcement composer', () => {
     releaseRequests();
 
     await app.waitForRoute('Announcements');
+    expect(app.network.countRequests(CREATE_REQUEST)).toBe(1);
+  });
+
+  test('a retry after a lost response posts one announcement', async () => {
+    const { app, text } = await composeAnnouncement();
+    const restoreResponses = app.network.dropResponses(CREATE_REQUEST);
+    await pressLabel('Post announcement');
+    await screen.findByText(/Check your connection/);
+
+    restoreResponses();
+    await pressLabel('Post announcement');
+
+    await app.waitForRoute('Announcements');
+    await app.waitForRequests();
     expect(await screen.findAllByText(text)).toHaveLength(1);
   });
 

@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated, Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field, computed_field
 
@@ -11,6 +11,7 @@ from behalfly.core.schemas import Schema
 
 
 class AnnouncementCreate(Schema):
+    id: UUID = Field(default_factory=uuid4, description="A repeated id updates that announcement.")
     text: Annotated[str, bounded_text(MAX_TEXT_LENGTH, min_length=1)]
     starts_at: Instant | None = Field(default=None, description="Defaults to now.")
     ends_at: Instant = Field(description="Exclusive.")

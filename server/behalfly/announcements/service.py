@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.announcements.events import AnnouncementUpdated
@@ -71,11 +72,14 @@ async def create_announcement(
     if body.ends_at <= starts_at:
         raise InvalidFieldError("endsAt", f"Must be after startsAt={starts_at.isoformat()}")
 
-    announcement = Announcement(
-        text=body.text, starts_at=starts_at, ends_at=body.ends_at, created_by=admin.id
+    values = {"text": body.text, "starts_at": starts_at, "ends_at": body.ends_at}
+    result = await session.scalars(
+        insert(Announcement)
+        .values(id=body.id, created_by=admin.id, **values)
+        .on_conflict_do_update(index_elements=[Announcement.id], set_=values)
+        .returning(Announcement)
     )
-    session.add(announcement)
-    await session.flush()
+    announcement = result.one()
     await enqueue_start_pushes(session)
     await publish_to_all(session, AnnouncementUpdated(announcement_id=announcement.id))
     return AnnouncementRead.model_validate(announcement)

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Text, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { TextField } from '@/components/shared/forms/TextField';
 import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { showSuccessToast } from '@/lib/core/toast';
 import { useCurrentTime } from '@/lib/core/useCurrentTime';
+import { useDeviceServices } from '@/lib/device';
 import {
   announcementFormSchema,
   countCharacters,
@@ -22,6 +23,8 @@ import { useCreateAnnouncementMutation } from '@/lib/features/announcements/quer
 export function AnnouncementComposerScreen(): ReactElement {
   const closeScreen = useCloseScreen();
   const now = useCurrentTime();
+  // A retry after a lost response repeats the id, so it posts no second announcement.
+  const [id] = useState(useDeviceServices().generateUuid);
   const createMutation = useCreateAnnouncementMutation();
   const form = useForm({
     resolver: zodResolver(announcementFormSchema),
@@ -36,7 +39,7 @@ export function AnnouncementComposerScreen(): ReactElement {
       form={form}
       submitLabel="Post announcement"
       onSubmit={async (body) => {
-        const { state } = await createMutation.mutateAsync(body);
+        const { state } = await createMutation.mutateAsync({ id, ...body });
         showSuccessToast(state === 'scheduled' ? 'Announcement scheduled' : 'Announcement posted');
         closeScreen();
       }}
