@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from functools import lru_cache
 from urllib.parse import parse_qsl, unquote, urlencode
 
 from pydantic import AnyHttpUrl
@@ -43,22 +44,18 @@ class _JobUrl:
         return match[1] if match else None
 
 
+@lru_cache
 def normalize_job_url(job_url: str) -> str:
     """Return a key that is equal for every URL of one posting. `job_url` is a valid http(s) URL."""
     url = _parse_job_url(job_url)
-    address = f"//{url.host}{unquote(url.path)}?{urlencode(url.parameters)}#{url.fragment}"
-    return _find_board_id(url) or address
-
-
-def has_board_id(job_url: str) -> bool:
-    return _find_board_id(_parse_job_url(job_url)) is not None
-
-
-def _find_board_id(url: _JobUrl) -> str | None:
     for board, extract_id in _ID_EXTRACTORS.items():
         if posting_id := extract_id(url):
             return f"{board}:{posting_id}"
-    return None
+    return f"//{url.host}{unquote(url.path)}?{urlencode(url.parameters)}#{url.fragment}"
+
+
+def has_board_id(job_url: str) -> bool:
+    return normalize_job_url(job_url).partition(":")[0] in _ID_EXTRACTORS
 
 
 def _parse_job_url(job_url: str) -> _JobUrl:

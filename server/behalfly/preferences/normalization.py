@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from functools import lru_cache
 
 from cleanco.clean import get_unique_terms
 
@@ -81,6 +82,7 @@ class CompanySet:
         return not self._keys.isdisjoint(_list_company_keys(company))
 
 
+@lru_cache
 def normalize_role(role_title: str) -> str:
     """Return a key that ignores case, accents, spacing and punctuation, except in C++ and C#."""
     folded = fold_text(role_title).strip()
