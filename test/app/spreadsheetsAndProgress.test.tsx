@@ -47,6 +47,15 @@ test('the preview uses a corrected column', async () => {
   expect(screen.getByText('Köhler')).toBeOnTheScreen();
 });
 
+test('an unknown status word can be given a meaning', async () => {
+  await previewImport('Company,Role,Status\nAcme,Analyst,On hold\n');
+
+  await fireEvent.press(await screen.findByText('“On hold” means'));
+  await fireEvent.press(await screen.findByText('Screening'));
+
+  expect(await screen.findByText('Add 1 application')).toBeOnTheScreen();
+});
+
 test('the preview shows an unreadable row with its line and cause', async () => {
   await previewImport('Company,Role\nAcme,Analyst\nBirch,\n');
 

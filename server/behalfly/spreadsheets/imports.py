@@ -1,22 +1,18 @@
-from anyio import CapacityLimiter, to_process
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.applications.imports import import_applications
 from behalfly.applications.service import get_max_applied_date
 from behalfly.core.errors import InvalidFieldError
-from behalfly.spreadsheets.parsing.errors import UnreadableFileError
-from behalfly.spreadsheets.parsing.files import ParsedFile, parse_file
+from behalfly.spreadsheets.parser_process import parse_in_process
 from behalfly.spreadsheets.parsing.rows import ParsedRow
 from behalfly.spreadsheets.schemas import ImportOptions, ImportResult, ImportRow
 from behalfly.users.models import User
-
-PARSER_PROCESS_LIMITER = CapacityLimiter(2)
 
 
 async def import_file(
     session: AsyncSession, user: User, client: User, content: bytes, options: ImportOptions
 ) -> ImportResult:
-    parsed = await parse_in_process(content, options, client)
+    parsed = await parse_in_process(content, options, get_max_applied_date(client))
     if parsed.layout.missing_fields and not options.dry_run:
         raise InvalidFieldError(
             "columns",
@@ -36,20 +32,6 @@ async def import_file(
     for row, is_new in zip(parsed.rows, is_new_by_row, strict=True):
         (result.added if is_new else result.existing).append(summarize_row(row))
     return result
-
-
-async def parse_in_process(content: bytes, options: ImportOptions, client: User) -> ParsedFile:
-    """Parse in another process, because a thread would hold the GIL and delay other requests."""
-    max_date = get_max_applied_date(client)
-    try:
-        return await to_process.run_sync(
-            parse_file, content, options, max_date, cancellable=True, limiter=PARSER_PROCESS_LIMITER
-        )
-    except UnreadableFileError as error:
-        field = "dateOrder" if error.code == "ambiguous_date_order" else "file"
-        raise InvalidFieldError(
-            field, error.detail, code=error.code, line=error.line, value=error.value
-        ) from error
 
 
 def summarize_row(row: ParsedRow) -> ImportRow:

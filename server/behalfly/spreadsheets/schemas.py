@@ -35,6 +35,7 @@ class ImportField(StrEnum):
 class DateOrder(StrEnum):
     DAY_FIRST = "day_first"
     MONTH_FIRST = "month_first"
+    YEAR_FIRST = "year_first"
 
 
 class CodePage(StrEnum):
@@ -57,6 +58,8 @@ class RowErrorCode(StrEnum):
     INVALID_DATE = "invalid_date"
     FUTURE_DATE = "future_date"
     EXTRA_CELLS = "extra_cells"
+    ABOVE_HEADER = "above_header"
+    INVALID_ENCODING = "invalid_encoding"
 
 
 ColumnIndexes = dict[ImportField, Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT)]]
@@ -67,7 +70,11 @@ class ImportOptions(Schema):
 
     dry_run: bool = False
     date_order: DateOrder | None = None
+    header_line: int | None = Field(default=None, ge=0, description="0 for a file without one.")
     columns: Json[ColumnIndexes] | None = None
+    statuses: Json[dict[str, ApplicationStatus]] | None = Field(
+        default=None, description="The status for each unrecognized status cell, by its text."
+    )
     sheet_name: Annotated[str, bounded_text(100)] | None = None
     code_page: CodePage | None = None
 
@@ -78,15 +85,22 @@ class FileColumn(Schema):
     example: str
 
 
+class FileLine(Schema):
+    line: int
+    text: str
+
+
 class FileLayout(Schema):
     """How the server read the file."""
 
     header_line: int
+    first_lines: list[FileLine]
     file_columns: list[FileColumn]
     columns: ColumnIndexes
     missing_fields: list[ImportField]
     date_order: DateOrder | None
     code_page: CodePage | None
+    non_ascii_example: str
     sheet_name: str | None
     sheet_names: list[str]
 

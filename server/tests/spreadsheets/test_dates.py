@@ -25,12 +25,17 @@ from behalfly.spreadsheets.schemas import DateOrder
     ],
 )
 def test_unambiguous_spelling_ignores_the_date_order(text):
-    assert [parse_date(text, order) for order in DateOrder] == [date(2026, 2, 3)] * 2
+    assert {parse_date(text, order) for order in DateOrder} == {date(2026, 2, 3)}
 
 
 @pytest.mark.parametrize("text", ["03/02/2026", "3.2.26", "03-02-2026 14:05", "3/2/26, 4:13 PM"])
 def test_numeric_spelling_follows_the_date_order(text):
-    assert [parse_date(text, order) for order in DateOrder] == [date(2026, 2, 3), date(2026, 3, 2)]
+    assert parse_date(text, DateOrder.DAY_FIRST) == date(2026, 2, 3)
+    assert parse_date(text, DateOrder.MONTH_FIRST) == date(2026, 3, 2)
+
+
+def test_two_digit_year_can_come_first():
+    assert parse_date("26-01-15", DateOrder.YEAR_FIRST) == date(2026, 1, 15)
 
 
 @pytest.mark.parametrize(
@@ -45,7 +50,7 @@ def test_incomplete_or_impossible_date_is_not_guessed(text):
     [
         (["03/02/2026", "17/02/2026"], "day_first"),
         (["03/02/2026", "02/17/2026"], "month_first"),
-        (["03/03/2026", "2026-02-03", ""], None),
+        (["3 Mar 2026", "2026-02-03", ""], None),
     ],
 )
 def test_date_order_detection(texts, expected):
@@ -57,6 +62,8 @@ def test_date_order_detection(texts, expected):
     [
         pytest.param(["03/02/2026", "17 Feb 2026", "2026-02-17"], id="no evidence"),
         pytest.param(["03/02/2026", "17/02/2026", "02/18/2026"], id="conflicting evidence"),
+        pytest.param(["26-01-15", "26-02-23"], id="two-digit year first"),
+        pytest.param(["03/02/2026", "Feb 17 26 10 AM"], id="month name"),
         pytest.param(["03/02/2026", "31/02/2026"], id="invalid evidence"),
     ],
 )

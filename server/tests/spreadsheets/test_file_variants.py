@@ -1,7 +1,6 @@
 import csv
 import io
 import zipfile
-from datetime import date
 
 import pytest
 from hypothesis import given, settings
@@ -26,9 +25,7 @@ VARIANTS = {
     "Excel Unicode text": build_csv(HOME_MADE_ROWS, "utf-16", delimiter="\t"),
     "byte order mark": build_csv(CLEAN_ROWS, "utf-8-sig"),
     "Windows code page": build_csv(HOME_MADE_ROWS, "cp1252"),
-    "Macintosh CSV": build_csv(HOME_MADE_ROWS, "mac-roman", lineterminator="\n").replace(
-        b"\n", b"\r"
-    ),
+    "CR line ends": build_csv(HOME_MADE_ROWS, lineterminator="\n").replace(b"\n", b"\r"),
     "all cells quoted": build_csv(HOME_MADE_ROWS, quoting=csv.QUOTE_ALL),
     "separator declaration": b"sep=;\r\n" + build_csv(CLEAN_ROWS, delimiter=";"),
     "space after separator": build_csv(CLEAN_ROWS).replace(b",", b", "),
@@ -57,22 +54,33 @@ def test_detected_code_page_is_reported():
     assert parse_content(VARIANTS["Windows code page"]).layout.code_page == "cp1252"
 
 
-def test_code_page_option_overrides_detection():
-    content = "Company,Role\nŻabka,Analyst\n".encode("cp1250")
+@pytest.mark.parametrize("company", ["£50k Club", "Hermès", "España", "Mærsk", "L’Oréal"])
+def test_windows_file_without_prose_is_read_as_western(company):
+    content = f"Company,Role\n{company},Analyst\n".encode("cp1252")
 
-    assert parse_applications(content, code_page="cp1250")[0].company == "Żabka"
-
-
-def test_workbook_date_cell_needs_no_date_order():
-    rows = [["Company", "Role", "Date"], ["Acme", "Analyst", date(2026, 2, 3)]]
-
-    assert parse_applications(build_workbook(Jobs=rows))[0].applied_at == date(2026, 2, 3)
+    assert parse_applications(content)[0].company == company
 
 
-def test_sheet_name_option_selects_the_sheet():
-    content = build_workbook(Spring=CLEAN_ROWS, Autumn=[["Company", "Role"], ["Acme", "Analyst"]])
+@pytest.mark.parametrize(("code_page", "company"), [("cp1250", "Żabka"), ("mac-roman", "Hermès")])
+def test_code_page_option_overrides_detection(code_page, company):
+    content = f"Company,Role\n{company},Analyst\n".encode(code_page)
 
-    assert [each.company for each in parse_applications(content, sheet_name="Autumn")] == ["Acme"]
+    assert parse_applications(content, code_page=code_page)[0].company == company
+
+
+def test_row_that_the_code_page_cannot_decode_is_reported():
+    [error] = parse_content("Company,Role\nHermès,Analyst\n".encode("mac-roman")).errors
+
+    assert (error.line, error.code) == (2, "invalid_encoding")
+
+
+def test_separators_inside_long_notes_do_not_change_the_dialect():
+    notes = ('Line one; it\'s "good", ok\n' * 150).strip()
+    rows = [["Company", "Role", "Notes"], *[["Acme", "Analyst", notes]] * 8]
+
+    applications = parse_applications(build_csv(rows, quoting=csv.QUOTE_ALL))
+
+    assert [each.notes for each in applications] == [notes] * 8
 
 
 def test_unclosed_quotation_mark_refuses_the_file_with_its_line():

@@ -75,3 +75,17 @@ def test_every_row_is_either_parsed_or_reported(cells_by_row):
 
     lines = sorted(each.line for each in [*parsed.rows, *parsed.errors])
     assert lines == list(range(2, len(cells_by_row) + 2))
+
+
+def test_date_of_a_planned_row_is_not_its_applied_date():
+    [application] = parse_applications(HEADER + "Acme,Analyst,Wishlist,2025-10-01,,")
+
+    assert (application.applied_at, str(application.status_date)) == (None, "2025-10-01")
+
+
+def test_statuses_option_maps_an_unrecognized_word():
+    content = HEADER + "Acme,Analyst,On hold,,,"
+
+    [application] = parse_applications(content, statuses='{"On hold": "screening"}')
+
+    assert application.status == "screening"

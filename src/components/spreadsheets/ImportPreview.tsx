@@ -74,7 +74,7 @@ export function ImportPreview({ clientId, file, onPickFile, onImported }: Import
         <>
           <ImportRowList
             result={result}
-            header={<ImportLayoutCard layout={result.layout} onChange={changeOptions} />}
+            header={<ImportLayoutCard result={result} options={options} onChange={changeOptions} />}
           />
           <ScreenFooter>
             <PreviewWarning result={result} />

@@ -6,20 +6,22 @@ import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
 import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { ImportPreview } from '@/components/spreadsheets/ImportPreview';
-import { formatCount } from '@/lib/core/formatting/text';
+import { formatCount, joinDetails } from '@/lib/core/formatting/text';
 import { showSuccessToast } from '@/lib/core/toast';
+import { useClientQuery } from '@/lib/features/clients/queries';
 import { useImportFile } from '@/lib/features/spreadsheets/useImportFile';
 
 export function ApplicationImportScreen({
   route,
 }: StaticScreenProps<{ clientId: string }>): ReactElement {
   const closeScreen = useCloseScreen();
+  const clientQuery = useClientQuery(route.params.clientId);
   const { file, pickFile } = useImportFile();
 
   return (
     <ScreenLayout
       title="Import"
-      subtitle={file?.name}
+      subtitle={joinDetails(clientQuery.data?.name, file?.name)}
       actions={file && <TextButton label="Change file" onPress={pickFile} />}
     >
       {file ? (

@@ -1,5 +1,6 @@
 import csv
 import io
+import re
 from collections.abc import Iterator
 
 import chardet
@@ -12,18 +13,14 @@ from behalfly.spreadsheets.schemas import CodePage
 UNICODE_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "ascii"]
 DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 16_000
+QUOTED_TEXT_PATTERN = re.compile(r'"[^"]*"?')
 
 
 def read_csv(content: bytes, code_page: CodePage | None) -> Table:
     encoding = code_page or detect_encoding(content)
-    try:
-        # PostgreSQL cannot store NUL, which fixed-width exports use as padding.
-        text = content.decode(encoding).replace("\0", "")
-    except UnicodeDecodeError as error:
-        raise UnreadableFileError(
-            "import_invalid_encoding",
-            f"File is not valid text: encoding={encoding}, offset={error.start}",
-        ) from error
+    # The replacement character marks the rows that need another code page.
+    # Fixed-width exports pad with NUL, which the dialect detector rejects.
+    text = content.decode(encoding, errors="replace").replace("\0", "")
     return Table(
         collect_rows(parse_rows(text)),
         code_page=None if encoding in UNICODE_ENCODINGS else CodePage(encoding),
@@ -31,9 +28,10 @@ def read_csv(content: bytes, code_page: CodePage | None) -> Table:
 
 
 def detect_encoding(content: bytes) -> str:
+    # A sheet has too little prose to tell code pages apart, so the preview asks about the others.
     encoding = chardet.detect(
         content,
-        include_encodings=[*UNICODE_ENCODINGS, *CodePage],
+        include_encodings=[*UNICODE_ENCODINGS, CodePage.WESTERN],
         max_bytes=len(content) + 1,
         compat_names=False,
     )["encoding"]
@@ -43,7 +41,9 @@ def detect_encoding(content: bytes) -> str:
 
 
 def parse_rows(text: str) -> Iterator[TableRow]:
-    dialect = Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
+    # Long notes would otherwise outweigh the separators between the cells.
+    sample = QUOTED_TEXT_PATTERN.sub("text", text[:DIALECT_SAMPLE_LENGTH])
+    dialect = Detector().detect(sample, delimiters=DELIMITERS)
     # Without `strict`, an unclosed quotation mark silently merges the rows after it into one cell.
     reader = csv.reader(
         io.StringIO(text, newline=""),

@@ -4,16 +4,22 @@ from dataclasses import dataclass
 from datetime import date
 
 from behalfly.core.csv_format import unescape_cell
-from behalfly.spreadsheets.limits import MAX_ROW_COUNT
+from behalfly.spreadsheets.limits import MAX_EXCERPT_LENGTH, MAX_ROW_COUNT
 from behalfly.spreadsheets.parsing.dates import detect_date_order
 from behalfly.spreadsheets.parsing.errors import UnreadableFileError, UnreadableRowError
-from behalfly.spreadsheets.parsing.rows import ParsedRow, RowValues, normalize_cell, parse_row
-from behalfly.spreadsheets.parsing.tables import Table, TableRow, find_header
-from behalfly.spreadsheets.parsing.vocabulary import recognize_columns
+from behalfly.spreadsheets.parsing.headers import REQUIRED_FIELDS, find_header, select_data_rows
+from behalfly.spreadsheets.parsing.layout import build_layout
+from behalfly.spreadsheets.parsing.rows import (
+    ParsedRow,
+    RowRules,
+    RowValues,
+    normalize_cell,
+    parse_row,
+)
+from behalfly.spreadsheets.parsing.tables import Table, TableRow
 from behalfly.spreadsheets.schemas import (
     EXPORT_HEADERS,
     ColumnIndexes,
-    FileColumn,
     FileLayout,
     ImportField,
     ImportOptions,
@@ -22,9 +28,7 @@ from behalfly.spreadsheets.schemas import (
 )
 
 ZIP_SIGNATURE = b"PK\x03\x04"
-REQUIRED_FIELDS = [ImportField.COMPANY, ImportField.ROLE_TITLE]
 DATE_FIELDS = [ImportField.APPLIED_AT, ImportField.STATUS_DATE]
-MAX_EXCERPT_LENGTH = 60
 
 
 @dataclass(frozen=True)
@@ -38,32 +42,35 @@ class ParsedFile:
 def parse_file(content: bytes, options: ImportOptions, max_date: date) -> ParsedFile:
     """Parse `content`. While `layout.missing_fields` is not empty, no row is parsed."""
     table = read_table(content, options)
-    header = find_header(table.rows)
-    data_rows = select_data_rows(table, header)
+    header = find_header(table.rows, options.header_line)
+    is_own_export = header.line == 1 and header.cells == EXPORT_HEADERS
+    data_rows = table.rows[1:] if is_own_export else select_data_rows(table.rows, header)
+    if len(data_rows) > MAX_ROW_COUNT or table.is_truncated:
+        raise UnreadableFileError(
+            "import_too_many_rows", f"File has too many rows: max_row_count={MAX_ROW_COUNT}"
+        )
     layout = build_layout(table, header, data_rows, options)
-    parsed = ParsedFile(layout, is_own_export=header.cells == EXPORT_HEADERS, rows=[], errors=[])
     if layout.missing_fields:
-        return parsed
+        return ParsedFile(layout, is_own_export, rows=[], errors=[])
 
     values_by_line = {
-        row.line: extract_values(row, layout.columns, parsed.is_own_export) for row in data_rows
+        row.line: extract_values(row, layout.columns, is_own_export) for row in data_rows
     }
     layout.date_order = options.date_order or detect_date_order(
         (line, values[field]) for line, values in values_by_line.items() for field in DATE_FIELDS
     )
+    rules = RowRules(layout.date_order, max_date, options.statuses or {})
+    rows, errors = [], list_errors_above_header(table, layout)
     for row in data_rows:
         try:
-            # An unquoted separator inside a value has shifted the cells after it.
-            if any(row.cells[len(header.cells) :]):
-                raise UnreadableRowError(RowErrorCode.EXTRA_CELLS)
-            values = values_by_line[row.line]
-            parsed.rows.append(parse_row(row.line, values, layout.date_order, max_date))
+            validate_cells(row, header, table)
+            rows.append(parse_row(row.line, values_by_line[row.line], rules))
         except UnreadableRowError as error:
             value = error.value[:MAX_EXCERPT_LENGTH]
-            parsed.errors.append(
+            errors.append(
                 ImportRowError(line=row.line, code=error.code, field=error.field, value=value)
             )
-    return parsed
+    return ParsedFile(layout, is_own_export, rows, errors)
 
 
 def read_table(content: bytes, options: ImportOptions) -> Table:
@@ -78,45 +85,31 @@ def read_table(content: bytes, options: ImportOptions) -> Table:
     return read_csv(content, options.code_page)
 
 
-def select_data_rows(table: Table, header: TableRow) -> list[TableRow]:
-    rows = [row for row in table.rows if row.line > header.line and row.cells != header.cells]
-    if len(rows) > MAX_ROW_COUNT or table.is_truncated:
-        raise UnreadableFileError(
-            "import_too_many_rows", f"File has too many rows: max_row_count={MAX_ROW_COUNT}"
-        )
-    return rows
+def list_errors_above_header(table: Table, layout: FileLayout) -> list[ImportRowError]:
+    """Report the rows above the header that could be applications, unlike a title."""
+    return [
+        ImportRowError(line=row.line, code=RowErrorCode.ABOVE_HEADER, field=None, value="")
+        for row in table.rows
+        if row.line < layout.header_line
+        and all(row.get_cell(layout.columns[field]) for field in REQUIRED_FIELDS)
+    ]
 
 
-def build_layout(
-    table: Table, header: TableRow, data_rows: list[TableRow], options: ImportOptions
-) -> FileLayout:
-    columns = recognize_columns(header.cells) if options.columns is None else options.columns
-    file_columns = []
-    for index, name in enumerate(header.cells):
-        example = next(filter(None, (row.get_cell(index) for row in data_rows)), "")
-        if name or example:
-            file_columns.append(
-                FileColumn(
-                    index=index,
-                    header=name[:MAX_EXCERPT_LENGTH],
-                    example=example[:MAX_EXCERPT_LENGTH],
-                )
-            )
-    return FileLayout(
-        header_line=header.line,
-        file_columns=file_columns,
-        columns=columns,
-        missing_fields=[field for field in REQUIRED_FIELDS if field not in columns],
-        date_order=options.date_order,
-        code_page=table.code_page,
-        sheet_name=table.sheet_name,
-        sheet_names=table.sheet_names,
-    )
+def validate_cells(row: TableRow, header: TableRow, table: Table) -> None:
+    # An unquoted separator inside a value has shifted the cells after it.
+    if any(row.cells[len(header.cells) :]):
+        raise UnreadableRowError(RowErrorCode.EXTRA_CELLS)
+    if table.code_page and any("\N{REPLACEMENT CHARACTER}" in cell for cell in row.cells):
+        raise UnreadableRowError(RowErrorCode.INVALID_ENCODING)
 
 
 def extract_values(row: TableRow, columns: ColumnIndexes, is_own_export: bool) -> RowValues:
     read_cell = unescape_cell if is_own_export else normalize_cell
-    return {
+    values = {
         field: read_cell(row.get_cell(columns[field])) if field in columns else ""
         for field in ImportField
     }
+    link_field = ImportField.JOB_URL if values[ImportField.JOB_URL] else ImportField.ROLE_TITLE
+    if hyperlink := row.hyperlinks.get(columns[link_field]):
+        values[ImportField.JOB_URL] = hyperlink
+    return values

@@ -12,6 +12,7 @@ from behalfly.applications.schemas import Company, Notes, RoleTitle, SalaryNote
 from behalfly.applications.statuses import ApplicationStatus
 from behalfly.core.fields import normalize_link
 from behalfly.core.schemas import Schema
+from behalfly.spreadsheets.limits import MAX_EXCERPT_LENGTH
 from behalfly.spreadsheets.parsing.dates import parse_date
 from behalfly.spreadsheets.parsing.errors import UnreadableRowError
 from behalfly.spreadsheets.parsing.vocabulary import (
@@ -31,6 +32,13 @@ class ParsedRow:
     is_link_moved_to_notes: bool
 
 
+@dataclass(frozen=True)
+class RowRules:
+    date_order: DateOrder | None
+    max_date: date
+    custom_statuses: dict[str, ApplicationStatus]
+
+
 class TextFields(Schema):
     company: Company
     role_title: RoleTitle
@@ -45,23 +53,25 @@ def normalize_cell(text: str) -> str:
     return "\n".join(unicodedata.normalize("NFC", text).replace("\xa0", " ").splitlines())
 
 
-def parse_row(
-    line: int, values: RowValues, date_order: DateOrder | None, max_date: date
-) -> ParsedRow:
+def parse_row(line: int, values: RowValues, rules: RowRules) -> ParsedRow:
     link_text = values[ImportField.JOB_URL]
     job_url = parse_link(link_text)
     is_link_moved = bool(link_text) and job_url is None
     notes = values[ImportField.NOTES] + (f"\nLink: {link_text}" if is_link_moved else "")
     text_fields = parse_text_fields({**values, ImportField.NOTES: notes})
     applied_at, status_date = (
-        parse_date_field(field, values[field], date_order, max_date)
+        parse_date_field(field, values[field], rules)
         for field in (ImportField.APPLIED_AT, ImportField.STATUS_DATE)
     )
+    status = parse_status(values[ImportField.STATUS], applied_at, rules)
+    # A planned row's only date is when it was saved. The team's sending sets the applied date.
+    if status is ApplicationStatus.PLANNED and status_date is None:
+        applied_at, status_date = None, applied_at
     application = ImportedApplication(
         company=text_fields.company,
         role_title=text_fields.role_title,
         job_url=job_url,
-        status=parse_status(values[ImportField.STATUS], applied_at),
+        status=status,
         applied_at=applied_at,
         status_date=status_date,
         notes=text_fields.notes,
@@ -94,23 +104,22 @@ def parse_link(text: str) -> str | None:
     return link if "://" in text or is_domain else None
 
 
-def parse_date_field(
-    field: ImportField, text: str, date_order: DateOrder | None, max_date: date
-) -> date | None:
+def parse_date_field(field: ImportField, text: str, rules: RowRules) -> date | None:
     if not text:
         return None
-    value = parse_date(text, date_order)
+    value = parse_date(text, rules.date_order)
     if value is None:
         raise UnreadableRowError(RowErrorCode.INVALID_DATE, field, text)
-    if value > max_date:
+    if value > rules.max_date:
         raise UnreadableRowError(RowErrorCode.FUTURE_DATE, field, text)
     return value
 
 
-def parse_status(text: str, applied_at: date | None) -> ApplicationStatus:
+def parse_status(text: str, applied_at: date | None, rules: RowRules) -> ApplicationStatus:
     if not text:
         return ApplicationStatus.APPLIED if applied_at else ApplicationStatus.PLANNED
-    status = STATUS_BY_KEYWORD.get(normalize_keyword(text))
+    custom_status = rules.custom_statuses.get(text[:MAX_EXCERPT_LENGTH])
+    status = custom_status or STATUS_BY_KEYWORD.get(normalize_keyword(text))
     if status is None:
         raise UnreadableRowError(RowErrorCode.UNKNOWN_STATUS, ImportField.STATUS, text)
     return status

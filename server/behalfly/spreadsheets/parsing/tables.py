@@ -6,7 +6,6 @@ from itertools import islice
 
 from behalfly.spreadsheets.limits import HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from behalfly.spreadsheets.parsing.errors import UnreadableFileError
-from behalfly.spreadsheets.parsing.vocabulary import recognize_columns
 from behalfly.spreadsheets.schemas import CodePage
 
 # One row more than a file within the limits can have, so that a longer file is recognized as such.
@@ -17,6 +16,8 @@ READ_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1
 class TableRow:
     line: int
     cells: list[str]
+    # The URL behind a workbook cell's text, by column index.
+    hyperlinks: dict[int, str] = field(default_factory=dict)
 
     def get_cell(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
@@ -41,20 +42,10 @@ def create_row(line: int, values: list[str]) -> TableRow:
             f"Row has too many columns: line={line}, max_column_count={MAX_COLUMN_COUNT}",
             line,
         )
-    return TableRow(line, [value.strip() for value in values[:MAX_COLUMN_COUNT]])
+    # PostgreSQL cannot store NUL, which a workbook can hold in escaped form.
+    return TableRow(line, [value.replace("\0", "").strip() for value in values[:MAX_COLUMN_COUNT]])
 
 
 def collect_rows(rows: Iterable[TableRow], row_count: int = READ_ROW_COUNT) -> list[TableRow]:
     """Return the first `row_count` non-empty rows."""
     return list(islice((row for row in rows if any(row.cells)), row_count))
-
-
-def score_header(row: TableRow) -> tuple[int, int]:
-    """Rank a candidate header by its recognized columns, then by its non-empty cells."""
-    return len(recognize_columns(row.cells)), sum(1 for cell in row.cells if cell)
-
-
-def find_header(rows: list[TableRow]) -> TableRow:
-    if not rows:
-        raise UnreadableFileError("import_empty_file", "File has no rows")
-    return max(rows[:HEADER_SEARCH_ROW_COUNT], key=score_header)

@@ -17,7 +17,7 @@ FIELD_HEADERS = {
     ImportField.STATUS: "status, status name, application status, current status, stage, "
     "list name, list",
     ImportField.APPLIED_AT: "applied date, date applied, application date, date of application, "
-    "applied on, applied at, date sent, applied, date",
+    "applied on, applied at, date sent, date, applied",
     ImportField.STATUS_DATE: "status date, last status change",
     ImportField.NOTES: "notes, note, comments, comment",
     ImportField.SALARY_NOTE: "salary note, salary, salary range, compensation, pay",
@@ -26,16 +26,21 @@ FIELD_HEADERS = {
 STATUS_WORDS = {
     ApplicationStatus.PLANNED: "planned, saved, wishlist, bookmarked, applying, new, draft, "
     "to apply, not applied",
-    ApplicationStatus.APPLIED: "applied, no response, no reply, submitted, sent, ghosted",
+    ApplicationStatus.APPLIED: "applied, no response, no reply, submitted, sent, ghosted, "
+    "application submitted, application sent, pending, under review, in review, "
+    "awaiting response",
     ApplicationStatus.SCREENING: "screening, screen, phone screen, recruiter screen",
-    ApplicationStatus.INTERVIEW: "interview, interviewing, interviewed, interview scheduled",
+    ApplicationStatus.INTERVIEW: "interview, interviewing, interviewed, interview scheduled, "
+    "1st interview, 2nd interview, first interview, second interview, final interview, "
+    "final round, onsite",
     ApplicationStatus.OFFER: "offer, offered, offer received, negotiating, accepted, "
     "offer accepted, offer declined",
     ApplicationStatus.REJECTED: "rejected, rejection, not selected, position closed, expired, "
-    "unsuccessful",
+    "closed, unsuccessful",
     ApplicationStatus.WITHDRAWN: "withdrawn, withdrew, i withdrew, archived",
 }
 
+MAX_HEADER_LENGTH = 30
 EMPTY_PLACEHOLDERS = {"n/a", "#n/a", "null", "-", "–", "—"}
 
 
@@ -53,12 +58,23 @@ STATUS_BY_KEYWORD = {
 }
 
 
+# The field that each header names, after the header's rank among that field's headers.
+RANKED_FIELD_BY_KEYWORD = {
+    keyword: (rank, field)
+    for field, headers in FIELD_HEADERS.items()
+    for rank, keyword in enumerate(split_keywords(headers))
+}
+
+
 def recognize_columns(headers: list[str]) -> dict[ImportField, int]:
     """Return the column index of each field that `headers` names."""
-    keywords = [normalize_keyword(header) for header in headers]
+    matches = [
+        (*ranked_field, index)
+        for index, header in enumerate(headers)
+        if len(header) <= MAX_HEADER_LENGTH
+        and (ranked_field := RANKED_FIELD_BY_KEYWORD.get(normalize_keyword(header)))
+    ]
     column_indexes: dict[ImportField, int] = {}
-    for field, field_headers in FIELD_HEADERS.items():
-        for keyword in split_keywords(field_headers):
-            if keyword in keywords:
-                column_indexes.setdefault(field, keywords.index(keyword))
+    for _, field, index in sorted(matches):
+        column_indexes.setdefault(field, index)
     return column_indexes

@@ -1,52 +1,38 @@
 import io
-from collections.abc import Iterator
+from bisect import bisect_left, bisect_right
 from datetime import datetime
-from zipfile import ZipFile
+from zipfile import BadZipFile, ZipFile
 
-from openpyxl import load_workbook
-from openpyxl.worksheet.worksheet import Worksheet
+from python_calamine import CalamineError, CalamineSheet, CalamineWorkbook, SheetVisibleEnum
 
-from behalfly.spreadsheets.limits import (
-    HEADER_SEARCH_ROW_COUNT,
-    MAX_COLUMN_COUNT,
-    MAX_UNPACKED_BYTES,
-)
+from behalfly.spreadsheets.limits import MAX_UNPACKED_BYTES
 from behalfly.spreadsheets.parsing.errors import UnreadableFileError
-from behalfly.spreadsheets.parsing.tables import (
-    Table,
-    TableRow,
-    collect_rows,
-    create_row,
-    find_header,
-    score_header,
-)
-
-ZIP_SIGNATURE = b"PK\x03\x04"
-EXCEL_MAX_ROW = 1_048_576
-
-
-def is_workbook(content: bytes) -> bool:
-    return content.startswith(ZIP_SIGNATURE)
+from behalfly.spreadsheets.parsing.headers import find_header, rank_header
+from behalfly.spreadsheets.parsing.tables import Table, TableRow, collect_rows, create_row
 
 
 def read_workbook(content: bytes, sheet_name: str | None) -> Table:
-    """Read the sheet named `sheet_name`, or else the sheet with the most recognized columns."""
+    """Read the sheet named `sheet_name`, or else the first visible sheet with the best header."""
     try:
         require_unpacked_size(content)
-        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        return read_sheet({sheet.title.strip(): sheet for sheet in workbook.worksheets}, sheet_name)
-    except UnreadableFileError:
-        raise
-    except Exception as error:
-        # openpyxl has no common error type: zipfile, zlib and XML errors pass through it.
+        sheets = read_visible_sheets(CalamineWorkbook.from_filelike(io.BytesIO(content)))
+    except (BadZipFile, CalamineError, NotImplementedError, ValueError) as error:
         raise UnreadableFileError(
             "import_unsupported_file", f"File is not a valid XLSX: cause={type(error).__name__}"
         ) from error
+    if not sheets:
+        return Table(rows=[])
+    name = sheet_name or max(sheets, key=lambda each: rank_header(find_header(sheets[each])))
+    if name not in sheets:
+        raise UnreadableFileError(
+            "import_unknown_sheet", f"Workbook has no such sheet: sheet_name={name!r}"
+        )
+    return Table(sheets[name], sheet_name=name, sheet_names=list(sheets))
 
 
 def require_unpacked_size(content: bytes) -> None:
-    # zipfile never inflates a member past the size that the archive declares for it.
-    unpacked_bytes = sum(member.file_size for member in ZipFile(io.BytesIO(content)).infolist())
+    archive = ZipFile(io.BytesIO(content))
+    unpacked_bytes = sum(member.file_size for member in archive.infolist())
     if unpacked_bytes > MAX_UNPACKED_BYTES:
         raise UnreadableFileError(
             "import_workbook_too_large",
@@ -55,37 +41,48 @@ def require_unpacked_size(content: bytes) -> None:
         )
 
 
-def read_sheet(sheets: dict[str, Worksheet], sheet_name: str | None) -> Table:
-    header_scores = {
-        name: score_header(find_header(first_rows))
-        for name, sheet in sheets.items()
-        if (first_rows := collect_rows(iterate_rows(sheet), HEADER_SEARCH_ROW_COUNT))
-    }
-    if not header_scores:
-        return Table(rows=[])
-    selected_name = sheet_name or max(header_scores, key=lambda name: header_scores[name])
-    if selected_name not in header_scores:
-        raise UnreadableFileError(
-            "import_unknown_sheet", f"Workbook has no such sheet: sheet_name={selected_name!r}"
-        )
-    return Table(
-        collect_rows(iterate_rows(sheets[selected_name])),
-        sheet_name=selected_name,
-        sheet_names=list(header_scores),
+def read_visible_sheets(workbook: CalamineWorkbook) -> dict[str, list[TableRow]]:
+    sheets = {}
+    for metadata in workbook.sheets_metadata:
+        if metadata.visible == SheetVisibleEnum.Visible:
+            sheet = workbook.get_sheet_by_name(
+                metadata.name, load_merged_cells=True, load_hyperlinks=True
+            )
+            if rows := read_sheet_rows(sheet):
+                sheets[metadata.name.strip()] = rows
+    return sheets
+
+
+def read_sheet_rows(sheet: CalamineSheet) -> list[TableRow]:
+    rows = collect_rows(
+        create_row(line, [format_cell(value) for value in values])
+        for line, values in enumerate(sheet.to_python(skip_empty_area=False), start=1)
+        if any(values)
     )
+    row_indexes = [row.line - 1 for row in rows]
 
+    def select_rows(first_index: int, last_index: int) -> list[TableRow]:
+        return rows[bisect_left(row_indexes, first_index) : bisect_right(row_indexes, last_index)]
 
-def iterate_rows(sheet: Worksheet) -> Iterator[TableRow]:
-    # Explicit bounds replace the sheet's declared dimensions, which some programs write wrongly.
-    rows = sheet.iter_rows(max_row=EXCEL_MAX_ROW, max_col=MAX_COLUMN_COUNT + 1, values_only=True)
-    for line, values in enumerate(rows, start=1):
-        if any(values):
-            yield create_row(line, [format_cell(value) for value in values])
+    # A cell that is merged over several rows, such as a date, applies to each of them.
+    for (first_index, column), (last_index, _) in sheet.merged_cell_ranges:
+        merged_rows = select_rows(first_index, last_index)
+        for row in merged_rows[1:]:
+            if value := merged_rows[0].get_cell(column):
+                row.cells[column] = value
+    for hyperlink in sheet.hyperlinks:
+        (first_index, column), (last_index, _) = hyperlink.range
+        if hyperlink.target:
+            # Excel stores a URL's fragment apart from the rest.
+            fragment = f"#{hyperlink.location}" if hyperlink.location else ""
+            for row in select_rows(first_index, last_index):
+                row.hyperlinks[column] = hyperlink.target + fragment
+    return rows
 
 
 def format_cell(value: object) -> str:
-    if value is None:
-        return ""
     if isinstance(value, datetime):
         return value.date().isoformat()
+    if isinstance(value, float) and value.is_integer():
+        return str(int(value))
     return str(value)

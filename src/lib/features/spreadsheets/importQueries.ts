@@ -13,6 +13,9 @@ export interface ImportOptions {
   dateOrder?: Schema<'DateOrder'>;
   codePage?: Schema<'CodePage'>;
   sheetName?: string;
+  headerLine?: number;
+  /** The status for each word that the server does not recognize. */
+  statuses?: Record<string, Schema<'ApplicationStatus'> | undefined>;
   columns?: Partial<Record<ImportField, number>>;
 }
 
@@ -55,6 +58,11 @@ async function uploadImport(
   return api.upload('/clients/{client_id}/application-imports', {
     path: { client_id: clientId },
     form: await files.createUploadForm(file),
-    fields: { ...options, columns: options.columns && JSON.stringify(options.columns), dryRun },
+    fields: {
+      ...options,
+      columns: options.columns && JSON.stringify(options.columns),
+      statuses: options.statuses && JSON.stringify(options.statuses),
+      dryRun,
+    },
   });
 }
