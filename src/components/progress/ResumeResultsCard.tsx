@@ -30,10 +30,12 @@ export function ResumeResultsCard({ report, onOpenList }: ProgressCardProps) {
             <View className="flex-row flex-wrap gap-x-6">
               <TextButton
                 label={`${formatNumber(sentCount)} sent`}
+                accessibilityLabel={`${sentCount} sent with ${name}`}
                 onPress={() => onOpenList(name, filters)}
               />
               <TextButton
                 label={formatCount(interviewCount, 'interview')}
+                accessibilityLabel={`${formatCount(interviewCount, 'interview')} with ${name}`}
                 onPress={() => onOpenList(name, { ...filters, reached: 'interview' })}
               />
             </View>

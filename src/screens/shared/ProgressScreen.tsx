@@ -10,11 +10,14 @@ import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
 import { ScrollContent } from '@/components/shared/layout/ScrollContent';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import type { ApplicationFilters } from '@/lib/features/applications/types';
+import { useClientQuery } from '@/lib/features/clients/queries';
 import { useProgressQuery } from '@/lib/features/progress/queries';
+import { useCurrentUser } from '@/stores/sessionStore';
 
 export function ProgressScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactElement {
   const { clientId } = route.params;
   const navigation = useNavigation();
+  const clientQuery = useClientQuery(useCurrentUser().role === 'client' ? undefined : clientId);
   const progressQuery = useProgressQuery(clientId);
 
   function openList(title: string, filters: ApplicationFilters): void {
@@ -22,7 +25,7 @@ export function ProgressScreen({ route }: StaticScreenProps<{ clientId: string }
   }
 
   return (
-    <ScreenLayout title="Progress">
+    <ScreenLayout title="Progress" subtitle={clientQuery.data?.name}>
       <QueryBoundary query={progressQuery}>
         {(report) => (
           <ScrollContent onRefresh={progressQuery.refetch}>
