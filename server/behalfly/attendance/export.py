@@ -15,9 +15,9 @@ HEADER = ("Name", "Email", "Office", "Check-in", "Check-out", "Time zone", "Hour
 async def export_attendance(
     session: AsyncSession, from_date: date | None, to_date: date | None
 ) -> bytes:
-    """Return CSV of the check-ins in an inclusive date range, in each member's time zone."""
+    """Return CSV of the check-ins in an inclusive date range, each in its own time zone."""
     statement = select(Attendance, User).join(User).order_by(Attendance.check_in_at)
-    check_in_date = select_local_date(Attendance.check_in_at, User.timezone)
+    check_in_date = select_local_date(Attendance.check_in_at, Attendance.timezone)
     if from_date:
         statement = statement.where(check_in_date >= from_date)
     if to_date:
@@ -28,7 +28,7 @@ async def export_attendance(
 
 def _build_row(attendance: Attendance, user: User) -> tuple[object, ...]:
     def format_instant(instant: datetime) -> str:
-        return instant.astimezone(ZoneInfo(user.timezone)).strftime("%Y-%m-%d %H:%M")
+        return instant.astimezone(ZoneInfo(attendance.timezone)).strftime("%Y-%m-%d %H:%M")
 
     check_in_at, check_out_at = attendance.check_in_at, attendance.check_out_at
     return (
@@ -37,7 +37,7 @@ def _build_row(attendance: Attendance, user: User) -> tuple[object, ...]:
         attendance.office,
         format_instant(check_in_at),
         format_instant(check_out_at) if check_out_at else None,
-        user.timezone,
+        attendance.timezone,
         round((check_out_at - check_in_at) / timedelta(hours=1), 2) if check_out_at else None,
         attendance.status,
     )

@@ -41,6 +41,8 @@ class Attendance(Base):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     office: Mapped[str] = mapped_column(ForeignKey("offices.name", onupdate="CASCADE"))
+    # The member's time zone at check-in, so that later travel moves no record to another date.
+    timezone: Mapped[str]
     check_in_at: Mapped[CreationTime]
     check_out_at: Mapped[datetime | None]
     # The next check-in sets this on an expired row, which takes that row out of the unique index.

@@ -48,7 +48,9 @@ async def check_in(session: AsyncSession, user: User, office_name: str) -> Atten
     if latest and latest.status is AttendanceStatus.EXPIRED:
         latest.is_superseded = True
 
-    attendance = Attendance(user_id=user.id, office=office.name, check_out_at=None)
+    attendance = Attendance(
+        user_id=user.id, office=office.name, timezone=user.timezone, check_out_at=None
+    )
     session.add(attendance)
     await session.flush()
     return attendance

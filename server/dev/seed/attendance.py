@@ -28,6 +28,7 @@ async def seed_attendance(context: SeedContext) -> None:
                 Attendance(
                     user_id=member.id,
                     office="Manchester" if member is context.coach else "London",
+                    timezone=member.timezone,
                     check_in_at=check_in_at,
                     check_out_at=None if is_check_out_missing else check_in_at + duration,
                     is_superseded=is_check_out_missing,

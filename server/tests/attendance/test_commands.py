@@ -68,3 +68,12 @@ async def test_export_refuses_a_reversed_range(run_command):
     result = await run_command("export-attendance", "--from", "2027-03-02", "--to", "2027-03-01")
 
     assert "--from is after --to" in result.stderr
+
+
+async def test_later_timezone_change_leaves_the_export_unchanged(export_rows, check_in, member_api):
+    await check_in()
+    expected_rows = await export_rows()
+
+    (await member_api.patch("/me", json={"timezone": "Pacific/Honolulu"})).raise_for_status()
+
+    assert await export_rows() == expected_rows

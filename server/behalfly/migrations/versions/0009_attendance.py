@@ -22,6 +22,7 @@ def upgrade() -> None:
         sa.Column(
             "office", sa.Text, sa.ForeignKey("offices.name", onupdate="CASCADE"), nullable=False
         ),
+        sa.Column("timezone", sa.Text, nullable=False),
         sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("check_out_at", sa.DateTime(timezone=True)),
         sa.Column("is_superseded", sa.Boolean, nullable=False),
