@@ -87,8 +87,12 @@ test('a fatal error is reported before the app terminates', async () => {
 });
 
 test('an undeliverable report is dropped instead of queued', async () => {
+  // The library's own delivery, which queues and adds the device id, sends through fetch.
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline'));
+
   await Promise.all([receiveReport(503), throwFatalError()]);
 
+  expect(fetchSpy).not.toHaveBeenCalled();
   expect(new Directory(Paths.cache, 'bugsnag', 'event').list()).toEqual([]);
 });
 
