@@ -44,7 +44,7 @@ test('a new document appears in the open list, and its file opens', async () => 
 
   await uploadDocument({ title: 'Design roles' });
   await fireEvent.press(await screen.findByText('Design roles'));
-  await pressButton('Open');
+  await pressButton(/^Open( or download)?$/);
 
   const { openedFiles } = app.services.files;
   await waitFor(() => expect(openedFiles).toHaveLength(1));

@@ -1,6 +1,6 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -15,6 +15,7 @@ DocumentTitle = Annotated[str, bounded_text(120)]
 
 
 class DocumentCreate(Schema):
+    id: UUID = Field(default_factory=uuid4, description="A repeated id returns the stored version.")
     kind: DocumentKind
     title: DocumentTitle = Field(default="", description="Defaults to the name of the kind.")
     notes: Annotated[str, bounded_text(10_000)] = ""

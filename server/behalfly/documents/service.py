@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, Select, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, defer, joinedload
 
-from behalfly.core.errors import NotFoundError
+from behalfly.core.errors import ConflictError, NotFoundError
 from behalfly.core.pagination import Page, fetch_page
 from behalfly.documents.events import DocumentCreated
 from behalfly.documents.models import Document, DocumentKind
@@ -66,7 +66,12 @@ async def create_document(
     title, version = await _allocate_version(
         session, client_id, fields.kind, fields.title or KIND_NAMES[fields.kind]
     )
+    if stored := await session.scalar(_select_documents().where(Document.id == fields.id)):
+        if (stored.client_id, stored.created_by) != (client_id, author.id):
+            raise ConflictError("id_in_use", f"Another document has this id: id={fields.id}")
+        return stored
     document = Document(
+        id=fields.id,
         client_id=client_id,
         kind=fields.kind,
         title=title,

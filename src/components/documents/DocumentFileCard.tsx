@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Platform, Text, View } from 'react-native';
 
 import { Button } from '@/components/shared/buttons/Button';
 import { Badge } from '@/components/shared/display/Badge';
@@ -11,6 +11,9 @@ import { DOCUMENT_KINDS } from '@/lib/features/documents/labels';
 import { type DocumentSummary, getDocumentFile } from '@/lib/features/documents/queries';
 import { describeFile } from '@/lib/features/files/fileTypes';
 import { useRemoteFileMutation } from '@/lib/features/files/remoteFiles';
+
+// On iOS one share sheet both opens and saves a file.
+const HAS_VIEWER = Platform.OS !== 'ios';
 
 export function DocumentFileCard({ document }: { document: DocumentSummary }): ReactElement {
   const isOnline = useIsOnline();
@@ -50,7 +53,7 @@ export function DocumentFileCard({ document }: { document: DocumentSummary }): R
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button
-          label="Open"
+          label={HAS_VIEWER ? 'Open' : 'Open or download'}
           icon="open-outline"
           size="small"
           className="grow basis-28"
@@ -58,16 +61,18 @@ export function DocumentFileCard({ document }: { document: DocumentSummary }): R
           isLoading={openMutation.isPending}
           onPress={() => openMutation.mutate(getDocumentFile(document))}
         />
-        <Button
-          label="Download"
-          icon="download-outline"
-          size="small"
-          variant="secondary"
-          className="grow basis-32"
-          disabled={!isOnline || openMutation.isPending}
-          isLoading={shareMutation.isPending}
-          onPress={() => shareMutation.mutate(getDocumentFile(document))}
-        />
+        {HAS_VIEWER && (
+          <Button
+            label="Download"
+            icon="download-outline"
+            size="small"
+            variant="secondary"
+            className="grow basis-32"
+            disabled={!isOnline || openMutation.isPending}
+            isLoading={shareMutation.isPending}
+            onPress={() => shareMutation.mutate(getDocumentFile(document))}
+          />
+        )}
       </View>
     </Card>
   );

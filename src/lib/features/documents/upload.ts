@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/lib/api/client';
@@ -44,14 +45,16 @@ export type DocumentUpload = z.infer<typeof documentUploadSchema>;
 
 export function useUploadDocumentMutation(clientId: string) {
   const queryClient = useQueryClient();
-  const { files } = useDeviceServices();
+  const { files, generateUuid } = useDeviceServices();
+  // A retry sends the same id, so a lost response adds no second version.
+  const [id] = useState(generateUuid);
 
   return useMutation({
     mutationFn: async ({ file, ...fields }: DocumentUpload) =>
       api.upload('/clients/{client_id}/documents', {
         path: { client_id: clientId },
         form: await files.createUploadForm(file),
-        fields,
+        fields: { ...fields, id },
       }),
     onSuccess(document) {
       queryClient.setQueryData(documentKeys.detail(document.id), document);
