@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { hasStatus } from '@/lib/api/errors';
+import { markAsForcedRemoval } from '@/lib/core/forcedRemoval';
 import { showErrorToast } from '@/lib/core/toast';
 import { hasInaccessibleClient } from '@/lib/features/account/clientAccess';
 import { useCurrentUser } from '@/stores/sessionStore';
@@ -41,6 +42,7 @@ function removeRoutes(isForbidden: (route: Route<string>) => boolean): void {
   const routes = state?.routes.filter((route) => !isForbidden(route));
   if (!state || !routes || routes.length === state.routes.length) return;
 
-  navigationRef.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+  const action = CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  navigationRef.dispatch(markAsForcedRemoval(action));
   showErrorToast('You no longer have access to this.');
 }

@@ -4,7 +4,8 @@ import type { CurrentUser } from '@/lib/api/types';
 
 import { useDeviceSettingsStore } from './deviceSettingsStore';
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'biometricsFailed' | 'storageFailed';
+export type SessionEndReason =
+  'signedOut' | 'expired' | 'biometricsFailed' | 'biometricsUnavailable' | 'storageFailed';
 
 export interface Session {
   user: CurrentUser;

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes';
 import {
@@ -215,6 +215,16 @@ describe('biometric gate', () => {
     await app.waitForRoute('SignIn');
   });
 
+  test('a removed enrolment turns the gate off and says so', async () => {
+    const app = await enableBiometrics();
+    app.services.biometrics.enrolled = false;
+
+    await app.start();
+
+    expect(await screen.findByText(/biometric sign-in is off/)).toBeOnTheScreen();
+    expect((await readDeviceStorage(app)).deviceSettings).toContain('"biometricEnabled":false');
+  });
+
   test('a notification tap waits for the gate', async () => {
     const app = await enableBiometrics();
     app.services.biometrics.result = 'cancelled';
@@ -265,6 +275,28 @@ describe('Settings', () => {
     await app.setAppState('active');
 
     await waitFor(() => expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen());
+  });
+
+  test('the late reminder warning opens the exact alarm settings', async () => {
+    const services = createFakeServices();
+    services.notifications.exactAlarmsAllowed = false;
+    const openAlarmSettings = jest.spyOn(services.notifications, 'openExactAlarmSettings');
+    await openSettings(services);
+
+    await pressButton('Allow alarms');
+
+    expect(openAlarmSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('the chosen holiday region is saved to the account', async () => {
+    const { app, account } = await openSettings();
+    // The dropdown's own list needs native layout, so this takes the screen reader's path.
+    await fireEvent(screen.getByLabelText('Holiday region'), 'accessibilityTap');
+
+    await pressButton('Ireland');
+    await app.waitForSync();
+
+    expect((await account.api.get('/me')).region).toBe('IE');
   });
 
   test('the support details are copied and shared', async () => {

@@ -264,6 +264,14 @@ describe('the end of an assignment', () => {
     await app.waitForRoute('Clients');
   });
 
+  test('downloads and cached images are deleted', async () => {
+    const app = await launchApp({ account: recruiter });
+
+    await endAssignment(client, recruiter);
+
+    await waitFor(() => expect(app.services.files.cacheClearCount).toBe(1));
+  });
+
   test('the client leaves the stored cache of an app that was closed at the time', async () => {
     const app = await openConversationAsRecruiter();
     await app.waitForPersistedText(PRIVATE_TEXT);

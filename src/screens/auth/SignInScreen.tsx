@@ -20,6 +20,8 @@ import { type SessionEndReason, useSessionStore } from '@/stores/sessionStore';
 const END_REASON_NOTICES: Partial<Record<SessionEndReason, string>> = {
   expired: 'Your session has ended. Please sign in again.',
   biometricsFailed: 'Sign in with your password to continue.',
+  biometricsUnavailable:
+    'Your face or fingerprint is no longer available to Behalfly, so biometric sign-in is off. Sign in with your password.',
 };
 
 /** `email` is the account whose password was just reset. */

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { refreshQueries } from '@/lib/core/queryClient';
 import { useRealtimeEvent } from '@/lib/core/realtime';
+import { useDeviceServices } from '@/lib/device';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { dropInaccessibleQueries } from './clientAccess';
@@ -11,6 +12,7 @@ import { profileQueryOptions, useUpdateProfileMutation } from './profile';
 /** Keeps the session's user, their accessible clients and their time zone current. */
 export function useAccountSync(): void {
   const queryClient = useQueryClient();
+  const { files } = useDeviceServices();
   const { data: user, dataUpdatedAt } = useQuery(profileQueryOptions);
   const { mutate: updateProfile } = useUpdateProfileMutation();
 
@@ -20,10 +22,16 @@ export function useAccountSync(): void {
   useEffect(() => {
     if (!user) return;
 
+    const { clientIds } = user;
+    const previousClientIds = useSessionStore.getState().user?.clientIds ?? [];
     useSessionStore.setState({ user });
-    if (user.clientIds) dropInaccessibleQueries(queryClient, user.clientIds);
+    if (clientIds) {
+      dropInaccessibleQueries(queryClient, clientIds);
+      // Downloads and cached images are not stored by client, so all of them are deleted.
+      if (previousClientIds.some((id) => !clientIds.includes(id))) void files.clearCache();
+    }
 
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     if (user.timezone !== timeZone) updateProfile({ timezone: timeZone });
-  }, [user, dataUpdatedAt, queryClient, updateProfile]);
+  }, [user, dataUpdatedAt, queryClient, files, updateProfile]);
 }

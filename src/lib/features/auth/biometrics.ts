@@ -26,9 +26,17 @@ export function useBiometricGate(): BiometricGate {
     onSuccess: (result) => {
       // Android reports a prompt that closes after mismatches as `cancelled`, so that counts too.
       const canRetry = result === 'failure' || result === 'cancelled';
-      if (result === 'success') useSessionStore.setState({ status: 'signedIn' });
-      else if (canRetry && failureCount + 1 < MAX_ATTEMPT_COUNT) setFailureCount(failureCount + 1);
-      else endSession('biometricsFailed');
+      if (result === 'success') {
+        useSessionStore.setState({ status: 'signedIn' });
+      } else if (result === 'unavailable') {
+        // Left on, the gate would end the session at every launch.
+        endSession('biometricsUnavailable');
+        useDeviceSettingsStore.setState({ biometricEnabled: false });
+      } else if (canRetry && failureCount + 1 < MAX_ATTEMPT_COUNT) {
+        setFailureCount(failureCount + 1);
+      } else {
+        endSession('biometricsFailed');
+      }
     },
   });
 
