@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import type { Announcement } from '@/lib/features/announcements/queries';
@@ -131,6 +131,20 @@ describe('announcement banner', () => {
     expect(await screen.findByText('Active')).toBeOnTheScreen();
   });
 
+  test('the full text stays open when a newer announcement starts', async () => {
+    const announcements = [buildAnnouncement('Older')];
+    await launchWithHome(() => ({
+      announcements: [...announcements],
+      staleAt: new Date().toISOString(),
+    }));
+    await pressLabel('Announcement: Older');
+
+    announcements.unshift(buildAnnouncement('Newer'));
+
+    expect(await screen.findByText('Newer')).toBeOnTheScreen();
+    expect(screen.getByText('Older')).toBeOnTheScreen();
+  });
+
   test('a scheduled announcement appears without an event or a refresh', async () => {
     const announcements: Announcement[] = [];
     const app = await launchWithHome(() => ({
@@ -184,6 +198,19 @@ describe('announcement composer', () => {
     await app.waitForRoute('Announcements');
     await app.waitForRequests();
     expect(await screen.findAllByText(text)).toHaveLength(1);
+  });
+
+  test('a scheduled announcement can be cancelled from the list', async () => {
+    const { app, text } = await composeAnnouncement();
+    await pressLabel('Post announcement');
+    await app.waitForRoute('Announcements');
+    const card = within((await screen.findByText(text)).parent!);
+
+    await fireEvent.press(card.getByText('Cancel announcement'));
+    await screen.findByText('Cancel this announcement?');
+    await pressLabel('Cancel announcement');
+
+    await waitFor(() => expect(screen.getByText(text).parent).toHaveTextContent(/Cancelled/));
   });
 
   test('a failed save shows the error and keeps the text', async () => {

@@ -15,15 +15,24 @@ import { BannerText } from './BannerText';
 export function AnnouncementBanner({ announcements }: { announcements: Announcement[] }) {
   const userId = useCurrentUser().id;
   const [newest, ...others] = useVisibleAnnouncements(announcements, userId);
-  const [expandedId, setExpandedId] = useState<string | null>(null);
-  if (!newest) return null;
+  return newest ? <BannerRow newest={newest} others={others} userId={userId} /> : null;
+}
+
+interface BannerRowProps {
+  newest: Announcement;
+  others: Announcement[];
+  userId: string;
+}
+
+function BannerRow({ newest, others, userId }: BannerRowProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
     <View className="flex-row bg-accent-tint pl-4 pr-1">
       <Pressable
         role="button"
         aria-label={`Announcement: ${newest.text}`}
-        onPress={() => setExpandedId(newest.id)}
+        onPress={() => setIsExpanded(true)}
         className="flex-1 flex-row items-center gap-2 active:opacity-60"
       >
         <BannerText text={newest.text} />
@@ -38,9 +47,9 @@ export function AnnouncementBanner({ announcements }: { announcements: Announcem
         onPress={() => dismissAnnouncement({ userId, announcementId: newest.id })}
       />
       <BottomSheet
-        isVisible={expandedId === newest.id}
+        isVisible={isExpanded}
         title={others.length > 0 ? 'Announcements' : 'Announcement'}
-        onClose={() => setExpandedId(null)}
+        onClose={() => setIsExpanded(false)}
       >
         {[newest, ...others].map(({ id, text, startsAt }) => (
           <View key={id} className="gap-1">

@@ -17,8 +17,8 @@ export function NextMeetingHero({ meeting }: { meeting: ScheduleEvent | null }) 
       <Hero
         gradient="client"
         overline="Next meeting"
-        title="Nothing booked yet"
-        description="Ask your team for a call whenever you like."
+        title="No team call booked"
+        description="Ask your team for one whenever you like."
         action={{
           label: 'Message',
           icon: 'chatbubble',

@@ -8,7 +8,7 @@ import { ScreenFooter } from '../layout/ScreenFooter';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ScreenLayout } from '../layout/ScreenLayout';
 import { useBottomInset } from '../layout/useBottomInset';
-import { isBackGesture } from '../layout/useCloseScreen';
+import { isUserNavigation } from '../layout/useCloseScreen';
 import { FormActions } from './FormActions';
 import {
   SubmitFormContext,
@@ -44,7 +44,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const [footerHeight, setFooterHeight] = useState(0);
 
   usePreventRemove(shouldConfirmDiscard && submission.hasUnsavedChanges, async ({ data }) => {
-    const isSaveComplete = isSaving && !isBackGesture(data.action);
+    const isSaveComplete = isSaving && !isUserNavigation(data.action);
     if (isSaveComplete || (await confirmLeave())) navigation.dispatch(data.action);
   });
 

@@ -22,7 +22,7 @@ export function useCloseScreen(): () => void {
   };
 }
 
-/** Whether `action` comes from the back button or gesture, and not from the screen's own code. */
-export function isBackGesture(action: NavigationAction): boolean {
-  return action.type === 'GO_BACK' || (action.type === 'POP' && !('isProgrammatic' in action));
+/** Whether `action` comes from Back or a notification tap, and not from the screen's own code. */
+export function isUserNavigation(action: NavigationAction): boolean {
+  return ['GO_BACK', 'POP', 'RESET'].includes(action.type) && !('isProgrammatic' in action);
 }
