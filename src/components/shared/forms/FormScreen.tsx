@@ -4,6 +4,8 @@ import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
+import { isForcedRemoval } from '@/lib/core/forcedRemoval';
+
 import { ScreenFooter } from '../layout/ScreenFooter';
 import type { ScreenHeaderProps } from '../layout/ScreenHeader';
 import { ScreenLayout } from '../layout/ScreenLayout';
@@ -45,7 +47,8 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   usePreventRemove(shouldConfirmDiscard && submission.hasUnsavedChanges, async ({ data }) => {
     const isSaveComplete = isSaving && !isUserNavigation(data.action);
-    if (isSaveComplete || (await confirmLeave())) navigation.dispatch(data.action);
+    const canLeave = isSaveComplete || isForcedRemoval(data.action) || (await confirmLeave());
+    if (canLeave) navigation.dispatch(data.action);
   });
 
   return (
