@@ -53,7 +53,7 @@ async def test_response_conforms_to_the_schema_for_every_role(
     method, path = route.operation.split()
     operation = schema[path][method]
     record_ids = await route.create_path_parameters(route_context)
-    valid_body = route.request.get("json")
+    valid_body = (await route.create_request(route_context)).get("json")
     users = (route_context.client, route_context.recruiter, route_context.admin)
     access_tokens = [(await sign_in(user)).access_token for user in users]
 
@@ -72,3 +72,19 @@ async def test_response_conforms_to_the_schema_for_every_role(
     with requests.Session() as http_session:
         http_session.trust_env = False
         await asyncio.to_thread(send_as_every_role, http_session)
+
+
+@pytest.mark.parametrize("route", load_routes(), ids=lambda route: route.operation)
+async def test_success_response_conforms_to_the_schema(route, schema, route_context):
+    method, path = route.operation.split()
+    parameters = await route.create_path_parameters(route_context)
+    api = getattr(route_context, f"{route.allowed}_api")
+
+    response = await api.request(
+        method, path.format(**parameters), **await route.create_request(route_context)
+    )
+
+    assert response.is_success, response.text
+    # schemathesis reports the request body, which httpx does not keep for an upload.
+    await response.request.aread()
+    schema[path][method].Case(path_parameters=parameters).validate_response(response, CHECKS)

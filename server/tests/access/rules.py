@@ -19,14 +19,18 @@ class Route:
     # `async def setup(context)` creates records of `context.client` and returns their path
     # parameters. `context` is the `route_context` fixture. `client_id` needs no setup.
     setup: Callable | None = None
-    # The httpx arguments of a valid request: json, params, data or files.
-    request: dict = field(default_factory=dict)
+    # The httpx arguments of a valid request: json, params, data or files. A request that needs
+    # fresh credentials is an `async def request(context)` that returns them.
+    request: dict | Callable = field(default_factory=dict)
     # The callers that the route does not refuse.
     open_to: frozenset = frozenset()
     # The caller for whom the request succeeds, which proves that the refusals concern access.
     allowed: str = "recruiter"
     # Whether the route refuses the client whom the records are about.
     is_staff_only: bool = False
+
+    async def create_request(self, context):
+        return await self.request(context) if callable(self.request) else self.request
 
     async def create_path_parameters(self, context):
         parameters = await self.setup(context) if self.setup else {}

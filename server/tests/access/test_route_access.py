@@ -33,6 +33,7 @@ async def test_route_refuses_callers_without_access(
 ):
     method, path = route.operation.split()
     url = path.format(**await route.create_path_parameters(route_context))
+    request = await route.create_request(route_context)
     callers = {name: api for name, api in outsider_apis.items() if name not in route.open_to}
     callers["signed_out"] = await create_api(getattr(route_context, route.allowed))
     await callers["signed_out"].post("/auth/logout")
@@ -40,11 +41,11 @@ async def test_route_refuses_callers_without_access(
         callers["client"] = route_context.client_api
 
     status_codes = {
-        name: (await api.request(method, url, **route.request)).status_code
+        name: (await api.request(method, url, **request)).status_code
         for name, api in callers.items()
     }
     allowed_api = getattr(route_context, f"{route.allowed}_api")
-    allowed_response = await allowed_api.request(method, url, **route.request)
+    allowed_response = await allowed_api.request(method, url, **request)
 
     assert status_codes == {
         name: 401 if name in ("anonymous", "signed_out") else 403 for name in callers
