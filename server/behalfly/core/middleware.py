@@ -17,6 +17,17 @@ JSON_HEADER = (b"content-type", b"application/json")
 logger = structlog.get_logger()
 
 
+def log_completion(event: str, scope: Scope, start_time: float, **fields: object) -> None:
+    logger.info(
+        event,
+        # The template, because a path or a query can hold a token or a user's text.
+        route=getattr(scope.get("route"), "path", None),
+        **fields,
+        user_id=scope.get("state", {}).get("user_id"),
+        duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+    )
+
+
 class RequestLogMiddleware:
     """Gives each request an id, logs its outcome, and answers 500 to an unhandled exception."""
 
@@ -24,11 +35,12 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        request_id = secrets.token_hex(8)
+        if scope["type"] != "lifespan":
+            structlog.contextvars.bind_contextvars(request_id=request_id)
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
 
-        request_id = secrets.token_hex(8)
-        structlog.contextvars.bind_contextvars(request_id=request_id)
         start_time = time.perf_counter()
         status_code = None
 
@@ -48,15 +60,7 @@ class RequestLogMiddleware:
                 response = create_error_response(500, "internal_error", detail)
                 await response(scope, receive, send_with_request_id)
         finally:
-            logger.info(
-                "request",
-                method=scope["method"],
-                # The template, because a path or a query can hold a token or a user's text.
-                route=getattr(scope.get("route"), "path", None),
-                status=status_code,
-                user_id=scope.get("state", {}).get("user_id"),
-                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-            )
+            log_completion("request", scope, start_time, method=scope["method"], status=status_code)
 
 
 class BodyLimitMiddleware:

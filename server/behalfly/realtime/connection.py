@@ -2,10 +2,12 @@
 
 import asyncio
 from enum import IntEnum
+from uuid import UUID, uuid4
 
 from behalfly.auth.tokens import AccessClaims
 
 MAX_QUEUED_FRAME_COUNT = 1000
+MAX_SOCKETS_PER_USER = 20
 
 
 class CloseCode(IntEnum):
@@ -27,7 +29,10 @@ class SocketCloseError(Exception):
 
 class Connection:
     def __init__(self, claims: AccessClaims) -> None:
+        self.id = uuid4()
         self.claims = claims
+        # 1 for the user's most recently opened socket. None until its own opening is published.
+        self.recency_rank: int | None = None
         self.frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
 
@@ -39,6 +44,18 @@ class Connection:
             self.frames.put_nowait(frame)
         except asyncio.QueueFull:
             self.close(CloseCode.TRY_AGAIN_LATER)
+
+    def record_opening(self, connection_id: UUID) -> None:
+        """Count a socket that this user opened on any process, and close if too many are newer.
+
+        Closings are not counted, so that a killed process leaves no count behind.
+        """
+        if connection_id == self.id:
+            self.recency_rank = 1
+        elif self.recency_rank is not None:
+            self.recency_rank += 1
+            if self.recency_rank > MAX_SOCKETS_PER_USER:
+                self.close(CloseCode.TOO_MANY_SOCKETS)
 
     def close(self, code: CloseCode) -> None:
         if not self.close_code.done():

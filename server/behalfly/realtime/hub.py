@@ -9,7 +9,6 @@ from uuid import UUID
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
 
 MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 200
-MAX_SOCKETS_PER_USER = 20
 
 
 class SocketHub:
@@ -50,9 +49,6 @@ class SocketHub:
         user_id = connection.claims.user_id
         connections = self._connections_by_user.setdefault(user_id, [])
         connections.append(connection)
-        # The oldest sockets are the most likely to be left over from a lost network.
-        for excess_connection in connections[:-MAX_SOCKETS_PER_USER]:
-            excess_connection.close(CloseCode.TOO_MANY_SOCKETS)
         self.connections_changed.set()
         try:
             yield

@@ -16,7 +16,7 @@ from behalfly.core.database import DATABASE_OUTAGE_ERRORS
 from behalfly.core.logs import describe_exception
 from behalfly.realtime.connection import CloseCode
 from behalfly.realtime.hub import SocketHub
-from behalfly.realtime.publishing import EVENT_CHANNEL, Envelope
+from behalfly.realtime.publishing import EVENT_CHANNEL, OPENING_CHANNEL, Envelope, SocketOpening
 
 RECONNECT_DELAY_SECONDS = 0.5
 
@@ -62,7 +62,7 @@ class Listener:
 
     async def _listen(self, database: AsyncConnection) -> None:
         await database.execution_options(isolation_level="AUTOCOMMIT")
-        for channel in (EVENT_CHANNEL, REVOCATION_CHANNEL):
+        for channel in (EVENT_CHANNEL, OPENING_CHANNEL, REVOCATION_CHANNEL):
             await database.exec_driver_sql(f"LISTEN {channel}")
         pooled_connection = await database.get_raw_connection()
         driver = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
@@ -73,11 +73,17 @@ class Listener:
             async for notification in driver.notifies(stop_after=1):
                 if notification.channel == REVOCATION_CHANNEL:
                     revoked_ids.add(UUID(notification.payload))
+                elif notification.channel == OPENING_CHANNEL:
+                    self._record_opening(SocketOpening.model_validate_json(notification.payload))
                 else:
                     envelopes.append(Envelope.model_validate_json(notification.payload))
             if revoked_ids:
                 self._close_sessions(revoked_ids)
             await self._forward_events(database, envelopes)
+
+    def _record_opening(self, opening: SocketOpening) -> None:
+        for connection in self.hub.get_connections([opening.user_id]):
+            connection.record_opening(opening.connection_id)
 
     def _close_sessions(self, session_ids: set[UUID]) -> None:
         for connection in self.hub.get_connections():

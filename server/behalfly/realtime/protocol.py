@@ -1,7 +1,7 @@
 """The exchange on one socket: an auth frame, `ready`, then events and heartbeats."""
 
 import asyncio
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 from datetime import timedelta
 from typing import Any, TypeVar
 
@@ -14,11 +14,18 @@ from behalfly.core.schemas import Schema
 from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
 from behalfly.realtime.events import Pong, Ready
-from behalfly.realtime.hub import SocketHub
+from behalfly.realtime.hub import MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS, SocketHub
+from behalfly.realtime.publishing import SocketOpening, publish_opening
 from behalfly.realtime.schemas import AuthFrame, PingFrame
 
 MAX_FRAME_LENGTH = 4096
+AUTH_GRACE_SECONDS = 1
 AUTH_TIMEOUT_SECONDS = 10
+UNAUTHENTICATED_LIMIT = RateLimit(
+    "unauthenticated_sockets_per_address",
+    MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS,
+    timedelta(seconds=AUTH_TIMEOUT_SECONDS),
+)
 CONNECTION_LIMIT = RateLimit("socket_connections_per_user", 120, timedelta(minutes=1))
 
 FrameT = TypeVar("FrameT", bound=Schema)
@@ -35,6 +42,16 @@ async def receive_frame(websocket: WebSocket, frame_class: type[FrameT]) -> Fram
         return frame_class.model_validate_json(text)
     except ValidationError as error:
         raise SocketCloseError(CloseCode.INVALID_FRAME) from error
+
+
+async def receive_auth_frame(websocket: WebSocket, remote_address: str) -> AuthFrame:
+    """Count only a late frame toward the shared limit, so that an app's socket costs no query."""
+    with suppress(TimeoutError):
+        async with asyncio.timeout(AUTH_GRACE_SECONDS):
+            return await receive_frame(websocket, AuthFrame)
+    async with websocket.app.state.session_factory.begin() as session:
+        await enforce_rate_limit(session, UNAUTHENTICATED_LIMIT, remote_address)
+    return await receive_frame(websocket, AuthFrame)
 
 
 async def answer_pings(websocket: WebSocket, connection: Connection) -> None:
@@ -72,15 +89,19 @@ async def serve_socket(websocket: WebSocket, remote_address: str) -> CloseCode:
     hub: SocketHub = state.hub
     with hub.count_unauthenticated_socket(remote_address):
         async with asyncio.timeout(AUTH_TIMEOUT_SECONDS):
-            auth_frame = await receive_frame(websocket, AuthFrame)
+            auth_frame = await receive_auth_frame(websocket, remote_address)
             connection = Connection(decode_access_token(state.settings, auth_frame.token))
             await hub.listening.wait()
 
     claims = connection.claims
+    websocket.state.user_id = claims.user_id
     with ExitStack() as stack:
         async with state.session_factory.begin() as session:
             await enforce_rate_limit(session, CONNECTION_LIMIT, str(claims.user_id))
             # The lock makes a concurrent revocation wait until the hub has this connection.
             await lock_session(session, claims.session_id)
             stack.enter_context(hub.register_connection(connection))
+            await publish_opening(
+                session, SocketOpening(user_id=claims.user_id, connection_id=connection.id)
+            )
         return await exchange_frames(websocket, connection)

@@ -22,6 +22,7 @@ from behalfly.realtime.events import RealtimeEvent
 from behalfly.users.access import select_audience_ids
 
 EVENT_CHANNEL = "realtime_events"
+OPENING_CHANNEL = "socket_openings"
 
 # An id takes 39 bytes of NOTIFY's 8,000.
 MAX_RECIPIENTS_PER_ENVELOPE = 150
@@ -38,6 +39,15 @@ class Envelope(BaseModel):
 
     user_ids: list[UUID] | None
     event: dict[str, Any]
+
+
+class SocketOpening(BaseModel):
+    user_id: UUID
+    connection_id: UUID
+
+
+async def publish_opening(session: AsyncSession, opening: SocketOpening) -> None:
+    await session.execute(select(func.pg_notify(OPENING_CHANNEL, opening.model_dump_json())))
 
 
 def build_notify_call(

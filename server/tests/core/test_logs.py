@@ -16,6 +16,7 @@ from dev.accounts import create_test_user
 from dev.databases import create_temporary_database
 from dev.serving import bind_free_port
 from dev.settings import TEST_PASSWORD
+from tests.support.sockets import connect_socket
 
 MESSAGE_TEXT = "My salary is confidential"
 RESET_CODE = "not-a-valid-code"
@@ -64,6 +65,10 @@ async def server_run(settings):
         try:
             async with httpx.AsyncClient(base_url=base_url, timeout=60, trust_env=False) as api:
                 tokens, error_response = await send_requests(api, user.email)
+            async with connect_socket(base_url) as socket:
+                await socket.send_frame(type="auth", token=tokens["accessToken"])
+                await socket.send(MESSAGE_TEXT)
+                await socket.receive_close_code()
         finally:
             process.terminate()
             output, _ = await process.communicate()
@@ -88,6 +93,14 @@ def test_request_is_logged_with_its_route_template(failed_request_records):
     record = failed_request_records["request"]
 
     assert (record["route"], record["status"]) == ("/conversations/{conversation_id}/messages", 500)
+
+
+def test_closed_socket_is_logged_with_its_code_and_user(server_run):
+    records = map(json.loads, server_run.output.splitlines())
+
+    [record] = [record for record in records if record["event"] == "socket"]
+    assert (record["close_code"], record["user_id"]) == (1008, server_run.tokens["user"]["id"])
+    assert record["request_id"]
 
 
 def test_exception_is_logged_with_its_stack_and_constraint(failed_request_records):

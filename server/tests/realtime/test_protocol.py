@@ -1,11 +1,13 @@
 import asyncio
 import json
 from dataclasses import replace
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from behalfly.realtime import hub, protocol
+from behalfly.rate_limits.service import RateLimit
+from behalfly.realtime import connection, hub, protocol
 from tests.support.sockets import TIMEOUT_SECONDS, connect_socket
 
 
@@ -68,12 +70,31 @@ async def test_authenticated_sockets_do_not_count_for_their_address(
     assert await drain_events(await open_socket(client), "ready")
 
 
-async def test_excess_socket_of_a_user_closes_the_oldest(client, open_socket, monkeypatch):
-    monkeypatch.setattr(hub, "MAX_SOCKETS_PER_USER", 2)
+async def test_unauthenticated_sockets_are_limited_across_instances(
+    base_url, second_base_url, monkeypatch
+):
+    monkeypatch.setattr(protocol, "AUTH_GRACE_SECONDS", 0)
+    monkeypatch.setattr(
+        protocol, "UNAUTHENTICATED_LIMIT", RateLimit(str(uuid4()), 1, timedelta(minutes=1))
+    )
 
-    oldest_socket, *_ = [await open_socket(client) for _ in range(3)]
+    async with connect_socket(base_url) as first, connect_socket(second_base_url) as second:
+        closings = [asyncio.create_task(socket.receive_close_code()) for socket in (first, second)]
+        await asyncio.wait(closings, return_when=asyncio.FIRST_COMPLETED)
+
+    assert sorted(await asyncio.gather(*closings)) == [1000, 4429]
+
+
+async def test_excess_socket_on_another_instance_closes_only_the_oldest(
+    client, open_socket, second_base_url, drain_events, monkeypatch
+):
+    monkeypatch.setattr(connection, "MAX_SOCKETS_PER_USER", 2)
+    oldest_socket, newer_socket = [await open_socket(client) for _ in range(2)]
+
+    await open_socket(client, second_base_url)
 
     assert await oldest_socket.receive_close_code() == 4429
+    assert await drain_events(newer_socket, "ready")
 
 
 async def test_connection_rate_is_limited_across_instances(
