@@ -264,6 +264,16 @@ describe('the end of an assignment', () => {
     await app.waitForRoute('Clients');
   });
 
+  test('a form with unsaved changes closes without a question', async () => {
+    const app = await launchApp({ account: recruiter });
+    await app.navigate('ApplicationForm', { clientId: client.id });
+    await enterText('Company', 'Fernway');
+
+    await endAssignment(client, recruiter);
+
+    await app.waitForRoute('Clients');
+  });
+
   test('downloads and cached images are deleted', async () => {
     const app = await launchApp({ account: recruiter });
 
