@@ -7,7 +7,7 @@ import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { SettingsScreen } from '@/screens/shared/SettingsScreen';
-import { useSessionStore } from '@/stores/sessionStore';
+import { useIsClient, useIsStaff, useSessionStore } from '@/stores/sessionStore';
 
 import { announcementScreens } from './routes/announcementRoutes';
 import { applicationScreens, applicationsTab } from './routes/applicationRoutes';
@@ -22,8 +22,6 @@ import { TabBar } from './TabBar';
 const useIsSignedOut = () => useSessionStore(({ status }) => status === 'signedOut');
 const useIsLocked = () => useSessionStore(({ status }) => status === 'locked');
 const useIsSignedIn = () => useSessionStore(({ status }) => status === 'signedIn');
-const useIsClient = () => useSessionStore(({ user }) => user?.role === 'client');
-const useIsStaff = () => !useIsClient();
 
 // Each screen draws its own header, through ScreenLayout.
 const screenOptions = { headerShown: false };

@@ -8,7 +8,7 @@ import { partialMatchKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { type NotificationData, useDeviceServices } from '@/lib/device';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useCurrentUser, useIsClient } from '@/stores/sessionStore';
 
 import { navigationRef } from './navigationRef';
 import { getNotificationTarget, type NotificationTarget } from './notificationTargets';
@@ -19,12 +19,13 @@ import { getNotificationTarget, type NotificationTarget } from './notificationTa
  */
 export function useNotificationRouting(): void {
   const { push } = useDeviceServices();
-  const { id: userId, role } = useCurrentUser();
+  const userId = useCurrentUser().id;
+  const isClient = useIsClient();
 
   useEffect(() => {
     // A reminder has no `userId`: sign-out cancels it.
     const isForUser = (data: NotificationData) => (data.userId ?? userId) === userId;
-    const getTarget = (data: NotificationData) => getNotificationTarget(data, role === 'client');
+    const getTarget = (data: NotificationData) => getNotificationTarget(data, isClient);
 
     const unsubscribeFromTaps = push.onOpen((data) => {
       const target = getTarget(data);
@@ -39,7 +40,7 @@ export function useNotificationRouting(): void {
       unsubscribeFromTaps();
       unsubscribeFromPushes();
     };
-  }, [push, userId, role]);
+  }, [push, userId, isClient]);
 }
 
 function isTargetOpen(target: NotificationTarget | null): boolean {

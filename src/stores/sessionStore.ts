@@ -59,3 +59,12 @@ export function useCurrentUser(): CurrentUser {
   if (!user) throw new Error('useCurrentUser requires a signed-in user');
   return user;
 }
+
+export function useIsClient(): boolean {
+  return useSessionStore(({ user }) => user?.role === 'client');
+}
+
+/** Whether the user is a team member or an admin. */
+export function useIsStaff(): boolean {
+  return useSessionStore(({ user }) => user !== null && user.role !== 'client');
+}

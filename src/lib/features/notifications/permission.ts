@@ -5,7 +5,7 @@ import { requestConfirmation } from '@/lib/core/confirmation';
 import { DEVICE_QUERY_OPTIONS, refreshQueries } from '@/lib/core/queryClient';
 import { type NotificationStatus, useDeviceServices } from '@/lib/device';
 import { useDeviceSettingsStore } from '@/stores/deviceSettingsStore';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsClient } from '@/stores/sessionStore';
 
 const QUERY_KEY = ['notificationStatus'];
 
@@ -32,7 +32,7 @@ export function useRequestPermissionMutation() {
 
 /** Explains the reason once, because iOS shows its own prompt only one time. */
 export function useNotificationPrompt(): void {
-  const { role } = useCurrentUser();
+  const isClient = useIsClient();
   const permission = useNotificationStatus()?.permission;
   const { mutate: requestPermission } = useRequestPermissionMutation();
 
@@ -42,15 +42,14 @@ export function useNotificationPrompt(): void {
 
     void requestConfirmation({
       title: 'Turn on notifications?',
-      message:
-        role === 'client'
-          ? 'Hear at once when your team writes, an application moves or a meeting is about to start.'
-          : 'Hear at once when a client writes or a meeting is about to start.',
+      message: isClient
+        ? 'Hear at once when your team writes, an application moves or a meeting is about to start.'
+        : 'Hear at once when a client writes or a meeting is about to start.',
       confirmLabel: 'Continue',
       cancelLabel: 'Not now',
     }).then((isConfirmed) => {
       useDeviceSettingsStore.setState({ hasAnsweredNotificationPrompt: true });
       if (isConfirmed) requestPermission();
     });
-  }, [permission, role, requestPermission]);
+  }, [permission, isClient, requestPermission]);
 }
