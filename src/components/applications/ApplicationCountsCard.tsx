@@ -9,7 +9,7 @@ import {
   getEmptyListMessage,
 } from '@/lib/features/applications/labels';
 import type { ApplicationStatus } from '@/lib/features/applications/types';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 // The window width that each column needs at the default text size.
@@ -24,7 +24,7 @@ interface ApplicationCountsCardProps {
 
 export function ApplicationCountsCard({ counts, onSelect }: ApplicationCountsCardProps) {
   const colors = useThemeColors();
-  const isStaff = useCurrentUser().role !== 'client';
+  const isStaff = useIsStaff();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,

@@ -18,7 +18,7 @@ import {
   type SearchPreferences,
   useSavePreferencesMutation,
 } from '@/lib/features/preferences/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsClient } from '@/stores/sessionStore';
 
 import { EntryListField } from './EntryListField';
 import { WorkArrangementField } from './WorkArrangementField';
@@ -27,7 +27,7 @@ export const PREFERENCES_TITLE = 'Search preferences';
 
 export function PreferencesForm({ preferences }: { preferences: SearchPreferences }) {
   const closeScreen = useCloseScreen();
-  const isClient = useCurrentUser().role === 'client';
+  const isClient = useIsClient();
   const clientQuery = useClientQuery(isClient ? undefined : preferences.clientId);
   const saveMutation = useSavePreferencesMutation(preferences.clientId);
   const form = useForm({

@@ -20,7 +20,7 @@ import { useIsOnline } from '@/lib/core/network';
 import { formatFilterDate } from '@/lib/features/applications/labels';
 import { useApplicationQuery } from '@/lib/features/applications/queries';
 import { useClientQuery } from '@/lib/features/clients/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 export function ApplicationDetailScreen({
   route,
@@ -28,7 +28,7 @@ export function ApplicationDetailScreen({
   const { applicationId } = route.params;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isStaff = useCurrentUser().role !== 'client';
+  const isStaff = useIsStaff();
   const applicationQuery = useApplicationQuery(applicationId);
   const clientQuery = useClientQuery(isStaff ? applicationQuery.data?.clientId : undefined);
 

@@ -15,7 +15,7 @@ import { useApplicationListQuery } from '@/lib/features/applications/queries';
 import type { ApplicationFilters, ApplicationSummary } from '@/lib/features/applications/types';
 import { EMPTY_FILTER_VALUES, useListFilters } from '@/lib/features/applications/useListFilters';
 import { useClientQuery } from '@/lib/features/clients/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 import { ApplicationRow } from './ApplicationRow';
 import { DateRangeSheet } from './DateRangeSheet';
@@ -37,7 +37,7 @@ export function ApplicationListView({
 }: ApplicationListParams) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isStaff = useCurrentUser().role !== 'client';
+  const isStaff = useIsStaff();
   const clientQuery = useClientQuery(isStaff ? clientId : undefined);
   const { values, filters, isFiltered, changeValues } = useListFilters(routeFilters);
   const listQuery = useApplicationListQuery(clientId, filters);
