@@ -22,7 +22,3 @@ class SeedContext:
     jonas: User
     rosa: User
     new_client: User
-
-    @property
-    def active_clients(self) -> list[User]:
-        return [self.maya, self.jonas, self.rosa]

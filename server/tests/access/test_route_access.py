@@ -7,7 +7,7 @@ RESTRICTED_ROUTES = [route for route in ROUTES if route.open_to != EVERYONE]
 
 
 @pytest.fixture(scope="module")
-async def outsider_apis(create_user, create_api):
+async def unauthorized_apis(create_user, create_api):
     other_client = await create_user()
     member = await create_user(role="team", team_type="recruiter", clients=[other_client])
     return {
@@ -29,12 +29,12 @@ def test_every_openapi_operation_has_an_entry(app):
 
 @pytest.mark.parametrize("route", RESTRICTED_ROUTES, ids=lambda route: route.operation)
 async def test_route_refuses_callers_without_access(
-    route, route_context, outsider_apis, create_api
+    route, route_context, unauthorized_apis, create_api
 ):
     method, path = route.operation.split()
     url = path.format(**await route.create_path_parameters(route_context))
     request = await route.create_request(route_context)
-    callers = {name: api for name, api in outsider_apis.items() if name not in route.open_to}
+    callers = {name: api for name, api in unauthorized_apis.items() if name not in route.open_to}
     callers["signed_out"] = await create_api(getattr(route_context, route.allowed))
     await callers["signed_out"].post("/auth/logout")
     if route.is_staff_only:
