@@ -4,10 +4,10 @@ This is the API's most frequent write, so it takes one round trip: a single preb
 is atomic without a transaction around it. The checks run separately only to explain a refusal.
 """
 
-from contextlib import suppress
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import CTE, Select, Text, Uuid, bindparam, cast, literal, select, update
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.exc import IntegrityError
@@ -140,9 +140,13 @@ async def send_message(
     }
     # The session would add the cost of the ORM's result processing.
     connection = await session.connection()
-    # An id that exists violates the primary key, which undoes the whole statement.
-    with suppress(IntegrityError):
+    try:
         result = await connection.execute(SEND_MESSAGE, parameters)
+    except IntegrityError as error:
+        # An id that exists violates the primary key, which undoes the whole statement.
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+    else:
         message_json, request_count, window_end, _ = result.one()
         if message_json is not None:
             return message_json

@@ -19,6 +19,8 @@ from behalfly.realtime.hub import SocketHub
 
 RENEWAL_INTERVAL = timedelta(seconds=10)
 EXPIRY_CHECK_INTERVAL_SECONDS = 1
+# When many sockets connect at once, those within this interval share one transaction.
+BATCH_INTERVAL_SECONDS = 0.2
 
 logger = structlog.get_logger()
 
@@ -47,3 +49,4 @@ async def track_presence(hub: SocketHub, session_factory: SessionFactory) -> Non
             recorded_ids = connected_ids
         except Exception:
             logger.exception("presence_update_failed")
+        await asyncio.sleep(BATCH_INTERVAL_SECONDS)

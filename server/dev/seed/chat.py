@@ -4,10 +4,10 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
+from behalfly.applications.submissions import find_resume_id
 from behalfly.chat.models import Conversation, ConversationSection, Message
 from behalfly.chat.participants import select_participant_ids
 from behalfly.chat.unread import advance_read_mark
-from behalfly.documents.service import get_latest_resume_id
 from behalfly.files.content_types import PDF_OR_IMAGE
 from behalfly.files.service import store_file
 from behalfly.users.models import User
@@ -91,7 +91,7 @@ async def seed_maya_conversations(context: SeedContext) -> None:
     ]
     await seed_conversation(context, maya, ConversationSection.GENERAL, general_messages, 2)
 
-    resume_id = await get_latest_resume_id(context.session, maya.id)
+    resume_id = await find_resume_id(context.session, maya, context.now.date())
     resume_messages = [
         SeedMessage(tom, 14 * DAY_MINUTES, "Version 3 is ready for you."),
         SeedMessage(

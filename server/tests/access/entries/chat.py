@@ -16,15 +16,15 @@ async def create_message(context):
     return {"message_id": response.json()["id"]}
 
 
+async def create_send_request(context):
+    return {"json": {"id": str(uuid4()), "text": "Hello"}}
+
+
 ROUTES = [
     Route("GET /conversations", open_to=SIGNED_IN),
     Route("GET /conversations/{conversation_id}", find_conversation),
     Route("GET /conversations/{conversation_id}/messages", find_conversation),
-    Route(
-        "POST /conversations/{conversation_id}/messages",
-        find_conversation,
-        {"json": {"id": str(uuid4()), "text": "Hello"}},
-    ),
+    Route("POST /conversations/{conversation_id}/messages", find_conversation, create_send_request),
     Route(
         "GET /conversations/{conversation_id}/message-changes",
         find_conversation,
