@@ -15,6 +15,11 @@ function createVariables(colors) {
   return mapColors(colors, (name, value) => [`--color-${name}`, value]);
 }
 
+function getShadowColor(opacity) {
+  // Android multiplies an elevation shadow's colour by an opacity of its own.
+  return `rgba(0, 0, 0, ${process.env.NATIVEWIND_OS === 'android' ? 1 : opacity})`;
+}
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./src/**/*.{ts,tsx}', './dev/**/*.tsx'],
@@ -29,8 +34,8 @@ module.exports = {
     extend: {
       // NativeWind's own shadows are 35% black on iOS, seven times as dark as in a browser.
       boxShadow: {
-        sm: '0px 1px 2px rgba(0, 0, 0, 0.12)',
-        md: '0px 3px 8px rgba(0, 0, 0, 0.2)',
+        sm: `0px 1px 2px ${getShadowColor(0.12)}`,
+        md: `0px 3px 8px ${getShadowColor(0.2)}`,
       },
     },
   },
