@@ -17,7 +17,8 @@ function removeLayer(id: string): void {
 }
 
 /**
- * Renders `children` in PortalHost, above the navigator and outside its context.
+ * Renders `children` in PortalHost, above the navigator and outside its context. They arrive one
+ * commit late, so a TextInput's state must live among them, or the native field reverts each key.
  *
  * React Native's Modal is a view controller on iOS, which refuses to present another (a dialog, a
  * picker, the share sheet) while it is open or closing, and it covers toasts on both platforms.

@@ -1,5 +1,5 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { SearchField } from '../forms/SearchField';
@@ -32,11 +32,10 @@ export function SearchSheet<Item>({
 }: SearchSheetProps<Item>) {
   return (
     <BottomSheet isVisible title={title} onClose={onClose}>
-      <SearchField
+      <SheetSearchField
         placeholder={placeholder}
-        value={searchText}
+        initialText={searchText}
         onChangeText={onChangeSearchText}
-        className=""
       />
       <View className="min-h-64">
         <QueryBoundary query={query} skeleton={<ActivityIndicator aria-label="Loading" />}>
@@ -48,5 +47,28 @@ export function SearchSheet<Item>({
         <NextPageFooter query={query} />
       </View>
     </BottomSheet>
+  );
+}
+
+interface SheetSearchFieldProps {
+  placeholder: string;
+  initialText: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Holds the text inside the sheet, as Portal requires of every input. */
+function SheetSearchField({ placeholder, initialText, onChangeText }: SheetSearchFieldProps) {
+  const [text, setText] = useState(initialText);
+
+  return (
+    <SearchField
+      placeholder={placeholder}
+      value={text}
+      onChangeText={(newText) => {
+        setText(newText);
+        onChangeText(newText);
+      }}
+      className=""
+    />
   );
 }
