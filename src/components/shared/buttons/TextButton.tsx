@@ -30,7 +30,7 @@ export function TextButton({
       role={role}
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       className={clsx(
         'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 active:opacity-60',
         disabled && 'opacity-40',

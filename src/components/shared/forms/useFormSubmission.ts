@@ -1,7 +1,8 @@
 import { createContext, useEffect, useRef, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { applyServerErrors, getErrorMessage, type ErrorMessages } from '@/lib/api/errors';
+import { getErrorMessage, type ErrorMessages } from '@/lib/api/errors';
+import { applyServerErrors } from '@/lib/api/formErrors';
 import { useIsOnline } from '@/lib/core/network';
 import { showErrorToast } from '@/lib/core/toast';
 

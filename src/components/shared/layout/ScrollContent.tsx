@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useScrollBottomPadding } from './useBottomInset';
@@ -18,9 +19,12 @@ export function ScrollContent({
 }: ScrollContentProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"

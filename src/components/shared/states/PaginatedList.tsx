@@ -1,6 +1,7 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useScrollBottomPadding } from '../layout/useBottomInset';
@@ -34,6 +35,8 @@ export function PaginatedList<Item extends { id: string }>({
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
   const { data, error, fetchStatus } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -41,6 +44,7 @@ export function PaginatedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemId}

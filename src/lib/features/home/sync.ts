@@ -5,7 +5,7 @@ import { refreshQueries } from '@/lib/core/queryClient';
 import { useIsRealtimeConnected, useRealtimeEvent } from '@/lib/core/realtime';
 import { throttleTask } from '@/lib/core/throttle';
 import { CLIENTS_QUERY_KEY } from '@/lib/features/clients/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 import { HOME_QUERY_KEY } from './queries';
 
@@ -15,7 +15,7 @@ const REFRESH_INTERVAL_MS = 1000;
 export function useHomeSync(): void {
   const queryClient = useQueryClient();
   const isConnected = useIsRealtimeConnected();
-  const showsMessages = useCurrentUser().role !== 'client';
+  const showsMessages = useIsStaff();
 
   const { schedule: scheduleRefresh, cancel } = useMemo(() => {
     const refreshSummaries = () =>
