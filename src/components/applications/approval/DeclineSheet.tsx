@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/shared/forms/FormSheet';
 import { TextField } from '@/components/shared/forms/TextField';
 import { ListRow } from '@/components/shared/layout/ListRow';
+import { createTextSchema } from '@/lib/core/textSchema';
 import { useDecideApprovalMutation } from '@/lib/features/applications/mutations';
 import type { ApplicationSummary } from '@/lib/features/applications/types';
 
@@ -17,11 +18,7 @@ const COMMON_REASONS = [
 ] as const;
 
 const reasonSchema = z.object({
-  reason: z
-    .string()
-    .trim()
-    .min(1, 'Choose or write a reason')
-    .max(500, 'Use at most 500 characters'),
+  reason: createTextSchema(500).min(1, 'Choose or write a reason'),
 });
 
 interface DeclineSheetProps {

@@ -3,17 +3,10 @@ import { z } from 'zod';
 
 import type { Schema } from '@/lib/api/types';
 import { optionalLinkSchema } from '@/lib/core/externalLink';
-import { formatCount } from '@/lib/core/formatting/text';
+import { createTextSchema } from '@/lib/core/textSchema';
 import type { LocalFile } from '@/lib/device';
 
 import type { ApplicationDetail, ApplicationStatus } from './types';
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${formatCount(maxLength, 'character')}`);
-}
 
 export const applicationFormSchema = z.object({
   clientId: z.string().min(1, 'Choose a client'),

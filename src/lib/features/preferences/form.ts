@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/lib/core/textSchema';
+
 import type { SearchPreferences } from './queries';
 
 /** One entry per line. The last line is the one being typed, so saving includes it too. */
@@ -16,7 +18,7 @@ export const preferencesFormSchema = z.object({
   targetRoles: entryListSchema,
   locations: entryListSchema,
   workArrangements: z.custom<SearchPreferences['workArrangements']>(),
-  minimumSalary: z.string().trim().max(100, 'Use at most 100 characters'),
+  minimumSalary: createTextSchema(100),
   excludedCompanies: entryListSchema,
   requiresApproval: z.boolean(),
 });
