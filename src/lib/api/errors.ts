@@ -1,5 +1,3 @@
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-
 import { formatCount } from '@/lib/core/formatting/text';
 
 import type { Schema } from './types';
@@ -37,7 +35,6 @@ export function isTransientError(error: unknown): boolean {
 export type ErrorMessages = Readonly<Record<string, string>>;
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
-const INVALID_FIELD_MESSAGE = 'This isn’t valid. Check it and try again.';
 
 const STATUS_MESSAGES: Readonly<Record<number, string>> = {
   0: 'You’re offline. Check your connection and try again.',
@@ -61,23 +58,4 @@ function getStatusMessage({ status, retryAfterSeconds = 60 }: ApiError): string 
   const delay =
     minutes < 60 ? formatCount(minutes, 'minute') : formatCount(Math.ceil(minutes / 60), 'hour');
   return `Too many attempts. Try again in ${delay}.`;
-}
-
-/** Shows a 422's errors on the form fields that they name, and any other error as `errors.root`. */
-export function applyServerErrors<Values extends FieldValues>(
-  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
-  error: unknown,
-  messages: ErrorMessages = {},
-): void {
-  const values = form.getValues();
-  const fieldErrors = hasStatus(error, 422) ? (error.body.fields ?? []) : [];
-  const visibleErrors = fieldErrors.filter(({ field }) => field in values);
-
-  for (const { field } of visibleErrors) {
-    const message = messages[(error as ApiError).code] ?? INVALID_FIELD_MESSAGE;
-    form.setError(field as FieldPath<Values>, { type: 'server', message });
-  }
-  if (visibleErrors.length === 0) {
-    form.setError('root', { type: 'server', message: getErrorMessage(error, messages) });
-  }
 }
