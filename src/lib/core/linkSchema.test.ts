@@ -1,4 +1,4 @@
-import { optionalLinkSchema } from './externalLink';
+import { optionalLinkSchema } from './linkSchema';
 
 test.each([
   ['  ', null],
