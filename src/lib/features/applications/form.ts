@@ -2,7 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schema } from '@/lib/api/types';
-import { optionalLinkSchema } from '@/lib/core/externalLink';
+import { optionalLinkSchema } from '@/lib/core/linkSchema';
 import { createTextSchema } from '@/lib/core/textSchema';
 import type { LocalFile } from '@/lib/device';
 

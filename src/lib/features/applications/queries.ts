@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { api, buildApiPath } from '@/lib/api/client';
 import { pageParamOptions } from '@/lib/api/pagination';
 import type { Schema } from '@/lib/api/types';
-import { optionalLinkSchema } from '@/lib/core/externalLink';
+import { optionalLinkSchema } from '@/lib/core/linkSchema';
 import { useDebouncedValue } from '@/lib/core/useDebouncedValue';
 import type { RemoteFile } from '@/lib/features/files/remoteFiles';
 
