@@ -12,6 +12,11 @@ export const useDraftStore = create<DraftState>()(
   }),
 );
 
+export function getDraftConversationIds(userId: string): string[] {
+  const drafts = useDraftStore.getState()[userId] ?? {};
+  return Object.keys(drafts).filter((conversationId) => drafts[conversationId] !== undefined);
+}
+
 export function setDraft(userId: string, conversationId: string, text: string): void {
   useDraftStore.setState((drafts) => ({
     [userId]: { ...drafts[userId], [conversationId]: text || undefined },

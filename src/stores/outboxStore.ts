@@ -38,6 +38,10 @@ export const useOutboxStore = create<OutboxState>()(
 /** The uploaded fraction by message id. It is a separate store because it is not persisted. */
 export const useUploadProgressStore = create<Record<string, number | undefined>>(() => ({}));
 
+export function getOutgoingMessages(userId: string): OutgoingMessage[] {
+  return useOutboxStore.getState().messages.filter((message) => message.senderId === userId);
+}
+
 export function addOutgoingMessage(message: OutgoingMessage): void {
   useOutboxStore.setState(({ messages }) => ({ messages: [...messages, message] }));
 }

@@ -4,11 +4,18 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import * as messageBubbleModule from '@/components/chat/MessageBubble';
 import { parseRemoteNotification } from '@/lib/device/native/remoteNotification';
 import type { Message } from '@/lib/features/chat/types';
-import { addOutgoingMessage } from '@/stores/outboxStore';
+import { getDraftConversationIds } from '@/stores/draftStore';
+import { addOutgoingMessage, getOutgoingMessages } from '@/stores/outboxStore';
 
 import { createFakeFile, readFakeFile } from '../../dev/fakes/files';
 import { createOutgoingMessage } from '../chat/fixtures';
-import { API_URL, callControl, directAnonymousApi, type TestAccount } from '../support/accounts';
+import {
+  API_URL,
+  callControl,
+  directAnonymousApi,
+  endAssignment,
+  type TestAccount,
+} from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
 import {
   createTestConversation,
@@ -59,6 +66,13 @@ async function attachFile(app: TestApp, ...file: Parameters<typeof createFakeFil
   app.services.files.pickedFile = createFakeFile(...file);
   await pressButton('Attach a file');
   await pressButton(file[1].startsWith('image/') ? 'Choose a photo' : 'Choose a PDF');
+}
+
+async function sendRefusedFile(): Promise<TestApp> {
+  const app = await launchChat(chat.client);
+  await attachFile(app, 'renamed.pdf', 'application/pdf', Buffer.from('plain text'));
+  await pressButton('Send');
+  return app;
 }
 
 describe('edit window', () => {
@@ -258,6 +272,20 @@ describe('sending', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
   });
 
+  test('an assignment that ends takes its unsent messages and draft with it', async () => {
+    const app = await launchChat(chat.recruiter);
+    await app.setOnline(false);
+    await submitMessage('Unsent');
+    await enterText('Message', 'Draft');
+
+    await endAssignment(chat.client, chat.recruiter);
+    await app.setOnline(true);
+
+    expect(await screen.findByText(/1 message wasn’t sent/)).toBeOnTheScreen();
+    expect(getOutgoingMessages(chat.recruiter.id)).toEqual([]);
+    expect(getDraftConversationIds(chat.recruiter.id)).toEqual([]);
+  });
+
   test('the team’s quick action opens the event form for the client', async () => {
     const app = await launchChat(chat.recruiter);
 
@@ -302,12 +330,15 @@ describe('attachments', () => {
     expect(screen.queryByText('notes.txt')).toBeNull();
   });
 
-  test('a message that the server refuses shows the reason, and can be discarded', async () => {
-    const app = await launchChat(chat.client);
-    await attachFile(app, 'renamed.pdf', 'application/pdf', Buffer.from('plain text'));
-    await pressButton('Send');
+  test('a file that the server refuses shows the reason', async () => {
+    await sendRefusedFile();
 
     expect(await screen.findByText('Only a PDF or an image can be attached.')).toBeOnTheScreen();
+  });
+
+  test('discarding a failed message removes it and its file', async () => {
+    const app = await sendRefusedFile();
+
     await pressButton('Discard');
     await pressButton('Discard message');
 

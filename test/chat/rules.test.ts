@@ -1,4 +1,4 @@
-import { getAttachmentError } from '@/lib/features/chat/attachments';
+import { getAttachmentError } from '@/lib/features/files/attachmentRules';
 import { canModifyMessage } from '@/lib/features/chat/editWindow';
 import { messageTextSchema } from '@/lib/features/chat/messageText';
 import { splitTextSegments } from '@/lib/features/chat/textSegments';

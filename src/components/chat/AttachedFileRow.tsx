@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { IconButton } from '@/components/shared/buttons/IconButton';
 import { Icon } from '@/components/shared/display/Icon';
 import type { LocalFile } from '@/lib/device';
-import { isImageType } from '@/lib/features/chat/attachments';
+import { isImageType } from '@/lib/features/files/attachmentRules';
 import { describeFile } from '@/lib/features/files/fileTypes';
 
 /** The file that the composer will send. */

@@ -11,19 +11,18 @@ import {
 } from '@/lib/features/chat/labels';
 import { useCounterparts } from '@/lib/features/chat/participants';
 import type { Conversation } from '@/lib/features/chat/types';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsClient } from '@/stores/sessionStore';
 
 /** Chat's subtitle: the connection state, or who is online. */
 export function ConversationStatus({ conversation }: { conversation: Conversation }) {
-  const user = useCurrentUser();
+  const isClient = useIsClient();
   const isConnected = useIsRealtimeConnected();
   const isConnecting = useIsOnline() && !isConnected;
   const counterparts = useCounterparts(conversation);
   const onlineText = formatOnlineParticipants(counterparts);
-  const statusText =
-    user.role === 'client'
-      ? (onlineText ?? formatParticipantNames(counterparts))
-      : joinDetails(onlineText && 'Online', SECTION_LABELS[conversation.section]);
+  const statusText = isClient
+    ? (onlineText ?? formatParticipantNames(counterparts))
+    : joinDetails(onlineText && 'Online', SECTION_LABELS[conversation.section]);
 
   return (
     <View className="flex-row items-center gap-1.5">

@@ -1,8 +1,9 @@
 import type { AccessibilityProps } from 'react-native';
 
 import type { Schema } from '@/lib/api/types';
-import { getAttachmentFile, isImageType } from '@/lib/features/chat/attachments';
+import { getAttachmentFile } from '@/lib/features/chat/attachments';
 import type { TimelineMessage } from '@/lib/features/chat/timeline';
+import { isImageType } from '@/lib/features/files/attachmentRules';
 import { describeFile } from '@/lib/features/files/fileTypes';
 import { useRemoteFileMutation } from '@/lib/features/files/remoteFiles';
 

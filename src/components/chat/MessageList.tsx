@@ -91,7 +91,8 @@ export function MessageList({ conversation, onOpenMenu }: MessageListProps) {
   }
 
   return (
-    <View className="flex-1">
+    // The keyboard and a growing composer shrink the list, which would hide its last rows.
+    <View className="flex-1" onLayout={() => isAtEnd && scrollToEnd()}>
       {messagesQuery.isError && (
         <InlineNotice
           tone="warning"

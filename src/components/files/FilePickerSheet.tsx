@@ -1,7 +1,7 @@
 import { ActionSheet } from '@/components/shared/overlays/ActionSheet';
 import { showErrorToast } from '@/lib/core/toast';
 import { type LocalFile, useDeviceServices } from '@/lib/device';
-import { FILE_UNREADABLE_MESSAGE, getAttachmentError } from '@/lib/features/chat/attachments';
+import { FILE_UNREADABLE_MESSAGE, getAttachmentError } from '@/lib/features/files/attachmentRules';
 import { PDF_MIME_TYPE } from '@/lib/features/files/fileTypes';
 
 interface FilePickerSheetProps {

@@ -9,11 +9,11 @@ import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import { SECTION_LABELS } from '@/lib/features/chat/labels';
 import { useConversationQuery } from '@/lib/features/chat/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsClient } from '@/stores/sessionStore';
 
 export function ChatScreen({ route }: StaticScreenProps<{ conversationId: string }>): ReactElement {
   const navigation = useNavigation();
-  const isClient = useCurrentUser().role === 'client';
+  const isClient = useIsClient();
   const conversationQuery = useConversationQuery(route.params.conversationId);
   const { data } = conversationQuery;
   const title = data && (isClient ? SECTION_LABELS[data.section] : data.clientName);

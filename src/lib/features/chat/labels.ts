@@ -1,6 +1,6 @@
 import { formatList, getFirstName } from '@/lib/core/formatting/text';
+import { isImageType } from '@/lib/features/files/attachmentRules';
 
-import { isImageType } from './attachments';
 import type { ConversationSection, Message, Participant } from './types';
 
 export const SECTION_LABELS: Record<ConversationSection, string> = {

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { getErrorMessage, hasStatus } from '@/lib/api/errors';
 import {
+  getOutgoingMessages,
   type OutgoingMessage,
   removeOutgoingMessages,
   updateOutgoingMessage,
@@ -70,9 +71,7 @@ export function startOutboxSender(userId: string, deliverMessage: DeliverMessage
 }
 
 function getPendingMessages(userId: string): OutgoingMessage[] {
-  return useOutboxStore
-    .getState()
-    .messages.filter((message) => message.senderId === userId && message.state === 'pending');
+  return getOutgoingMessages(userId).filter((message) => message.state === 'pending');
 }
 
 function recordFailure(message: OutgoingMessage, error: unknown): void {

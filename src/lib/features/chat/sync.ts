@@ -6,11 +6,12 @@ import { useRealtimeEvent } from '@/lib/core/realtime';
 import { throttleTask } from '@/lib/core/throttle';
 import { useDeviceServices } from '@/lib/device';
 import { clearDrafts } from '@/stores/draftStore';
-import { removeOutgoingMessages, useOutboxStore } from '@/stores/outboxStore';
+import { getOutgoingMessages, removeOutgoingMessages, useOutboxStore } from '@/stores/outboxStore';
 import { useCurrentUser } from '@/stores/sessionStore';
 
 import { deliverMessage } from './delivery';
 import { receiveMessage } from './historyQuery';
+import { clearLostConversations } from './lostConversations';
 import { startOutboxSender } from './outboxSender';
 import { useConversationListQuery } from './queries';
 import { chatKeys } from './queryKeys';
@@ -27,13 +28,13 @@ export function useChatSync(): void {
 
 /** Deletes the unsent messages and drafts of a user who chose to sign out. */
 export function clearChatData(userId: string): void {
-  const { messages } = useOutboxStore.getState();
-  removeOutgoingMessages(messages.filter((message) => message.senderId === userId));
+  removeOutgoingMessages(getOutgoingMessages(userId));
   clearDrafts(userId);
 }
 
 function useChatEvents(): void {
   const queryClient = useQueryClient();
+  const user = useCurrentUser();
   // The server computes unread counts, so conversations are refetched rather than patched.
   const { schedule: refreshConversations, cancel } = useMemo(
     () =>
@@ -52,6 +53,8 @@ function useChatEvents(): void {
   useRealtimeEvent('message.deleted', handleMessageEvent);
   useRealtimeEvent('presence', refreshConversations);
   useRealtimeEvent('read', refreshConversations);
+  useRealtimeEvent('ready', () => clearLostConversations(user.id));
+  useRealtimeEvent('assignment.updated', () => clearLostConversations(user.id));
 }
 
 function useOutboxSender(): void {

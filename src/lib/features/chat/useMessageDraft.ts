@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { showErrorToast } from '@/lib/core/toast';
 import { type LocalFile, useDeviceServices } from '@/lib/device';
+import { FILE_UNREADABLE_MESSAGE } from '@/lib/features/files/attachmentRules';
 import { setDraft, useDraftStore } from '@/stores/draftStore';
 import { useCurrentUser } from '@/stores/sessionStore';
 
-import { FILE_UNREADABLE_MESSAGE } from './attachments';
 import { messageTextSchema } from './messageText';
 import { useEnqueueMessage } from './outbox';
 
