@@ -6,13 +6,24 @@ from tempfile import TemporaryDirectory
 import pytest
 
 from behalfly.core.database import open_transaction
+from behalfly.gateways.errors import StorageUnavailableError
 from dev.accounts import create_test_user
+from dev.processes import wait_until
 from dev.seed.runner import seed_database
 from faults.app_client import AppClient
 from faults.deployment import Deployment
 from faults.workload import Workload
 
 pytest.register_assert_rewrite("faults.invariants")
+
+
+async def try_to_seed(deployment):
+    """Add records of every domain. A new SeaweedFS stalls writes for its first 15 seconds."""
+    try:
+        await seed_database(deployment.database_url, deployment.environment["STORAGE_URL"])
+    except StorageUnavailableError:
+        return False
+    return True
 
 
 @pytest.fixture(scope="session")
@@ -32,8 +43,7 @@ async def deployment(deployment_directory):
             for name, value in deployment.environment.items():
                 if name.startswith("AWS_"):
                     monkeypatch.setenv(name, value)
-            # The seed gives the backup test records of every domain.
-            await seed_database(deployment.database_url, deployment.environment["STORAGE_URL"])
+            await wait_until(lambda: try_to_seed(deployment), "the seed is stored")
             yield deployment
     finally:
         await deployment.stop()

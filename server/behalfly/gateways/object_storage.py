@@ -6,36 +6,38 @@ from contextlib import asynccontextmanager, suppress
 from datetime import timedelta
 from typing import BinaryIO
 
+import httpx
 from obstore.exceptions import BaseError
 from obstore.store import LocalStore, S3Store
 
 from behalfly.gateways.errors import StorageUnavailableError
+from behalfly.gateways.s3_upload import S3Uploader
 
-SAVE_TIMEOUT_SECONDS = 10
+LOCAL_SAVE_TIMEOUT_SECONDS = 10
 RESPONSE_TIMEOUT_SECONDS = 5
-DOWNLOAD_CHUNK_BYTES = 64 * 1024
-LOCAL_PART_BYTES = 128 * 1024
-# S3 accepts no smaller part.
-S3_PART_BYTES = 5 * 1024 * 1024
-# A save buffers whole parts, so this bounds memory.
-MAX_CONCURRENT_SAVES = 2
+CHUNK_BYTES = 256 * 1024
 
 
 class ObjectStorage:
     def __init__(self, storage_url: str) -> None:
         """An `s3://` URL takes its endpoint, region and credentials from the `AWS_*` variables."""
         self._store = _create_store(storage_url)
-        self._save_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SAVES)
+        self._s3_uploader = S3Uploader(self._store) if isinstance(self._store, S3Store) else None
+        # Parallel writes to one disk are no faster, and their threads slow the event loop.
+        self._local_save_lock = asyncio.Lock()
 
     async def save_object(self, key: str, content: BinaryIO) -> None:
-        part_bytes = S3_PART_BYTES if isinstance(self._store, S3Store) else LOCAL_PART_BYTES
-        async with _translate_errors(key, SAVE_TIMEOUT_SECONDS), self._save_semaphore:
-            await self._store.put_async(key, content, chunk_size=part_bytes, max_concurrency=1)
+        if self._s3_uploader:
+            async with _translate_errors(key, timeout_seconds=None):
+                await self._s3_uploader.upload_object(key, content)
+        else:
+            async with _translate_errors(key, LOCAL_SAVE_TIMEOUT_SECONDS), self._local_save_lock:
+                await self._store.put_async(key, content, chunk_size=CHUNK_BYTES, max_concurrency=1)
 
     async def open_object(self, key: str) -> AsyncIterator[bytes]:
         async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):
             response = await self._store.get_async(key)
-        return _read_chunks(key, response.stream(min_chunk_size=DOWNLOAD_CHUNK_BYTES))
+        return _read_chunks(key, response.stream(min_chunk_size=CHUNK_BYTES))
 
     async def delete_object(self, key: str) -> None:
         async with _translate_errors(key, RESPONSE_TIMEOUT_SECONDS):
@@ -66,11 +68,11 @@ async def _read_chunks(key: str, stream: AsyncIterator[bytes]) -> AsyncIterator[
 
 
 @asynccontextmanager
-async def _translate_errors(key: str, timeout_seconds: float) -> AsyncIterator[None]:
+async def _translate_errors(key: str, timeout_seconds: float | None) -> AsyncIterator[None]:
     try:
         async with asyncio.timeout(timeout_seconds):
             yield
-    except (BaseError, OSError) as error:
+    except (BaseError, OSError, httpx.TransportError) as error:
         raise StorageUnavailableError(
             f"File store request failed: key={key}, error={type(error).__name__}"
         ) from error
