@@ -3,8 +3,10 @@
 Usage: python -m behalfly.files.decoder PATH
 
 It prints a JSON object with `content_type` (null for unsupported or corrupt content), and for an
-image `width` and `height`. It is a separate process because a decoded photo takes 100 MB or more,
-which an API process would not give back, and because a crash in a codec must not end the API.
+image `width` and `height`; or `is_too_large` for an image over MAX_INPUT_PIXELS.
+
+It is a separate process because a decoded photo takes 100 MB or more, which an API process would
+not give back, and because a crash in a codec must not end the API.
 """
 
 import json
@@ -31,8 +33,10 @@ def decode_upload(path: str) -> dict[str, str | int | None]:
             return {"content_type": DOCX}
         image = Image.open(path, formats=IMAGE_FORMATS)
         if image.width * image.height > MAX_INPUT_PIXELS:
-            return {"content_type": None}
+            return {"is_too_large": True}
         return _encode_without_metadata(image, path)
+    except Image.DecompressionBombError:
+        return {"is_too_large": True}
     # The codecs report corrupt input with many exception types, SyntaxError among them.
     except Exception:
         return {"content_type": None}

@@ -12,7 +12,9 @@ from dataclasses import dataclass
 from tempfile import NamedTemporaryFile
 from typing import Any, BinaryIO, cast
 
-from behalfly.core.errors import UnsupportedMediaTypeError
+import structlog
+
+from behalfly.core.errors import ContentTooLargeError, UnsupportedMediaTypeError
 from behalfly.files.content_types import PDF
 
 PDF_SIGNATURE = b"%PDF-"
@@ -20,6 +22,7 @@ DECODER_TIMEOUT_SECONDS = 30
 
 # Each thread waits for one decoder process, so the pool size bounds their CPU and memory use.
 decoder_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="decoder")
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -42,6 +45,8 @@ async def inspect_file(
         properties = await asyncio.get_running_loop().run_in_executor(
             decoder_executor, _decode_copy, content, copy.name
         )
+        if properties.get("is_too_large"):
+            raise ContentTooLargeError("image_too_large", "file: Image has too many pixels")
         if properties["content_type"] not in accepted_types:
             raise UnsupportedMediaTypeError(
                 "unsupported_file_type",
@@ -54,7 +59,14 @@ def _decode_copy(content: BinaryIO, copy_path: str) -> dict[str, Any]:
     content.seek(0)
     with open(copy_path, "wb") as copy:
         shutil.copyfileobj(content, copy)
-    output = subprocess.check_output(
-        [sys.executable, "-m", "behalfly.files.decoder", copy_path], timeout=DECODER_TIMEOUT_SECONDS
-    )
+    try:
+        output = subprocess.check_output(
+            [sys.executable, "-m", "behalfly.files.decoder", copy_path],
+            # The codecs' warnings would be plain text in the JSON log.
+            stderr=subprocess.DEVNULL,
+            timeout=DECODER_TIMEOUT_SECONDS,
+        )
+    except subprocess.SubprocessError as error:
+        logger.error("decoder_failed", reason=str(error))
+        return {"content_type": None}
     return dict(json.loads(output))

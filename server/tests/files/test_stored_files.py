@@ -1,3 +1,4 @@
+import struct
 from datetime import timedelta
 from io import BytesIO
 
@@ -7,7 +8,8 @@ from PIL import Image
 from sqlalchemy import delete
 
 from behalfly.core.dates import get_now
-from behalfly.core.errors import InvalidFieldError, UnsupportedMediaTypeError
+from behalfly.core.errors import ContentTooLargeError, InvalidFieldError, UnsupportedMediaTypeError
+from behalfly.files import inspection
 from behalfly.files.cleanup import delete_unused_files
 from behalfly.files.content_types import JPEG, PDF_OR_DOCX, PDF_OR_IMAGE
 from behalfly.files.service import get_own_upload, release_file, store_file
@@ -62,6 +64,31 @@ async def test_record_describes_the_converted_image(store_content, webp_content,
     assert (stored_file.width, stored_file.height) == (64, 48)
     assert Image.open(tmp_path / stored_file.storage_key).format == "JPEG"
     assert stored_file.size_bytes == (tmp_path / stored_file.storage_key).stat().st_size
+
+
+@pytest.mark.parametrize("side_length", [9_000, 11_000, 20_000])
+async def test_image_over_the_pixel_limit_is_refused_without_log_output(
+    store_content, capfd, side_length
+):
+    gif = BytesIO()
+    Image.new("P", (1, 1)).save(gif, "GIF")
+    # The canvas size follows the 6-byte signature.
+    gif.getbuffer()[6:10] = struct.pack("<HH", side_length, side_length)
+
+    with pytest.raises(ContentTooLargeError) as raised:
+        await store_content(gif.getvalue())
+
+    assert raised.value.code == "image_too_large"
+    assert capfd.readouterr().err == ""
+
+
+async def test_file_on_which_the_decoder_times_out_is_refused(
+    store_content, webp_content, monkeypatch
+):
+    monkeypatch.setattr(inspection, "DECODER_TIMEOUT_SECONDS", 0)
+
+    with pytest.raises(UnsupportedMediaTypeError):
+        await store_content(webp_content)
 
 
 async def test_image_is_refused_as_a_document(store_content, webp_content):
