@@ -51,6 +51,7 @@ def list_periodic_jobs(
             # Runs overlap, so that a push service that hangs does not delay the other's pushes.
             max_concurrent_runs=SEND_TIMEOUT_SECONDS + 1,
         ),
+        PeriodicJob("send_due_bulk_pushes", OUTBOX_INTERVAL, push_delivery.send_due_bulk_pushes),
         PeriodicJob(
             "send_due_mail",
             OUTBOX_INTERVAL,

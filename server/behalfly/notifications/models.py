@@ -14,6 +14,8 @@ from behalfly.gateways.push import ApnsEnvironment, DevicePlatform
 class NotificationKind(StrEnum):
     MAIL = "mail"
     PUSH = "push"
+    # A push that goes to every user at once. Its own queue keeps it from delaying the others.
+    BULK_PUSH = "bulk_push"
 
 
 class QueuedNotification(Base):

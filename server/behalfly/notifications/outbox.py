@@ -31,6 +31,7 @@ from behalfly.users.models import User
 
 RETRY_PERIOD = timedelta(hours=24)
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=30)
+BULK_PUSH_TYPES = frozenset({"announcement", "progress"})
 
 ValueOrExpression = str | UUID | SQLColumnExpression[Any]
 RecipientIds = Collection[UUID] | SelectBase
@@ -140,7 +141,7 @@ def build_push_insert(
     data_entries = chain.from_iterable((name, cast(value, Text)) for name, value in data.items())
     due_time = func.now() if due_at is None else literal(due_at, DateTime(timezone=True))
     return _build_insert(
-        NotificationKind.PUSH,
+        NotificationKind.BULK_PUSH if data["type"] in BULK_PUSH_TYPES else NotificationKind.PUSH,
         recipient_ids,
         content=func.jsonb_build_object(
             *("title", cast(title, Text)),

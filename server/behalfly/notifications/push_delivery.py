@@ -35,6 +35,11 @@ class PushDelivery:
             self.session_factory, NotificationKind.PUSH, BATCH_SIZE, self._send_batch
         )
 
+    async def send_due_bulk_pushes(self) -> None:
+        await drain_outbox(
+            self.session_factory, NotificationKind.BULK_PUSH, BATCH_SIZE, self._send_batch
+        )
+
     async def _send_batch(self, pushes: Sequence[QueuedNotification]) -> list[RetryDelay]:
         async with self.session_factory() as session:
             tokens = await self._get_tokens_by_push_id(session, pushes)

@@ -26,6 +26,7 @@ async def list_push_payloads(token: str, request: Request) -> list[Payload]:
     delivery = PushDelivery(request.app.state.session_factory, gateways, get_unread_totals)
     async with delivery_lock:
         await delivery.send_due_pushes()
+        await delivery.send_due_bulk_pushes()
     return [
         build_payload(device, alert)
         for device, alert in push_gateway.pushes

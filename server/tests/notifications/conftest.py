@@ -29,7 +29,9 @@ def deliver_pushes(session_factory, empty_outbox):
 
         gateway = ScriptedPushGateway(before_send)
         gateways = dict.fromkeys(platforms, gateway)
-        await PushDelivery(session_factory, gateways, get_badge_counts).send_due_pushes()
+        delivery = PushDelivery(session_factory, gateways, get_badge_counts)
+        await delivery.send_due_pushes()
+        await delivery.send_due_bulk_pushes()
         return gateway.pushes
 
     return deliver
@@ -38,7 +40,7 @@ def deliver_pushes(session_factory, empty_outbox):
 @pytest.fixture
 def queue_push(session_factory):
     async def queue(recipient, body="Hello", data=None, client_id=None, **options):
-        push = Push("Behalfly", body, data or {"type": "announcement"}, client_id)
+        push = Push("Behalfly", body, data or {"type": "schedule"}, client_id)
         async with session_factory.begin() as session:
             await enqueue_push(session, [recipient.id], push, **options)
 

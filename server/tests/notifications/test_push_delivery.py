@@ -21,6 +21,16 @@ async def test_other_alerts_use_the_updates_channel(client, queue_push, deliver_
     assert alert.channel_id == "updates"
 
 
+@pytest.mark.parametrize("bulk_type", ["announcement", "progress"])
+async def test_message_does_not_wait_for_an_earlier_bulk_push(
+    client, queue_push, deliver_pushes, bulk_type
+):
+    await queue_push(client, data={"type": bulk_type})
+    await queue_push(client, data={"type": "message"})
+
+    assert [alert.data["type"] for _, alert in await deliver_pushes()] == ["message", bulk_type]
+
+
 async def test_alert_data_names_the_recipient(client, queue_push, deliver_pushes):
     await queue_push(client, data={"type": "event", "eventId": "e1"})
 

@@ -16,7 +16,8 @@ def get_queued_pushes(session_factory):
         async with session_factory() as session:
             rows = await session.scalars(
                 select(QueuedNotification)
-                .filter_by(kind=NotificationKind.PUSH, recipient_id=user.id)
+                .filter_by(recipient_id=user.id)
+                .where(QueuedNotification.kind != NotificationKind.MAIL)
                 .order_by(QueuedNotification.due_at)
             )
             return [Push(**row.content, client_id=row.client_id) for row in rows]

@@ -23,7 +23,7 @@ def upgrade() -> None:
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("attempt_count", sa.Integer, nullable=False, server_default="0"),
         sa.Column("completed_session_ids", sa.ARRAY(sa.Uuid), nullable=False, server_default="{}"),
-        sa.CheckConstraint("kind IN ('mail', 'push')", name="kind"),
+        sa.CheckConstraint("kind IN ('mail', 'push', 'bulk_push')", name="kind"),
         sa.UniqueConstraint("key", "recipient_id"),
         sa.Index(None, "kind", "due_at"),
     )
