@@ -1,5 +1,6 @@
 """What must hold after every fault."""
 
+import json
 import re
 from collections import Counter
 
@@ -30,6 +31,8 @@ async def assert_recovered(deployment, workload):
     assert len(get_reset_codes(deployment, workload)) == workload.reset_mail_count
     assert all(process.is_running for process in deployment.application_processes)
     assert_logs_hold_no_secret(deployment, workload)
+    for api in deployment.apis:
+        assert all("event" in json.loads(line) for line in api.read_log().splitlines())
 
 
 async def assert_writes_exist_once(workload):

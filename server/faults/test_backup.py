@@ -1,11 +1,15 @@
 import asyncio
 
+import psycopg
 import pytest
 from obstore.store import S3Store
 
 from faults.deployment import BUCKET_PATH
 from faults.invariants import assert_recovered
 from faults.services import SERVER_DIRECTORY
+
+BACKUP_SCRIPT = SERVER_DIRECTORY / "deploy" / "backup.sh"
+RESTORE_SCRIPT = SERVER_DIRECTORY / "deploy" / "restore.sh"
 
 
 @pytest.fixture
@@ -36,17 +40,40 @@ async def test_restore_gives_back_every_record_and_file(deployment, workload, bu
     await asyncio.gather(*(process.stop() for process in deployment.application_processes))
     records, objects = await read_all_records(deployment), read_all_objects(bucket)
 
-    await deployment.run_command(
-        SERVER_DIRECTORY / "deploy/backup.sh", BUCKET_PATH, backup_directory
-    )
+    await deployment.run_command(BACKUP_SCRIPT, BUCKET_PATH, backup_directory)
     await deployment.recreate_database()
     bucket.delete(list(objects))
     assert read_all_objects(bucket) == {}
-    await deployment.run_command(
-        SERVER_DIRECTORY / "deploy/restore.sh", backup_directory, BUCKET_PATH
-    )
+    await deployment.run_command(RESTORE_SCRIPT, backup_directory, BUCKET_PATH)
 
     assert await read_all_records(deployment) == records
     assert read_all_objects(bucket) == objects
     await asyncio.gather(*(process.start() for process in deployment.application_processes))
     await assert_recovered(deployment, workload)
+
+
+async def test_backup_of_a_live_system_has_earlier_messages_and_every_referenced_file(
+    deployment, workload, tmp_path
+):
+    backup_directory, files_directory = tmp_path / "backup", tmp_path / "files"
+    restored_url = f"{deployment.database_url}_restored"
+    await workload.wait_for_writes()
+    earlier_ids = {each for ids in workload.sent_message_ids.values() for each in ids}
+
+    await deployment.run_command(BACKUP_SCRIPT, BUCKET_PATH, backup_directory)
+    await assert_recovered(deployment, workload)
+    await deployment.run_command(
+        "createdb", f"--maintenance-db={deployment.database_url}", "behalfly_restored"
+    )
+    await deployment.run_command(
+        "env", f"DATABASE_URL={restored_url}", RESTORE_SCRIPT, backup_directory, files_directory
+    )
+
+    with psycopg.connect(restored_url) as connection:
+        file_ids = dict(
+            connection.execute("SELECT id::text, attachment_id::text FROM messages").fetchall()
+        )
+    assert file_ids.keys() >= earlier_ids
+    for message_id in file_ids.keys() & workload.attachment_contents.keys():
+        restored_content = (files_directory / file_ids[message_id]).read_bytes()
+        assert restored_content == workload.attachment_contents[message_id]

@@ -1,10 +1,11 @@
+import asyncio
 import signal
 
 import pytest
 
 from dev.processes import wait_until
 from faults.interception import hold_requests
-from faults.invariants import assert_recovered, assert_signed_in
+from faults.invariants import APP_REQUEST_TIMEOUT_SECONDS, assert_recovered, assert_signed_in
 
 
 async def test_other_api_process_takes_over_from_a_killed_one(deployment, workload):
@@ -15,6 +16,17 @@ async def test_other_api_process_takes_over_from_a_killed_one(deployment, worklo
 
     await assert_recovered(deployment, workload)
     assert all(app_client.connection_count > 1 for app_client in workload.app_clients)
+
+
+async def test_reads_succeed_while_an_api_process_hangs(deployment, sign_in_pair):
+    client, _ = await sign_in_pair()
+
+    with deployment.apis[0].suspend():
+        responses = await asyncio.gather(
+            *(client.http.get("/me", timeout=APP_REQUEST_TIMEOUT_SECONDS) for _ in range(4))
+        )
+
+    assert [response.status_code for response in responses] == [200] * 4
 
 
 async def test_sends_of_a_killed_worker_are_repeated(deployment, workload):
