@@ -14,6 +14,7 @@ MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 200
 class SocketHub:
     def __init__(self) -> None:
         self.listening = asyncio.Event()
+        self.admission_lock = asyncio.Lock()
         self.connections_changed = asyncio.Event()
         self._connections_by_user: dict[UUID, list[Connection]] = {}
         self._unauthenticated_counts: Counter[str] = Counter()

@@ -61,19 +61,44 @@ async def answer_pings(websocket: WebSocket, connection: Connection) -> None:
 
 
 async def send_queued_frames(websocket: WebSocket, connection: Connection) -> None:
-    await websocket.send_text(Ready().model_dump_json())
     while True:
         await websocket.send_text(await connection.frames.get())
 
 
+async def subscribe_connection(
+    websocket: WebSocket, connection: Connection, registration: ExitStack
+) -> None:
+    """Check the session, then keep `connection` in the hub until `registration` ends."""
+    state, claims = websocket.app.state, connection.claims
+    async with state.session_factory.begin() as session:
+        await enforce_rate_limit(session, CONNECTION_LIMIT, str(claims.user_id))
+        # The lock makes a concurrent revocation wait until the hub has this connection.
+        await lock_session(session, claims.session_id)
+        await publish_opening(
+            session, SocketOpening(user_id=claims.user_id, connection_id=connection.id)
+        )
+        registration.enter_context(state.hub.register_connection(connection))
+        connection.enqueue_frame(Ready().model_dump_json())
+
+
 async def exchange_frames(websocket: WebSocket, connection: Connection) -> CloseCode:
+    hub: SocketHub = websocket.app.state.hub
     tasks = [
         asyncio.create_task(send_queued_frames(websocket, connection)),
         asyncio.create_task(answer_pings(websocket, connection)),
     ]
     futures: list[asyncio.Future[Any]] = [*tasks, connection.close_code]
+    if hub.admission_lock.locked():
+        # A pong makes the app wait with heartbeats instead of timing out.
+        connection.enqueue_frame(Pong().model_dump_json())
     try:
-        await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
+        with ExitStack() as registration:
+            # An app refetches after `ready`. One admission at a time, through the same pool as
+            # those requests, keeps a mass reconnection from queueing them past their timeout.
+            async with hub.admission_lock:
+                if not any(future.done() for future in futures):
+                    await subscribe_connection(websocket, connection, registration)
+            await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         for task in tasks:
             task.cancel()
@@ -93,15 +118,5 @@ async def serve_socket(websocket: WebSocket, remote_address: str) -> CloseCode:
             connection = Connection(decode_access_token(state.settings, auth_frame.token))
             await hub.listening.wait()
 
-    claims = connection.claims
-    websocket.state.user_id = claims.user_id
-    with ExitStack() as stack:
-        async with state.session_factory.begin() as session:
-            await enforce_rate_limit(session, CONNECTION_LIMIT, str(claims.user_id))
-            # The lock makes a concurrent revocation wait until the hub has this connection.
-            await lock_session(session, claims.session_id)
-            stack.enter_context(hub.register_connection(connection))
-            await publish_opening(
-                session, SocketOpening(user_id=claims.user_id, connection_id=connection.id)
-            )
-        return await exchange_frames(websocket, connection)
+    websocket.state.user_id = connection.claims.user_id
+    return await exchange_frames(websocket, connection)

@@ -19,6 +19,17 @@ async def test_ping_is_answered(client, open_socket):
     assert await socket.receive_event("pong") == {"type": "pong"}
 
 
+async def test_socket_that_waits_for_admission_gets_heartbeats(app, base_url, client, sign_in):
+    async with connect_socket(base_url) as socket:
+        async with app.state.hub.admission_lock:
+            await socket.send_frame(type="auth", token=(await sign_in(client)).access_token)
+            await socket.send_frame(type="ping")
+            frames = [await socket.receive_frame() for _ in range(2)]
+        frames.append(await socket.receive_frame())
+
+    assert [frame["type"] for frame in frames] == ["pong", "pong", "ready"]
+
+
 @pytest.mark.parametrize(
     ("frame", "expected_code"),
     [
