@@ -54,7 +54,9 @@ const COLLECTED_DATA_TYPES = [
 
 // The project template and libraries request these for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
   'ACCESS_WIFI_STATE',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
   'FOREGROUND_SERVICE',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',

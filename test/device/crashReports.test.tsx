@@ -96,6 +96,15 @@ test('an undeliverable report is dropped instead of queued', async () => {
   expect(new Directory(Paths.cache, 'bugsnag', 'event').list()).toEqual([]);
 });
 
+test('a keystore error while Bugsnag starts does not stop the launch', () => {
+  const createClientSpy = jest.spyOn(Bugsnag, 'createClient').mockImplementation(() => {
+    throw new Error('Could not decrypt the value');
+  });
+
+  expect(startReporter).not.toThrow();
+  createClientSpy.mockRestore();
+});
+
 test('a build without a key does not start Bugsnag', () => {
   const createClientSpy = jest.spyOn(Bugsnag, 'createClient');
 

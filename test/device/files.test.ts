@@ -66,11 +66,16 @@ function download(url: string, name: string) {
 }
 
 describe('picking', () => {
-  test('a photo is encoded again as JPEG, and its original is deleted', async () => {
-    const { original, file } = await pickHeicPhoto(1000);
+  test('a photo is encoded again as JPEG', async () => {
+    const { file } = await pickHeicPhoto(1000);
 
     expect(file).toMatchObject({ name: 'IMG_1.jpg', mimeType: 'image/jpeg' });
     expect(new File(file.uri).textSync()).toBe('jpeg');
+  });
+
+  test('the original of a photo is deleted', async () => {
+    const { original } = await pickHeicPhoto(1000);
+
     expect(original.exists).toBe(false);
   });
 

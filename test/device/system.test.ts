@@ -1,5 +1,7 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform, Share } from 'react-native';
 
 import { createSystemServices } from '@/lib/device/native/system';
 
@@ -7,6 +9,8 @@ jest.mock('expo-application', () => ({
   nativeApplicationVersion: '1.2.0',
   nativeBuildVersion: '7',
 }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('expo-device', () => ({ modelName: 'Model 9', osVersion: '18.1' }));
 
 // jest-expo mocks NetInfo's native side only, so its reachability polling is the real one.
@@ -45,4 +49,24 @@ test('the details describe the installed binary and the phone', () => {
     osVersion: '18.1',
     deviceModel: 'Model 9',
   });
+});
+
+test('a link that no app handles rejects', async () => {
+  jest.mocked(openURL).mockRejectedValue(new Error('No activity found'));
+
+  await expect(system.links.openUrl('webcal://example.com')).rejects.toThrow('No activity found');
+});
+
+test('copied text reaches the clipboard', async () => {
+  await system.copyText('Build 7');
+
+  expect(setStringAsync).toHaveBeenCalledWith('Build 7');
+});
+
+test('shared text reaches the share sheet', async () => {
+  const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await system.shareText('Build 7');
+
+  expect(shareSpy).toHaveBeenCalledWith({ message: 'Build 7' });
 });

@@ -21,7 +21,7 @@ export function IosDateTimeDialog({
 
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <View className="bg-backdrop flex-1" onAccessibilityEscape={onCancel}>
+      <View className="flex-1 bg-backdrop" onAccessibilityEscape={onCancel}>
         <Pressable accessible={false} className="flex-1" onPress={onCancel} />
         <View className="rounded-t-3xl bg-surface" style={{ paddingBottom: insets.bottom }}>
           <View className="flex-row items-center">

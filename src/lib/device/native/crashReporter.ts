@@ -1,4 +1,4 @@
-import Bugsnag, { type Event } from '@bugsnag/expo';
+import Bugsnag, { type Client, type Event } from '@bugsnag/expo';
 import axios from 'axios';
 
 import type { CrashReporter } from '../system';
@@ -36,6 +36,21 @@ function buildReportEvent(event: Event, userId: string | null): object {
   };
 }
 
+function startClient(apiKey: string, onError: (event: Event) => Promise<false>): Client | null {
+  try {
+    return Bugsnag.createClient({
+      apiKey,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      logger: null,
+      onError,
+    });
+  } catch {
+    // The library reads the keystore while it starts. A failure there must not stop the launch.
+    return null;
+  }
+}
+
 export function createCrashReporter({ apiKey, endpoint }: CrashReporterOptions): CrashReporter {
   let currentUserId: string | null = null;
 
@@ -53,15 +68,7 @@ export function createCrashReporter({ apiKey, endpoint }: CrashReporterOptions):
     return false;
   }
 
-  const client = apiKey
-    ? Bugsnag.createClient({
-        apiKey,
-        autoTrackSessions: false,
-        enabledBreadcrumbTypes: [],
-        logger: null,
-        onError: deliverOnce,
-      })
-    : null;
+  const client = apiKey ? startClient(apiKey, deliverOnce) : null;
 
   return {
     setUserId(userId) {
