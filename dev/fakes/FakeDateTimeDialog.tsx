@@ -43,7 +43,7 @@ export function FakeDateTimeDialog({
 
   return (
     <Modal transparent onRequestClose={onCancel}>
-      <View className="bg-backdrop flex-1 justify-center p-6">
+      <View className="flex-1 justify-center bg-backdrop p-6">
         <View className="gap-4 rounded-2xl bg-surface p-5">
           <Text className="text-lg font-bold text-foreground">{title}</Text>
           <Input mode={mode} aria-label="Picker value" value={text} onChangeText={setText} />

@@ -28,7 +28,7 @@ export function DevMenu({ services }: { services: DevServices }): ReactElement |
 
   return (
     <Modal transparent onRequestClose={closeDevMenu}>
-      <View className="bg-backdrop flex-1">
+      <View className="flex-1 bg-backdrop">
         <Pressable role="button" aria-label="Close" className="flex-1" onPress={closeDevMenu} />
         <View className="max-h-[85%] rounded-t-3xl bg-surface">
           <ScrollView contentContainerClassName="gap-5 p-5 pb-12">

@@ -36,14 +36,20 @@ beforeEach(async () => {
   ({ client, recruiter } = await createClientWithRecruiter());
 });
 
-test('a new document appears in the open list, and its file opens', async () => {
+test('a new document appears in the open list', async () => {
   const app = await launchApp({ account: client });
   await app.navigate('Documents', { clientId: client.id });
   await screen.findByText('No documents yet — your team will add them here');
   await app.waitForSync();
 
   await uploadDocument({ title: 'Design roles' });
-  await fireEvent.press(await screen.findByText('Design roles'));
+
+  expect(await screen.findByText('Design roles')).toBeOnTheScreen();
+});
+
+test('Open hands the downloaded file to the phone', async () => {
+  const app = await openDocument((await uploadDocument()).id);
+
   await pressButton(/^Open( or download)?$/);
 
   const { openedFiles } = app.services.files;

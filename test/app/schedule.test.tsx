@@ -102,7 +102,7 @@ describe('Schedule', () => {
 });
 
 describe('events', () => {
-  test('a booked meeting appears live, and Join opens its link', async () => {
+  test('a meeting that is booked while Meetings is open can be joined', async () => {
     const accounts = await createClientWithRecruiter();
     const app = await launchApp({ account: accounts.client });
     await app.navigate('Meetings');

@@ -51,15 +51,6 @@ async def get_document(session: AsyncSession, user: User, document_id: UUID) -> 
     return document
 
 
-async def get_latest_resume_id(session: AsyncSession, client_id: UUID) -> UUID | None:
-    return await session.scalar(
-        select(Document.id)
-        .where(Document.client_id == client_id, Document.kind == DocumentKind.RESUME)
-        .order_by(Document.created_at.desc())
-        .limit(1)
-    )
-
-
 async def create_document(
     session: AsyncSession, author: User, client_id: UUID, fields: DocumentCreate, file: StoredFile
 ) -> Document:

@@ -5,14 +5,14 @@ import { Button } from '@/components/shared/buttons/Button';
 import { ScreenFooter } from '@/components/shared/layout/ScreenFooter';
 import { useIsOnline } from '@/lib/core/network';
 import type { DocumentSummary } from '@/lib/features/documents/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsClient } from '@/stores/sessionStore';
 
 import { ChangeRequestSheet } from './ChangeRequestSheet';
 
 /** A client asks for the next version, and the team uploads it. */
 export function DocumentFooter({ document }: { document: DocumentSummary }): ReactElement {
   const navigation = useNavigation();
-  const isClient = useCurrentUser().role === 'client';
+  const isClient = useIsClient();
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { clientId, kind, title } = document;

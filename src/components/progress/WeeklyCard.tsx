@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/shared/layout/Card';
 import { ListRow } from '@/components/shared/layout/ListRow';
 import { formatDate } from '@/lib/core/formatting/dates';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 import type { ProgressCardProps } from './types';
 import { WeeklyChart } from './WeeklyChart';
@@ -15,7 +15,7 @@ const VISIBLE_WEEK_COUNT = 6;
 
 export function WeeklyCard({ report, onOpenList }: ProgressCardProps) {
   const { weeks, weeklyTarget } = report;
-  const canEditTarget = useCurrentUser().role !== 'client';
+  const canEditTarget = useIsStaff();
   const [isEditingTarget, setIsEditingTarget] = useState(false);
   const [isShowingEarlier, setIsShowingEarlier] = useState(false);
 

@@ -5,7 +5,7 @@ import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import { useIsOnline } from '@/lib/core/network';
 import { getInterviewTitle } from '@/lib/features/schedule/eventForm';
 import { useEventListQuery } from '@/lib/features/schedule/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 import { ClientEventList } from './ClientEventList';
 
@@ -18,7 +18,7 @@ export function ApplicationInterviews({ application }: ApplicationInterviewsProp
   const { id: applicationId, clientId } = application;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const canBook = useCurrentUser().role !== 'client';
+  const canBook = useIsStaff();
   const eventsQuery = useEventListQuery({ clientId, applicationId });
 
   const title = getInterviewTitle(application);

@@ -15,7 +15,7 @@ import {
   type DocumentKind,
 } from '@/lib/features/documents/labels';
 import { useLatestDocumentsQuery } from '@/lib/features/documents/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 const KIND_FILTERS = [
   { value: undefined, label: 'All' },
@@ -26,7 +26,7 @@ export function DocumentsScreen({ route }: StaticScreenProps<{ clientId: string 
   const { clientId } = route.params;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isStaff = useCurrentUser().role !== 'client';
+  const isStaff = useIsStaff();
   const [kind, setKind] = useState<DocumentKind>();
   const documentsQuery = useLatestDocumentsQuery(clientId, kind);
   const clientQuery = useClientQuery(isStaff ? clientId : undefined);

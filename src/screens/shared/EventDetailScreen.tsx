@@ -13,11 +13,11 @@ import { hasStatus } from '@/lib/api/errors';
 import { useOpenExternalLink } from '@/lib/core/externalLink';
 import type { ScheduleEvent } from '@/lib/features/schedule/eventTypes';
 import { useEventQuery } from '@/lib/features/schedule/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactElement {
   const navigation = useNavigation();
-  const canEdit = useCurrentUser().role !== 'client';
+  const canEdit = useIsStaff();
   const openLink = useOpenExternalLink();
   const eventQuery = useEventQuery(route.params.eventId);
 

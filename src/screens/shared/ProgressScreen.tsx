@@ -12,12 +12,12 @@ import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import type { ApplicationFilters } from '@/lib/features/applications/types';
 import { useClientQuery } from '@/lib/features/clients/queries';
 import { useProgressQuery } from '@/lib/features/progress/queries';
-import { useCurrentUser } from '@/stores/sessionStore';
+import { useIsStaff } from '@/stores/sessionStore';
 
 export function ProgressScreen({ route }: StaticScreenProps<{ clientId: string }>): ReactElement {
   const { clientId } = route.params;
   const navigation = useNavigation();
-  const clientQuery = useClientQuery(useCurrentUser().role === 'client' ? undefined : clientId);
+  const clientQuery = useClientQuery(useIsStaff() ? clientId : undefined);
   const progressQuery = useProgressQuery(clientId);
 
   function openList(title: string, filters: ApplicationFilters): void {

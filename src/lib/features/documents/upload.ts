@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { api } from '@/lib/api/client';
 import type { ErrorMessages } from '@/lib/api/errors';
 import { refreshQueries } from '@/lib/core/queryClient';
+import { createTextSchema } from '@/lib/core/textSchema';
 import { type LocalFile, useDeviceServices } from '@/lib/device';
 
 import {
@@ -28,8 +29,8 @@ export const UPLOAD_ERROR_MESSAGES: ErrorMessages = {
 export const documentUploadSchema = z
   .object({
     kind: z.enum(DOCUMENT_KIND_VALUES),
-    title: z.string().trim().max(120, 'Use at most 120 characters.'),
-    notes: z.string().trim().max(10_000, 'Use at most 10,000 characters.'),
+    title: createTextSchema(120),
+    notes: createTextSchema(10_000),
     file: z
       .custom<LocalFile>(Boolean, FILE_TYPE_MESSAGE)
       .refine((file) => DOCUMENT_MIME_TYPES.includes(file.mimeType), FILE_TYPE_MESSAGE)

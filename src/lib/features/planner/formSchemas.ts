@@ -2,15 +2,12 @@ import { z } from 'zod';
 
 import { parseDate } from '@/lib/core/formatting/dates';
 import { formatNumber } from '@/lib/core/formatting/text';
+import { createTextSchema } from '@/lib/core/textSchema';
 
 import { MAX_GOAL_COUNT } from './goals';
 import { TASK_KINDS } from './tasks';
 
-export const titleSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a title')
-  .max(200, 'Use at most 200 characters');
+export const titleSchema = createTextSchema(200).min(1, 'Enter a title');
 
 function createCountSchema(minimum: number) {
   const error = `Enter a whole number of at least ${minimum}`;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { ErrorMessages } from '@/lib/api/errors';
 import type { Schema } from '@/lib/api/types';
-import { optionalLinkSchema } from '@/lib/core/externalLink';
+import { optionalLinkSchema } from '@/lib/core/linkSchema';
 import { parseDate } from '@/lib/core/formatting/dates';
 import { getFirstName } from '@/lib/core/formatting/text';
 import { titleSchema } from '@/lib/features/planner/formSchemas';
