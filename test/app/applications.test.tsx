@@ -5,7 +5,12 @@ import * as labels from '@/lib/features/applications/labels';
 import type { ApplicationSummary } from '@/lib/features/applications/types';
 
 import { createFakeFile } from '../../dev/fakes/files';
-import { createClientWithRecruiter, createFileForm, type TestAccount } from '../support/accounts';
+import {
+  createAccount,
+  createClientWithRecruiter,
+  createFileForm,
+  type TestAccount,
+} from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
 import { changeStatus, createApplication } from '../support/applications';
 import {
@@ -38,6 +43,11 @@ async function openNewApplicationForm(): Promise<TestApp> {
   const app = await launchApp({ account: recruiter });
   await app.navigate('ApplicationForm', { clientId: client.id });
   return app;
+}
+
+async function chooseClient(name: string): Promise<void> {
+  await pressLabel('Client');
+  await pressButton(new RegExp(name));
 }
 
 async function enterJob(company: string, roleTitle = 'Staff Designer'): Promise<void> {
@@ -152,6 +162,27 @@ describe('form', () => {
     ]);
   });
 
+  test('neither a forced nor an earlier status carries over to the next client', async () => {
+    const approver = await createAccount({ name: 'Ana Costa' });
+    await approver.api.put('/me/approval-requirement', { body: { requiresApproval: true } });
+    const account = await createAccount({ role: 'team', clientIds: [client.id, approver.id] });
+    const app = await launchApp({ account });
+    await app.navigate('ApplicationForm');
+    await chooseClient('Maya Chen');
+    await enterJob('Fernway');
+    await pressLabel('Interview');
+    await pressButton('Save and add another');
+    await screen.findByText('Fernway added as Interview');
+
+    await chooseClient('Ana Costa');
+    await screen.findByText(/approves every application/);
+    await enterJob('Lumen Bank');
+    await chooseClient('Maya Chen');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Lumen Bank added as Applied')).toBeOnTheScreen();
+  });
+
   test('a pasted link warns of a duplicate, which is saved only after a confirmation', async () => {
     await createApplication(recruiter, client, { jobUrl: JOB_URL });
     await openNewApplicationForm();
@@ -162,7 +193,7 @@ describe('form', () => {
     await pressButton('Save');
     await pressButton('Save anyway');
 
-    await screen.findByText('Fernway Group added');
+    await screen.findByText('Fernway Group added as Applied');
     expect(await listStoredApplications()).toHaveLength(2);
   });
 
@@ -289,7 +320,7 @@ test('a job goes from proposal through approval to proof', async () => {
   await pressLabel('Planned');
   await setSwitch('Ask the client to approve', true);
   await pressButton('Save');
-  await screen.findByText('Fernway added');
+  await screen.findByText('Fernway added as Planned');
   const [{ id: applicationId }] = (await listStoredApplications()) as [ApplicationSummary];
 
   let app = await launchApp({ account: client });

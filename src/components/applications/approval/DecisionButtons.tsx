@@ -9,9 +9,14 @@ import type { ApplicationSummary } from '@/lib/features/applications/types';
 
 import { DeclineSheet } from './DeclineSheet';
 
+export interface DecisionButtonsProps {
+  application: ApplicationSummary;
+  disabled?: boolean;
+}
+
 /** The client's choices: both while the application is waiting, afterwards the opposite one. */
-export function DecisionButtons({ application }: { application: ApplicationSummary }) {
-  const isOnline = useIsOnline();
+export function DecisionButtons({ application, disabled = false }: DecisionButtonsProps) {
+  const isEnabled = useIsOnline() && !disabled;
   const decideMutation = useDecideApprovalMutation(application);
   const [isDeclining, setIsDeclining] = useState(false);
   const { approval } = application;
@@ -25,7 +30,7 @@ export function DecisionButtons({ application }: { application: ApplicationSumma
           accessibilityLabel={`Decline ${formatJob(application)}`}
           variant="neutral"
           size="small"
-          disabled={!isOnline || decideMutation.isPending}
+          disabled={!isEnabled || decideMutation.isPending}
           onPress={() => setIsDeclining(true)}
           className="grow"
         />
@@ -35,7 +40,7 @@ export function DecisionButtons({ application }: { application: ApplicationSumma
           label={`Approve${labelSuffix}`}
           accessibilityLabel={`Approve ${formatJob(application)}`}
           size="small"
-          disabled={!isOnline}
+          disabled={!isEnabled}
           isLoading={decideMutation.isPending}
           onPress={() => decideMutation.mutate({ decision: 'approved' })}
           className="grow"

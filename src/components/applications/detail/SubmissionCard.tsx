@@ -38,6 +38,7 @@ function describeSubmission({
   status,
   appliedAt,
   isImported,
+  sendBlocker,
   submission,
 }: ApplicationDetail): string {
   const { sentAt, sentBy, resume } = submission;
@@ -49,6 +50,8 @@ function describeSubmission({
       isBackdated ? formatDay(appliedAt) : formatDateTime(sentAt),
     );
   }
+  if (sendBlocker === 'approval_declined' || sendBlocker === 'company_excluded')
+    return 'Nothing will be sent.';
   if (status === 'planned') {
     return resume ? 'Not sent yet.' : 'Not sent yet. The latest resume will go with it.';
   }

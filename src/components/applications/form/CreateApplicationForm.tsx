@@ -6,15 +6,18 @@ import { PreferencesButton } from '@/components/preferences/PreferencesButton';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { showSuccessToast } from '@/lib/core/toast';
-import { APPLICATION_ERROR_MESSAGES } from '@/lib/features/applications/errorMessages';
+import { FORM_ERROR_MESSAGES } from '@/lib/features/applications/errorMessages';
 import {
   type ApplicationFormOutput,
   applicationFormSchema,
   clearHiddenValues,
+  CLIENT_INDEPENDENT_FIELDS,
   EMPTY_FORM_VALUES,
 } from '@/lib/features/applications/form';
+import { APPLICATION_STATUSES } from '@/lib/features/applications/labels';
 import { useSaveApplication } from '@/lib/features/applications/useSaveApplication';
 import { useClientQuery } from '@/lib/features/clients/queries';
+import { usePreferencesQuery } from '@/lib/features/preferences/queries';
 
 import { InitialStatusFields } from './InitialStatusFields';
 import { JobFields } from './JobFields';
@@ -31,10 +34,19 @@ export function CreateApplicationForm({ fixedClientId }: { fixedClientId?: strin
   const { control } = form;
   const clientId = useWatch({ control, name: 'clientId' });
   const clientQuery = useClientQuery(fixedClientId);
+  const requiresApproval = usePreferencesQuery(clientId).data?.requiresApproval ?? false;
+  const chosenStatus = useWatch({ control, name: 'status' });
+  const initialStatus = requiresApproval ? 'planned' : chosenStatus;
 
   async function createApplication(values: ApplicationFormOutput): Promise<boolean> {
-    const application = await saveApplication({ values: clearHiddenValues(values) });
-    if (application) showSuccessToast(`${application.company} added`);
+    const application = await saveApplication({
+      values: clearHiddenValues({ ...values, status: initialStatus }),
+    });
+    if (application) {
+      showSuccessToast(
+        `${application.company} added as ${APPLICATION_STATUSES[application.status].label}`,
+      );
+    }
     return application !== null;
   }
 
@@ -52,9 +64,14 @@ export function CreateApplicationForm({ fixedClientId }: { fixedClientId?: strin
     form.setFocus('jobUrl');
   }
 
-  function clearDocuments(): void {
-    form.setValue('resumeId', null);
-    form.setValue('coverLetterId', null);
+  /** Keeps what was entered for this job, and drops what carried over from the previous client. */
+  function changeClient(newClientId: string): void {
+    const values = form.getValues();
+    const enteredNames = CLIENT_INDEPENDENT_FIELDS.filter(
+      (name) => values[name] !== form.formState.defaultValues?.[name],
+    );
+    form.reset({ ...EMPTY_FORM_VALUES, clientId: newClientId }, { keepFieldsRef: true });
+    for (const name of enteredNames) form.setValue(name, values[name], { shouldDirty: true });
   }
 
   return (
@@ -66,14 +83,18 @@ export function CreateApplicationForm({ fixedClientId }: { fixedClientId?: strin
       submitLabel="Save"
       onSubmit={saveAndClose}
       secondaryAction={{ label: 'Save and add another', onSubmit: saveAndReset }}
-      errorMessages={APPLICATION_ERROR_MESSAGES}
+      errorMessages={FORM_ERROR_MESSAGES}
     >
       {!fixedClientId && (
-        <ClientField control={control} name="clientId" label="Client" onChange={clearDocuments} />
+        <ClientField control={control} name="clientId" label="Client" onChange={changeClient} />
       )}
       <JobFields form={form} />
-      <InitialStatusFields form={form} />
-      <OptionalFields control={control} isNew />
+      <InitialStatusFields
+        control={control}
+        isPlanned={initialStatus === 'planned'}
+        requiresApproval={requiresApproval}
+      />
+      <OptionalFields control={control} isNew isPlanned={initialStatus === 'planned'} />
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ import { PreferencesButton } from '@/components/preferences/PreferencesButton';
 import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { useCloseScreen } from '@/components/shared/layout/useCloseScreen';
 import { ScreenFallback } from '@/components/shared/states/ScreenFallback';
-import { APPLICATION_ERROR_MESSAGES } from '@/lib/features/applications/errorMessages';
+import { FORM_ERROR_MESSAGES } from '@/lib/features/applications/errorMessages';
 import {
   type ApplicationFormOutput,
   applicationFormSchema,
@@ -54,10 +54,14 @@ function LoadedForm({ application }: { application: ApplicationDetail }) {
       form={form}
       submitLabel="Save"
       onSubmit={saveAndClose}
-      errorMessages={APPLICATION_ERROR_MESSAGES}
+      errorMessages={FORM_ERROR_MESSAGES}
     >
       <JobFields form={form} applicationId={application.id} />
-      <OptionalFields control={form.control} isNew={false} />
+      <OptionalFields
+        control={form.control}
+        isNew={false}
+        isPlanned={application.status === 'planned'}
+      />
     </FormScreen>
   );
 }

@@ -10,15 +10,15 @@ import { DocumentVersionField } from './DocumentVersionField';
 interface OptionalFieldsProps {
   control: ApplicationForm['control'];
   isNew: boolean;
+  isPlanned: boolean;
 }
 
-export function OptionalFields({ control, isNew }: OptionalFieldsProps) {
-  const [clientId, status, appliedAt] = useWatch({
+export function OptionalFields({ control, isNew, isPlanned }: OptionalFieldsProps) {
+  const [clientId, appliedAt] = useWatch({
     control,
-    name: ['clientId', 'status', 'appliedAt'],
+    name: ['clientId', 'appliedAt'],
   });
   const defaultResumeLabel = appliedAt ? 'Latest version on that day' : 'Latest version';
-  const isPlanned = status === 'planned';
 
   return (
     <>

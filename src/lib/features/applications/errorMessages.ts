@@ -16,3 +16,9 @@ export const APPLICATION_ERROR_MESSAGES = {
   content_too_large: FILE_TOO_LARGE_MESSAGE,
   unsupported_file_type: 'The confirmation must be a PDF or an image.',
 } as const satisfies ErrorMessages;
+
+export const FORM_ERROR_MESSAGES: ErrorMessages = {
+  ...APPLICATION_ERROR_MESSAGES,
+  // The Company field already shows the full sentence.
+  company_excluded: 'Not saved: this company is excluded.',
+};

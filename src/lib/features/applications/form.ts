@@ -28,6 +28,10 @@ export type ApplicationFormValues = z.input<typeof applicationFormSchema>;
 export type ApplicationFormOutput = z.output<typeof applicationFormSchema>;
 export type ApplicationForm = UseFormReturn<ApplicationFormValues, unknown, ApplicationFormOutput>;
 
+export const CLIENT_INDEPENDENT_FIELDS = applicationFormSchema
+  .keyof()
+  .exclude(['clientId', 'resumeId', 'coverLetterId']).options;
+
 export const EMPTY_FORM_VALUES: ApplicationFormValues = {
   clientId: '',
   jobUrl: '',
