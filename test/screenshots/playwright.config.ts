@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { SCREEN_HEIGHT, DEFAULT_WIDTH } from './support/settings';
+import { getViewport } from './support/settings';
 
 export default defineConfig({
   testDir: 'scenarios',
@@ -13,7 +13,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    viewport: { width: DEFAULT_WIDTH, height: SCREEN_HEIGHT },
+    viewport: getViewport(),
     deviceScaleFactor: 2,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

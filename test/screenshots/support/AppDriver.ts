@@ -2,14 +2,7 @@ import { expect, type Page, type Request, type Route } from '@playwright/test';
 import path from 'node:path';
 
 import { lengthenText } from './longText';
-import {
-  API_HOST,
-  COLOR_SCHEMES,
-  DEFAULT_WIDTH,
-  OUTPUT_DIRECTORY,
-  SCREEN_HEIGHT,
-  WIDTHS,
-} from './settings';
+import { API_HOST, COLOR_SCHEMES, getViewport, OUTPUT_DIRECTORY, WIDTHS } from './settings';
 
 const SEED_PASSWORD = 'behalfly-dev';
 
@@ -100,7 +93,7 @@ export class AppDriver {
   /** Saves the current screen as `<domain>-<name>`, in each colour scheme and width. */
   async captureScreen(name: string): Promise<void> {
     for (const width of WIDTHS) {
-      await this.page.setViewportSize({ width, height: SCREEN_HEIGHT });
+      await this.page.setViewportSize(getViewport(width));
       for (const colorScheme of COLOR_SCHEMES) {
         await this.page.emulateMedia({ colorScheme });
         await this.waitUntilIdle();
@@ -112,7 +105,7 @@ export class AppDriver {
         });
       }
     }
-    await this.page.setViewportSize({ width: DEFAULT_WIDTH, height: SCREEN_HEIGHT });
+    await this.page.setViewportSize(getViewport());
   }
 
   private async interceptRequests(

@@ -3,7 +3,7 @@ import { globSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { findChromium } from '../../../scripts/findChromium';
-import { OUTPUT_DIRECTORY, SCREEN_HEIGHT } from './settings';
+import { OUTPUT_DIRECTORY } from './settings';
 
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'contact-sheets');
 const COLUMN_COUNT = 6;
@@ -13,7 +13,7 @@ function renderFigure(filePath: string): string {
   return `
     <figure style="margin: 0">
       <figcaption style="font: 18px/30px sans-serif">${path.parse(filePath).name}</figcaption>
-      <img height="${SCREEN_HEIGHT}" style="border-radius: 24px"
+      <img style="zoom: 0.5; border-radius: 48px"
         src="data:image/png;base64,${readFileSync(filePath, 'base64')}">
     </figure>`;
 }
