@@ -10,11 +10,13 @@ from behalfly.applications.summaries import (
     select_client_ids_sent_since,
     select_last_sent_date,
 )
+from behalfly.chat.schemas import UnansweredConversation
 from behalfly.chat.unanswered import list_unanswered_conversations
 from behalfly.core.dates import get_now, select_local_date
+from behalfly.core.pagination import MAX_PAGE_SIZE
 from behalfly.home.clients import is_active_client_of
 from behalfly.home.schemas import ApprovedApplication, AttentionItems, InactiveClient
-from behalfly.users.models import User
+from behalfly.users.models import TeamType, User
 
 INACTIVITY_PERIOD = timedelta(days=7)
 
@@ -23,9 +25,19 @@ async def get_attention_items(session: AsyncSession, member: User, limit: int) -
     """Return at most `limit` items of each kind."""
     return AttentionItems(
         approved_applications=await list_approved_applications(session, member, limit),
-        unanswered_conversations=await list_unanswered_conversations(session, member.id, limit),
+        unanswered_conversations=await list_prioritized_conversations(session, member, limit),
         inactive_clients=await list_inactive_clients(session, member, limit),
     )
+
+
+async def list_prioritized_conversations(
+    session: AsyncSession, member: User, limit: int
+) -> list[UnansweredConversation]:
+    """List unanswered conversations oldest first, but a writer's Resume Updates before General."""
+    if member.team_type != TeamType.WRITER:
+        return await list_unanswered_conversations(session, member.id, limit)
+    conversations = await list_unanswered_conversations(session, member.id, MAX_PAGE_SIZE)
+    return sorted(conversations, key=lambda item: item.section == "general")[:limit]
 
 
 async def list_approved_applications(

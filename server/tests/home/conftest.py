@@ -23,12 +23,12 @@ def tomorrow():
 
 
 @pytest.fixture
-def send_general_message(client_api, recruiter):
-    async def send(api, text):
+def send_text(client_api, recruiter):
+    async def send(api, text, section="general"):
         conversations = (await client_api.get("/conversations")).json()["items"]
-        [general_id] = [item["id"] for item in conversations if item["section"] == "general"]
+        [conversation_id] = [item["id"] for item in conversations if item["section"] == section]
         response = await api.post(
-            f"/conversations/{general_id}/messages", json={"id": str(uuid4()), "text": text}
+            f"/conversations/{conversation_id}/messages", json={"id": str(uuid4()), "text": text}
         )
         assert response.status_code == 201, response.text
 

@@ -44,19 +44,28 @@ async def test_sending_removes_the_approved_application(
     assert await list_items(recruiter_api, "approvedApplications") == []
 
 
-async def test_client_message_is_listed(recruiter_api, client_api, send_general_message):
-    await send_general_message(client_api, "Any news?")
+async def test_client_message_is_listed(recruiter_api, client_api, send_text):
+    await send_text(client_api, "Any news?")
 
     [item] = await list_items(recruiter_api, "unansweredConversations")
     assert item["preview"] == "Any news?"
 
 
-async def test_teammates_answer_removes_the_message(
-    recruiter_api, writer_api, client_api, send_general_message
-):
-    await send_general_message(client_api, "Any news?")
+async def test_writer_gets_resume_updates_first(writer_api, client_api, send_text):
+    await send_text(client_api, "Any news?")
+    await send_text(client_api, "Please add my certificate.", section="resume_updates")
 
-    await send_general_message(writer_api, "Tomorrow.")
+    items = await list_items(writer_api, "unansweredConversations")
+
+    assert [item["section"] for item in items] == ["resume_updates", "general"]
+
+
+async def test_teammates_answer_removes_the_message(
+    recruiter_api, writer_api, client_api, send_text
+):
+    await send_text(client_api, "Any news?")
+
+    await send_text(writer_api, "Tomorrow.")
 
     assert await list_items(recruiter_api, "unansweredConversations") == []
 
@@ -92,9 +101,9 @@ async def test_unassigned_member_sees_no_items(
     established_client,
     approved_application,
     client_api,
-    send_general_message,
+    send_text,
 ):
-    await send_general_message(client_api, "Any news?")
+    await send_text(client_api, "Any news?")
 
     home = (await unassigned_member_api.get("/team-home")).json()
 

@@ -50,10 +50,10 @@ async def test_deactivated_client_is_not_listed(recruiter_api, client, session_f
 
 
 async def test_summary_has_the_week_unread_count_and_next_event(
-    recruiter_api, client_api, create_application, send_general_message, book_event, tomorrow
+    recruiter_api, client_api, create_application, send_text, book_event, tomorrow
 ):
     await create_application(status="interview")
-    await send_general_message(client_api, "Any news?")
+    await send_text(client_api, "Any news?")
     meeting = await book_event(tomorrow)
 
     [summary] = (await recruiter_api.get("/clients")).json()["items"]

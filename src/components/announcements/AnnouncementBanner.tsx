@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
+import { LinkedText } from '@/components/chat/LinkedText';
 import { IconButton } from '@/components/shared/buttons/IconButton';
 import { BottomSheet } from '@/components/shared/overlays/BottomSheet';
 import { formatDay } from '@/lib/core/formatting/dates';
@@ -54,9 +55,7 @@ function BannerRow({ newest, others, userId }: BannerRowProps) {
         {[newest, ...others].map(({ id, text, startsAt }) => (
           <View key={id} className="gap-1">
             <Text className="text-sm text-muted">{formatDay(startsAt)}</Text>
-            <Text selectable className="text-base text-foreground">
-              {text}
-            </Text>
+            <LinkedText selectable text={text} className="text-base text-foreground" />
           </View>
         ))}
       </BottomSheet>

@@ -48,11 +48,17 @@ export function AnnouncementCard({ announcement }: { announcement: Announcement 
       {confirmation && (
         <TextButton
           label={confirmation.confirmLabel}
+          accessibilityLabel={`${confirmation.confirmLabel}: ${announcement.text}`}
           color="danger"
           disabled={!isOnline || endMutation.isPending}
           className="-mb-2.5 -mt-1 self-start"
           onPress={async () => {
-            const options = { ...confirmation, cancelLabel: 'Keep it', isDestructive: true };
+            const options = {
+              ...confirmation,
+              message: `“${announcement.text}”\n\n${confirmation.message}`,
+              cancelLabel: 'Keep it',
+              isDestructive: true,
+            };
             if (await requestConfirmation(options)) endMutation.mutate(announcement.id);
           }}
         />

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/shared/layout/Card';
 import type { Schema } from '@/lib/api/types';
-import { groupAttentionItems, interleaveGroups } from '@/lib/features/home/attention';
+import { groupAttentionItems, prioritizeItems } from '@/lib/features/home/attention';
+import { useCurrentUser } from '@/stores/sessionStore';
 
 import { AttentionRow } from './AttentionRow';
 
@@ -11,7 +12,8 @@ const VISIBLE_ITEM_COUNT = 3;
 
 export function AttentionCard({ attentionItems }: { attentionItems: Schema<'AttentionItems'> }) {
   const navigation = useNavigation();
-  const items = interleaveGroups(groupAttentionItems(attentionItems));
+  const { teamType } = useCurrentUser();
+  const items = prioritizeItems(groupAttentionItems(attentionItems), teamType);
   if (items.length === 0) return null;
 
   const seeAllAction = { label: 'See all', onPress: () => navigation.navigate('NeedsAttention') };

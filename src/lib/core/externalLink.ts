@@ -5,8 +5,6 @@ import { useDeviceServices } from '@/lib/device';
 import { requestConfirmation } from './confirmation';
 import { showSuccessToast } from './toast';
 
-export { optionalLinkSchema } from './linkSchema';
-
 export function useCopyLink(): (url: string) => Promise<void> {
   const { copyText } = useDeviceServices();
 

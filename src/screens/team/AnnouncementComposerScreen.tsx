@@ -16,6 +16,7 @@ import {
   announcementFormSchema,
   countCharacters,
   createAnnouncementDefaults,
+  getDefaultEndDate,
   MAX_ANNOUNCEMENT_LENGTH,
 } from '@/lib/features/announcements/form';
 import { useCreateAnnouncementMutation } from '@/lib/features/announcements/queries';
@@ -30,6 +31,7 @@ export function AnnouncementComposerScreen(): ReactElement {
     resolver: zodResolver(announcementFormSchema),
     defaultValues: createAnnouncementDefaults(),
   });
+  const [isEndDateChosen, setIsEndDateChosen] = useState(false);
   const text = useWatch({ control: form.control, name: 'text' });
   const characterCount = countCharacters(text);
 
@@ -72,11 +74,15 @@ export function AnnouncementComposerScreen(): ReactElement {
         hint="Everyone gets a notification when it starts."
         minimumDate={now}
         isClearable
+        onChange={(startsAt) => {
+          if (!isEndDateChosen) form.setValue('endDate', getDefaultEndDate(startsAt));
+        }}
       />
       <DateField
         control={form.control}
         name="endDate"
         label="End date"
+        onChange={() => setIsEndDateChosen(true)}
         hint="It shows until the end of this day."
         minimumDate={now}
       />

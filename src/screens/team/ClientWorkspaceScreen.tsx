@@ -6,9 +6,10 @@ import { ClientApplicationsCard } from '@/components/applications/ClientApplicat
 import { ClientConversationList } from '@/components/chat/ClientConversationList';
 import { ShortcutGrid } from '@/components/home/ShortcutGrid';
 import { ClientMeetingsSection } from '@/components/schedule/ClientMeetingsSection';
-import { FloatingActionButton } from '@/components/shared/buttons/FloatingActionButton';
+import { Button } from '@/components/shared/buttons/Button';
 import { ListRow } from '@/components/shared/layout/ListRow';
 import { RowGroup } from '@/components/shared/layout/RowGroup';
+import { ScreenFooter } from '@/components/shared/layout/ScreenFooter';
 import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
 import { ScrollContent } from '@/components/shared/layout/ScrollContent';
 import { SectionHeading } from '@/components/shared/layout/SectionHeading';
@@ -36,7 +37,7 @@ export function ClientWorkspaceScreen({
       subtitle={formatClientActivity(client)}
       actions={<ExportButton clientId={clientId} />}
     >
-      <ScrollContent onRefresh={() => refreshQueries(queryClient)} hasFloatingAction>
+      <ScrollContent onRefresh={() => refreshQueries(queryClient)}>
         <ClientApplicationsCard clientId={clientId} />
         <ShortcutGrid
           shortcuts={[
@@ -72,11 +73,14 @@ export function ClientWorkspaceScreen({
           />
         </RowGroup>
       </ScrollContent>
-      <FloatingActionButton
-        label="Add application"
-        disabled={!isOnline}
-        onPress={() => navigate('ApplicationForm', { clientId })}
-      />
+      <ScreenFooter>
+        <Button
+          icon="add"
+          label="Add application"
+          disabled={!isOnline}
+          onPress={() => navigate('ApplicationForm', { clientId })}
+        />
+      </ScreenFooter>
     </ScreenLayout>
   );
 }

@@ -27,7 +27,10 @@ interface QueryFallbackProps {
 export function QueryFallback({ query, skeleton = SCREEN_SKELETON }: QueryFallbackProps) {
   if (query.fetchStatus === 'paused') {
     return (
-      <EmptyState icon="cloud-offline-outline" message="This will load when you’re back online." />
+      <EmptyState
+        icon="cloud-offline-outline"
+        message="Nothing is saved here yet. This will load when you’re back online."
+      />
     );
   }
   if (query.error && query.fetchStatus === 'idle') {

@@ -44,10 +44,14 @@ function getEndOfDate(date: string): Date {
   return startOfDay(addDays(parseDate(date), 1));
 }
 
+export function getDefaultEndDate(startsAt: string | null): string {
+  return formatIsoDate(addDays(startsAt ?? new Date(), DEFAULT_DURATION_DAYS));
+}
+
 export function createAnnouncementDefaults(): z.input<typeof announcementFormSchema> {
   return {
     text: '',
     startsAt: null,
-    endDate: formatIsoDate(addDays(new Date(), DEFAULT_DURATION_DAYS)),
+    endDate: getDefaultEndDate(null),
   };
 }

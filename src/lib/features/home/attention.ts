@@ -1,5 +1,6 @@
-import type { Schema } from '@/lib/api/types';
+import type { CurrentUser, Schema } from '@/lib/api/types';
 import { formatDate } from '@/lib/core/formatting/dates';
+import { SECTION_LABELS } from '@/lib/features/chat/labels';
 
 export interface AttentionItem {
   kind: 'approved' | 'unanswered' | 'inactive';
@@ -32,7 +33,7 @@ export function groupAttentionItems(response: Schema<'AttentionItems'>): Attenti
         kind: 'unanswered',
         id: conversation.conversationId,
         clientName: conversation.clientName,
-        description: `Unanswered: ${conversation.preview}`,
+        description: `${SECTION_LABELS[conversation.section]}: ${conversation.preview}`,
       })),
     },
     {
@@ -51,9 +52,22 @@ export function groupAttentionItems(response: Schema<'AttentionItems'>): Attenti
 }
 
 /** Takes one item from each group in turn, so that a short prefix shows every kind. */
-export function interleaveGroups(groups: AttentionGroup[]): AttentionItem[] {
+function interleaveGroups(groups: AttentionGroup[]): AttentionItem[] {
   const roundCount = Math.max(0, ...groups.map((group) => group.items.length));
   return Array.from({ length: roundCount }).flatMap((_, index) =>
     groups.flatMap((group) => group.items[index] ?? []),
   );
+}
+
+/** Writers and coaches send no applications, so their messages precede every other kind. */
+export function prioritizeItems(
+  groups: AttentionGroup[],
+  teamType: CurrentUser['teamType'],
+): AttentionItem[] {
+  const items = interleaveGroups(groups);
+  if (teamType !== 'writer' && teamType !== 'coach') return items;
+  return [
+    ...items.filter(({ kind }) => kind === 'unanswered'),
+    ...items.filter(({ kind }) => kind !== 'unanswered'),
+  ];
 }
