@@ -55,7 +55,9 @@ test('needs attention', async ({ app }) => {
       company,
       roleTitle: 'Lead Designer',
     })),
-    unansweredConversations: [{ ...clientFields, conversationId: 'general', preview: 'Any news?' }],
+    unansweredConversations: [
+      { ...clientFields, conversationId: 'chat', section: 'general', preview: 'Any news?' },
+    ],
     inactiveClients: [{ ...clientFields, lastSentOn: null }],
   };
   await app.stubResponses(/attention-items/, attentionItems);

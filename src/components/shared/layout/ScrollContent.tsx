@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useScrollBottomPadding } from './useBottomInset';
@@ -8,6 +8,7 @@ import { useRefreshControl } from './useRefreshControl';
 interface ScrollContentProps {
   onRefresh?: () => Promise<unknown>;
   hasFloatingAction?: boolean;
+  scrollViewRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -15,11 +16,13 @@ interface ScrollContentProps {
 export function ScrollContent({
   onRefresh,
   hasFloatingAction = false,
+  scrollViewRef: providedRef,
   children,
 }: ScrollContentProps) {
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const ownRef = useRef<ScrollView>(null);
+  const scrollViewRef = providedRef ?? ownRef;
   useScrollToTop(scrollViewRef);
 
   return (

@@ -29,7 +29,7 @@ export function QueryFallback({ query, skeleton = SCREEN_SKELETON }: QueryFallba
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        message="Nothing is saved here yet. This will load when you’re back online."
+        message="This isn’t on your phone yet. It will load when you’re back online."
       />
     );
   }
