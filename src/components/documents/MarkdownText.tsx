@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
@@ -6,7 +6,12 @@ import { useOpenExternalLink } from '@/lib/core/externalLink';
 import { markdownParser } from '@/lib/features/documents/markdown';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-export function MarkdownText({ markdown }: { markdown: string }): ReactElement {
+// The library gives every node a new key on each render, which would drop a text selection.
+export const MarkdownText = memo(function MarkdownText({
+  markdown,
+}: {
+  markdown: string;
+}): ReactElement {
   const colors = useThemeColors();
   const openExternalLink = useOpenExternalLink();
 
@@ -44,4 +49,4 @@ export function MarkdownText({ markdown }: { markdown: string }): ReactElement {
       {markdown}
     </Markdown>
   );
-}
+});
