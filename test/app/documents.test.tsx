@@ -123,6 +123,22 @@ test('the team uploads the next version and sees it', async () => {
   expect(screen.getAllByText('Version 2')).not.toHaveLength(0);
 });
 
+test('a new version is posted to Resume Updates', async () => {
+  const app = await openDocument((await uploadDocument()).id, recruiter);
+  app.services.files.pickedFile = pdfFile;
+  await pressButton('Upload new version');
+  await pressButton('File');
+  await app.waitForSync();
+
+  await pressButton('Upload');
+
+  await waitFor(async () => {
+    const query = { section: 'resume_updates' } as const;
+    const { items } = await client.api.get('/conversations', { query });
+    expect(items[0]?.lastMessage?.text).toBe('Version 2 is ready.');
+  });
+});
+
 test('a file that the server refuses keeps the notes', async () => {
   const app = await openUploadForm();
   app.services.files.pickedFile = createFakeFile('cv.pdf', 'application/pdf', Buffer.from('text'));

@@ -25,8 +25,8 @@ export function DocumentFileCard({ document }: { document: DocumentSummary }): R
   return (
     <Card className="gap-3">
       <View className="gap-1">
-        <View className="flex-row gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+          <View className="shrink">
             {document.title !== kindLabel && (
               <Text className="text-sm text-muted">{kindLabel}</Text>
             )}

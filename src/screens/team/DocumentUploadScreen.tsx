@@ -9,6 +9,7 @@ import { FormScreen } from '@/components/shared/forms/FormScreen';
 import { TextField } from '@/components/shared/forms/TextField';
 import { joinDetails } from '@/lib/core/formatting/text';
 import { showSuccessToast } from '@/lib/core/toast';
+import { useSendToResumeUpdates } from '@/lib/features/chat/outbox';
 import { useClientQuery } from '@/lib/features/clients/queries';
 import {
   DOCUMENT_KIND_VALUES,
@@ -36,6 +37,7 @@ export function DocumentUploadScreen({
   const navigation = useNavigation();
   const clientQuery = useClientQuery(params.clientId);
   const uploadMutation = useUploadDocumentMutation(params.clientId);
+  const resumeUpdates = useSendToResumeUpdates(params.clientId);
   const form = useForm<DocumentUpload>({
     resolver: zodResolver(documentUploadSchema),
     defaultValues: { kind: params.kind ?? 'resume', title: params.title ?? '', notes: '' },
@@ -47,6 +49,9 @@ export function DocumentUploadScreen({
   async function uploadDocument(upload: DocumentUpload): Promise<void> {
     const document = await uploadMutation.mutateAsync(upload);
     showSuccessToast(`Version ${document.version} uploaded`);
+    if (document.version > 1 && resumeUpdates.conversationId) {
+      resumeUpdates.send({ text: `Version ${document.version} is ready.`, document });
+    }
     if (!navigation.isFocused()) return;
     const createAction = isNewVersion ? StackActions.popTo : StackActions.replace;
     navigation.dispatch(createAction('DocumentDetail', { documentId: document.id }));
