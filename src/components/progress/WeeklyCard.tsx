@@ -18,19 +18,19 @@ export function WeeklyCard({ report, onOpenList }: ProgressCardProps) {
   const canEditTarget = useIsStaff();
   const [isEditingTarget, setIsEditingTarget] = useState(false);
   const [isShowingEarlier, setIsShowingEarlier] = useState(false);
+  const earlierWeeks = weeks.slice(0, -VISIBLE_WEEK_COUNT);
+  const toggleAction = {
+    label: isShowingEarlier ? 'Latest' : 'Earlier',
+    onPress: () => setIsShowingEarlier(!isShowingEarlier),
+  };
 
   return (
     <Card
       title="Sent each week"
-      action={{
-        label: isShowingEarlier ? 'Latest' : 'Earlier',
-        onPress: () => setIsShowingEarlier(!isShowingEarlier),
-      }}
+      action={earlierWeeks.some((week) => week.sentCount > 0) ? toggleAction : undefined}
     >
       <WeeklyChart
-        weeks={
-          isShowingEarlier ? weeks.slice(0, VISIBLE_WEEK_COUNT) : weeks.slice(-VISIBLE_WEEK_COUNT)
-        }
+        weeks={isShowingEarlier ? earlierWeeks : weeks.slice(-VISIBLE_WEEK_COUNT)}
         target={weeklyTarget}
         maxCount={Math.max(weeklyTarget ?? 1, ...weeks.map((week) => week.sentCount))}
         onSelect={({ start, end }) =>

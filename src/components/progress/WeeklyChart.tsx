@@ -7,7 +7,7 @@ type WeekCount = Schema<'WeekCount'>;
 
 const MAX_BAR_HEIGHT = 120;
 const MIN_BAR_HEIGHT = 2;
-const AXIS_HEIGHT = 28;
+const AXIS_HEIGHT = 48;
 // Larger labels would overlap. Each bar's accessible name holds the same figures.
 const MAX_LABEL_SCALE = 1.2;
 
@@ -39,17 +39,17 @@ export function WeeklyChart({ weeks, target, maxCount, onSelect }: WeeklyChartPr
           onPress={() => onSelect(week)}
           className="flex-1 items-center justify-end active:opacity-60"
         >
-          <Text
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            className="bg-surface px-1 text-sm font-bold text-foreground"
-          >
-            {week.sentCount}
-          </Text>
           <View
             className="w-7 rounded-t-md bg-accent-fill"
             style={{ height: getBarHeight(week.sentCount) }}
           />
-          <View className="justify-center" style={{ height: AXIS_HEIGHT }}>
+          <View className="items-center justify-center" style={{ height: AXIS_HEIGHT }}>
+            <Text
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className="text-sm font-bold text-foreground"
+            >
+              {week.sentCount}
+            </Text>
             <Text
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
