@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { InlineNotice } from '@/components/shared/display/InlineNotice';
 import { Card } from '@/components/shared/layout/Card';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
+import { parseDate } from '@/lib/core/formatting/dates';
 import { useIsOnline } from '@/lib/core/network';
+import { useCurrentTime } from '@/lib/core/useCurrentTime';
+import type { ApplicationSummary } from '@/lib/features/applications/types';
 import { getInterviewTitle } from '@/lib/features/schedule/eventForm';
 import { useEventListQuery } from '@/lib/features/schedule/queries';
 import { useIsStaff } from '@/stores/sessionStore';
@@ -10,7 +14,7 @@ import { useIsStaff } from '@/stores/sessionStore';
 import { ClientEventList } from './ClientEventList';
 
 interface ApplicationInterviewsProps {
-  application: { id: string; clientId: string; company: string; roleTitle: string };
+  application: ApplicationSummary;
 }
 
 /** An application's events. The team can book one, and a client sees no card until they have. */
@@ -18,7 +22,10 @@ export function ApplicationInterviews({ application }: ApplicationInterviewsProp
   const { id: applicationId, clientId } = application;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const canBook = useIsStaff();
+  const isStaff = useIsStaff();
+  const now = useCurrentTime();
+  const isClosed = application.status === 'rejected' || application.status === 'withdrawn';
+  const canBook = isStaff && !isClosed;
   const eventsQuery = useEventListQuery({ clientId, applicationId });
 
   const title = getInterviewTitle(application);
@@ -33,6 +40,12 @@ export function ApplicationInterviews({ application }: ApplicationInterviewsProp
       {(events) =>
         (canBook || events.length > 0) && (
           <Card title="Interviews" action={canBook ? bookAction : undefined}>
+            {isStaff && isClosed && events.some(({ start }) => parseDate(start) > now) && (
+              <InlineNotice
+                tone="warning"
+                message="This application is closed, but an interview is still booked. Open it to cancel it."
+              />
+            )}
             <ClientEventList events={events} />
           </Card>
         )
