@@ -58,8 +58,13 @@ export function PlannerScreen(): ReactElement {
               value={period}
               onChange={setPeriod}
             />
-            <GoalSection query={goalsQuery} emptyMessage={EMPTY_MESSAGES[period].goals} />
-            <SectionHeading title="Tasks" />
+            {/* Until the tasks load, the list shows one loading or error state for both. */}
+            {tasksQuery.data && (
+              <>
+                <GoalSection query={goalsQuery} emptyMessage={EMPTY_MESSAGES[period].goals} />
+                <SectionHeading title="Tasks" />
+              </>
+            )}
           </>
         }
         empty={<EmptyState icon="checkbox-outline" message={EMPTY_MESSAGES[period].tasks} />}
