@@ -6,17 +6,37 @@ import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '@/screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { ApplicationsScreen } from '@/screens/client/ApplicationsScreen';
+import { ApprovalsScreen } from '@/screens/client/ApprovalsScreen';
+import { GoalFormScreen } from '@/screens/client/GoalFormScreen';
+import { HomeScreen } from '@/screens/client/HomeScreen';
+import { PlannerScreen } from '@/screens/client/PlannerScreen';
+import { TaskFormScreen } from '@/screens/client/TaskFormScreen';
+import { ApplicationDetailScreen } from '@/screens/shared/ApplicationDetailScreen';
+import { ApplicationListScreen } from '@/screens/shared/ApplicationListScreen';
+import { CalendarSubscriptionScreen } from '@/screens/shared/CalendarSubscriptionScreen';
+import { ChatScreen } from '@/screens/shared/ChatScreen';
+import { DocumentDetailScreen } from '@/screens/shared/DocumentDetailScreen';
+import { DocumentsScreen } from '@/screens/shared/DocumentsScreen';
+import { EventDetailScreen } from '@/screens/shared/EventDetailScreen';
+import { MeetingsScreen } from '@/screens/shared/MeetingsScreen';
+import { MessagesScreen } from '@/screens/shared/MessagesScreen';
+import { ProgressScreen } from '@/screens/shared/ProgressScreen';
+import { ScheduleScreen } from '@/screens/shared/ScheduleScreen';
+import { SearchPreferencesScreen } from '@/screens/shared/SearchPreferencesScreen';
 import { SettingsScreen } from '@/screens/shared/SettingsScreen';
+import { AnnouncementComposerScreen } from '@/screens/team/AnnouncementComposerScreen';
+import { AnnouncementsScreen } from '@/screens/team/AnnouncementsScreen';
+import { ApplicationFormScreen } from '@/screens/team/ApplicationFormScreen';
+import { ApplicationImportScreen } from '@/screens/team/ApplicationImportScreen';
+import { CheckInScreen } from '@/screens/team/CheckInScreen';
+import { ClientWorkspaceScreen } from '@/screens/team/ClientWorkspaceScreen';
+import { DocumentUploadScreen } from '@/screens/team/DocumentUploadScreen';
+import { EventFormScreen } from '@/screens/team/EventFormScreen';
+import { NeedsAttentionScreen } from '@/screens/team/NeedsAttentionScreen';
+import { TeamHomeScreen } from '@/screens/team/TeamHomeScreen';
 import { useIsClient, useIsStaff, useSessionStore } from '@/stores/sessionStore';
 
-import { announcementScreens } from './routes/announcementRoutes';
-import { applicationScreens, applicationsTab } from './routes/applicationRoutes';
-import { checkInTab } from './routes/attendanceRoutes';
-import { chatScreens, messagesTab } from './routes/chatRoutes';
-import { documentScreens } from './routes/documentRoutes';
-import { clientsTab, homeScreens, homeTab } from './routes/homeRoutes';
-import { progressScreens } from './routes/progressRoutes';
-import { scheduleScreens, scheduleTab } from './routes/scheduleRoutes';
 import { TabBar } from './TabBar';
 
 const useIsSignedOut = () => useSessionStore(({ status }) => status === 'signedOut');
@@ -32,10 +52,10 @@ const ClientTabs = createBottomTabNavigator({
   screenOptions,
   tabBar: renderTabBar,
   screens: {
-    ...homeTab,
-    ...applicationsTab,
-    ...scheduleTab,
-    ...messagesTab,
+    Home: HomeScreen,
+    Applications: ApplicationsScreen,
+    Schedule: ScheduleScreen,
+    Messages: MessagesScreen,
     Settings: SettingsScreen,
   },
 });
@@ -44,10 +64,10 @@ const TeamTabs = createBottomTabNavigator({
   screenOptions,
   tabBar: renderTabBar,
   screens: {
-    ...clientsTab,
-    ...scheduleTab,
-    ...messagesTab,
-    ...checkInTab,
+    Clients: TeamHomeScreen,
+    Schedule: ScheduleScreen,
+    Messages: MessagesScreen,
+    CheckIn: CheckInScreen,
     Settings: SettingsScreen,
   },
 });
@@ -73,13 +93,28 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         ClientTabs: { screen: ClientTabs, if: useIsClient },
         TeamTabs: { screen: TeamTabs, if: useIsStaff },
-        ...announcementScreens,
-        ...applicationScreens,
-        ...chatScreens,
-        ...documentScreens,
-        ...homeScreens,
-        ...progressScreens,
-        ...scheduleScreens,
+        AnnouncementComposer: AnnouncementComposerScreen,
+        Announcements: AnnouncementsScreen,
+        ApplicationDetail: ApplicationDetailScreen,
+        ApplicationForm: ApplicationFormScreen,
+        ApplicationImport: ApplicationImportScreen,
+        ApplicationList: ApplicationListScreen,
+        Approvals: ApprovalsScreen,
+        CalendarSubscription: CalendarSubscriptionScreen,
+        Chat: ChatScreen,
+        ClientWorkspace: ClientWorkspaceScreen,
+        DocumentDetail: DocumentDetailScreen,
+        DocumentUpload: DocumentUploadScreen,
+        Documents: DocumentsScreen,
+        EventDetail: EventDetailScreen,
+        EventForm: EventFormScreen,
+        GoalForm: GoalFormScreen,
+        Meetings: MeetingsScreen,
+        NeedsAttention: NeedsAttentionScreen,
+        Planner: PlannerScreen,
+        Progress: ProgressScreen,
+        SearchPreferences: SearchPreferencesScreen,
+        TaskForm: TaskFormScreen,
       },
     },
   },

@@ -1,7 +1,0 @@
-import { AnnouncementComposerScreen } from '@/screens/team/AnnouncementComposerScreen';
-import { AnnouncementsScreen } from '@/screens/team/AnnouncementsScreen';
-
-export const announcementScreens = {
-  Announcements: AnnouncementsScreen,
-  AnnouncementComposer: AnnouncementComposerScreen,
-};

@@ -1,3 +1,0 @@
-import { CheckInScreen } from '@/screens/team/CheckInScreen';
-
-export const checkInTab = { CheckIn: CheckInScreen };
