@@ -36,6 +36,10 @@ export type ErrorMessages = Readonly<Record<string, string>>;
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
+const SHARED_MESSAGES: ErrorMessages = {
+  image_too_large: 'That image is too large. Choose one with a lower resolution.',
+};
+
 const STATUS_MESSAGES: Readonly<Record<number, string>> = {
   0: 'You’re offline. Check your connection and try again.',
   401: 'Please sign in again.',
@@ -48,7 +52,7 @@ const STATUS_MESSAGES: Readonly<Record<number, string>> = {
 
 export function getErrorMessage(error: unknown, messages: ErrorMessages = {}): string {
   if (!(error instanceof ApiError)) return DEFAULT_MESSAGE;
-  return messages[error.code] ?? getStatusMessage(error);
+  return messages[error.code] ?? SHARED_MESSAGES[error.code] ?? getStatusMessage(error);
 }
 
 function getStatusMessage({ status, retryAfterSeconds = 60 }: ApiError): string {
