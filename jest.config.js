@@ -1,23 +1,33 @@
 const { availableParallelism } = require('node:os');
 
-const UNTRANSPILED_PACKAGES = [
-  '@?react-native',
-  '@?expo',
+// These packages ship Flow, or rely on babel-preset-expo.
+const BABEL_PACKAGES = ['@?react-native', '@?expo', '@notifee'];
+
+// These ship only ES modules, TypeScript or JSX, which esbuild compiles many times faster.
+const ESBUILD_PACKAGES = [
   '@react-navigation',
-  'standard-navigation',
   '@shopify/flash-list',
-  '@notifee',
-  'nativewind',
   'fast-check',
+  'nativewind',
   'pure-rand',
+  'react-native-calendars',
+  'react-native-css-interop',
+  'react-native-element-dropdown',
+  'react-native-gesture-handler',
+  'react-native-markdown-display',
+  'react-native-reanimated',
+  'react-native-screens',
+  'react-native-toast-message',
+  'react-native-worklets',
+  'standard-navigation',
 ];
 
-function createProject(platform) {
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/setup/index.ts'],
     globalSetup: '<rootDir>/test/setup/startServer.ts',
     globalTeardown: '<rootDir>/test/setup/stopServer.ts',
@@ -26,8 +36,12 @@ function createProject(platform) {
       // The React Native build of axios would use Expo's stubbed fetch instead of real HTTP.
       '^axios$': require.resolve('axios'),
     },
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.[jt]sx?$`]:
+        '<rootDir>/test/setup/esbuildTransformer.js',
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      `/node_modules/(?!${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
@@ -35,8 +49,12 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios', ['**/*.test.ts?(x)']),
+    // Only screens and device services depend on the platform, so the other tests run once.
+    createProject('android', ['**/*.test.tsx', '**/test/device/*.test.ts']),
+  ],
   testTimeout: 60_000,
-  // Jest's default leaves one core idle, which is half of a small CI machine.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // Workers often wait for the server or a timer, so one more than the cores keeps them all busy.
+  maxWorkers: Math.min(availableParallelism() + 1, 4),
 };

@@ -28,6 +28,24 @@ interface LaunchOptions {
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
+// React Native loads these on first use. On a cold transform cache that takes seconds, which would
+// otherwise count against the timeouts of a file's first test.
+const LAZY_MODULES = [
+  'ActivityIndicator',
+  'Animated',
+  'FlatList',
+  'Image',
+  'Modal',
+  'Pressable',
+  'RefreshControl',
+  'ScrollView',
+  'StatusBar',
+  'Switch',
+  'Text',
+  'TextInput',
+];
+for (const name of LAZY_MODULES) void jest.requireActual('react-native')[name];
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The cache's garbage collection timers would keep Jest from exiting.
