@@ -139,6 +139,21 @@ describe('session', () => {
     await waitFor(() => expect(app.network.countRequests(/push-token/)).toBe(1));
   });
 
+  test('a session survives an exit during its token refresh', async () => {
+    const app = await launchApp({ account: await createAccount() });
+    await app.close();
+    const releaseRefresh = app.network.holdRequests(/auth\/refresh/);
+    await app.start();
+    await app.close();
+    releaseRefresh();
+    await app.waitForRequests();
+
+    await app.start();
+    await app.waitForSync();
+
+    expect(app.getCurrentRoute()?.name).toBe('Home');
+  });
+
   test('a session that could not be read at launch is restored on return', async () => {
     const services = createFakeServices();
     jest

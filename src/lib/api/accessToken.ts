@@ -1,4 +1,5 @@
 import { jwtDecode } from 'jwt-decode';
+import { create } from 'zustand';
 
 import { getServerTime } from '@/lib/core/serverClock';
 import { endSession, useSessionStore } from '@/stores/sessionStore';
@@ -8,7 +9,8 @@ import { ApiError, hasStatus } from './errors';
 
 const EXPIRY_MARGIN_MS = 30_000;
 
-const pendingRefreshes = new Map<string, Promise<string>>();
+/** The refresh in flight for each refresh token. */
+const useRefreshStore = create<Record<string, Promise<string> | undefined>>()(() => ({}));
 
 /** Resolves to an unexpired access token. Concurrent callers share one refresh. */
 export async function getAccessToken(): Promise<string> {
@@ -16,10 +18,12 @@ export async function getAccessToken(): Promise<string> {
   if (!refreshToken) throw createSignedOutError();
   if (accessToken && !isExpiring(accessToken)) return accessToken;
 
-  let refresh = pendingRefreshes.get(refreshToken);
+  let refresh = useRefreshStore.getState()[refreshToken];
   if (!refresh) {
-    refresh = refreshTokens(refreshToken).finally(() => pendingRefreshes.delete(refreshToken));
-    pendingRefreshes.set(refreshToken, refresh);
+    refresh = refreshTokens(refreshToken).finally(() =>
+      useRefreshStore.setState({ [refreshToken]: undefined }),
+    );
+    useRefreshStore.setState({ [refreshToken]: refresh }, true);
   }
   return refresh;
 }
