@@ -4,7 +4,8 @@ export interface ConfirmationOptions {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for a notice that has only the confirm button. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 }
 

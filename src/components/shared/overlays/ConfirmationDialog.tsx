@@ -41,7 +41,9 @@ export function ConfirmationDialog({
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={() => respond(true)}
             />
-            <Button label={cancelLabel} variant="neutral" onPress={() => respond(false)} />
+            {cancelLabel !== null && (
+              <Button label={cancelLabel} variant="neutral" onPress={() => respond(false)} />
+            )}
           </ScrollView>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { api } from '@/lib/api/client';
 import { ApiError } from '@/lib/api/errors';
+import { requestConfirmation } from '@/lib/core/confirmation';
 import { formatCount } from '@/lib/core/formatting/text';
-import { showErrorToast } from '@/lib/core/toast';
 import { getDraftConversationIds, setDraft } from '@/stores/draftStore';
 import { getOutgoingMessages, removeOutgoingMessages } from '@/stores/outboxStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -27,7 +27,13 @@ export async function clearLostConversations(userId: string): Promise<void> {
   }
   if (unsentCount > 0) {
     const subject = formatCount(unsentCount, 'message wasn’t', 'messages weren’t');
-    showErrorToast(`${subject} sent, because you’re no longer in that chat.`);
+    // A toast could be replaced by the one that reports the lost access.
+    await requestConfirmation({
+      title: `${subject} sent`,
+      message: 'You’re no longer in that chat.',
+      confirmLabel: 'OK',
+      cancelLabel: null,
+    });
   }
 }
 
