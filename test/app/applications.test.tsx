@@ -338,6 +338,8 @@ test('a job goes from proposal through approval to proof', async () => {
   );
   await app.navigate('ApplicationDetail', { applicationId });
   await pressButton('Mark as applied');
+  await screen.findByText(/Sent by Priya Nair/);
+  await app.waitForSync();
   await pressButton(/Add confirmation/);
   await pressButton('Choose a PDF');
   await screen.findByText('Confirmation added');

@@ -100,6 +100,7 @@ test('notes load no image and link only to http(s) addresses', async () => {
   const notes =
     '[web](https://example.com/) [call](tel:123) <behalfly://x> ![pixel](https://example.com/p.png)';
   const app = await openDocument((await uploadDocument({ notes })).id);
+  await app.waitForSync();
 
   for (const link of await screen.findAllByRole('link')) await fireEvent.press(link);
 

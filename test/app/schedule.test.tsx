@@ -227,11 +227,9 @@ describe('events', () => {
     const { services } = await launchApp({ account: accounts.client });
     services.links.canOpenUrls = false;
 
-    // The press settles only when the dialog is answered.
-    const joinPress = pressLabel('Join');
+    await pressButton('Join');
     await screen.findByText('This link can’t be opened');
     await pressLabel('Copy link');
-    await joinPress;
 
     await waitFor(() => expect(services.system.clipboardText).toBe(JOIN_URL));
   });
