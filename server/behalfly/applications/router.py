@@ -21,12 +21,11 @@ from behalfly.applications.schemas import (
 from behalfly.applications.submissions import get_confirmation_file
 from behalfly.auth.dependencies import ClientUser, CurrentUser, StaffUser
 from behalfly.core.database import DatabaseSession
-from behalfly.files.content_types import PDF_OR_IMAGE
+from behalfly.files.attachments import receive_attachment
 from behalfly.files.dependencies import Storage
 from behalfly.files.downloads import FileDownload, stream_file
 from behalfly.files.schemas import FileInfo
-from behalfly.files.service import store_file
-from behalfly.files.uploads import MAX_UPLOAD_BODY_BYTES, build_upload_openapi, receive_upload
+from behalfly.files.uploads import MAX_UPLOAD_BODY_BYTES, build_upload_openapi
 from behalfly.preferences.schemas import SearchPreferencesDetail, SearchPreferencesUpdate
 from behalfly.users.access import require_client_access
 
@@ -139,16 +138,7 @@ async def upload_confirmation(
 ) -> FileInfo:
     """Store a screenshot or PDF. Its `id` is the `confirmationId` of an application."""
     await require_client_access(session, user, client_id)
-    async with receive_upload(request, session) as upload:
-        stored_file = await store_file(
-            session,
-            storage,
-            upload.content,
-            name=upload.name,
-            accepted_types=PDF_OR_IMAGE,
-            client_id=client_id,
-            uploader_id=user.id,
-        )
+    stored_file = await receive_attachment(request, session, storage, user, client_id)
     return FileInfo.model_validate(stored_file)
 
 

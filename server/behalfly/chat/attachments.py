@@ -6,10 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from behalfly.chat.participants import require_message_access, require_participation
 from behalfly.chat.schemas import UploadedAttachment
 from behalfly.core.errors import NotFoundError
-from behalfly.files.content_types import PDF_OR_IMAGE
+from behalfly.files.attachments import receive_attachment
 from behalfly.files.models import StoredFile
-from behalfly.files.service import store_file
-from behalfly.files.uploads import receive_upload
 from behalfly.gateways.storage import FileStorage
 from behalfly.users.models import User
 
@@ -18,16 +16,7 @@ async def upload_attachment(
     session: AsyncSession, storage: FileStorage, user: User, conversation_id: UUID, request: Request
 ) -> UploadedAttachment:
     conversation = await require_participation(session, user, conversation_id)
-    async with receive_upload(request, session) as upload:
-        stored_file = await store_file(
-            session,
-            storage,
-            upload.content,
-            name=upload.name,
-            accepted_types=PDF_OR_IMAGE,
-            client_id=conversation.client_id,
-            uploader_id=user.id,
-        )
+    stored_file = await receive_attachment(request, session, storage, user, conversation.client_id)
     return UploadedAttachment.model_validate(stored_file)
 
 
