@@ -2,7 +2,7 @@ from typing import Annotated, Self
 
 from pydantic import model_validator
 
-from behalfly.core.fields import Email, TimeZoneName, bounded_text
+from behalfly.core.fields import Email, TimeZoneName, constrain_text
 from behalfly.core.schemas import Schema
 from behalfly.profile.schemas import RegionCode
 from behalfly.users.models import DEFAULT_REGION, DEFAULT_TIMEZONE, Role, TeamType
@@ -10,7 +10,7 @@ from behalfly.users.models import DEFAULT_REGION, DEFAULT_TIMEZONE, Role, TeamTy
 
 class UserCreate(Schema):
     email: Email
-    name: Annotated[str, bounded_text(100, min_length=1)]
+    name: Annotated[str, constrain_text(100, min_length=1)]
     role: Role
     team_type: TeamType | None = None
     timezone: TimeZoneName = DEFAULT_TIMEZONE

@@ -6,13 +6,13 @@ from pydantic import Field, computed_field
 
 from behalfly.announcements.models import MAX_TEXT_LENGTH
 from behalfly.core.dates import get_now
-from behalfly.core.fields import Instant, bounded_text
+from behalfly.core.fields import Instant, constrain_text
 from behalfly.core.schemas import Schema
 
 
 class AnnouncementCreate(Schema):
     id: UUID = Field(default_factory=uuid4, description="A repeated id updates that announcement.")
-    text: Annotated[str, bounded_text(MAX_TEXT_LENGTH, min_length=1)]
+    text: Annotated[str, constrain_text(MAX_TEXT_LENGTH, min_length=1)]
     starts_at: Instant | None = Field(default=None, description="Defaults to now.")
     ends_at: Instant = Field(description="Exclusive.")
 

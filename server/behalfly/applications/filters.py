@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, and_
 from behalfly.applications.models import Application, ApprovalState
 from behalfly.applications.statuses import STAGES, ApplicationStatus
 from behalfly.core.errors import InvalidFieldError
-from behalfly.core.fields import CalendarDate, bounded_text
+from behalfly.core.fields import CalendarDate, constrain_text
 from behalfly.core.pagination import PageParams
 from behalfly.preferences.normalization import fold_text
 
@@ -22,7 +22,7 @@ class ApplicationFilters(PageParams):
     approval: ApprovalState | None = Field(default=None, description="Implies status=planned.")
     from_date: CalendarDate | None = Field(default=None, alias="from")
     to_date: CalendarDate | None = Field(default=None, alias="to")
-    search: Annotated[str, bounded_text(200)] = ""
+    search: Annotated[str, constrain_text(200)] = ""
     sent_by_team: bool | None = None
     sent_from: CalendarDate | None = None
     sent_to: CalendarDate | None = None

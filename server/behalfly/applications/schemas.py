@@ -7,16 +7,16 @@ from pydantic import Field
 
 from behalfly.applications.models import ApprovalState, CorrectedField
 from behalfly.applications.statuses import ApplicationStatus
-from behalfly.core.fields import CalendarDate, Link, bounded_text
+from behalfly.core.fields import CalendarDate, Link, constrain_text
 from behalfly.core.pagination import Page
-from behalfly.core.schemas import PatchSchema, Schema, omitted
+from behalfly.core.schemas import PatchSchema, Schema, declare_omissible
 from behalfly.files.schemas import FileInfo
 from behalfly.users.schemas import UserSummary
 
-Company = Annotated[str, bounded_text(200, min_length=1)]
-RoleTitle = Annotated[str, bounded_text(200, min_length=1)]
-Notes = Annotated[str, bounded_text(5000)]
-SalaryNote = Annotated[str, bounded_text(500)]
+Company = Annotated[str, constrain_text(200, min_length=1)]
+RoleTitle = Annotated[str, constrain_text(200, min_length=1)]
+Notes = Annotated[str, constrain_text(5000)]
+SalaryNote = Annotated[str, constrain_text(500)]
 BaseVersion = Annotated[
     int | None,
     Field(description="The version that the caller saw. Any other current version is a 409."),
@@ -50,11 +50,11 @@ class ApplicationCreate(Schema):
 
 
 class ApplicationUpdate(PatchSchema):
-    company: Company = omitted()
-    role_title: RoleTitle = omitted()
+    company: Company = declare_omissible()
+    role_title: RoleTitle = declare_omissible()
     job_url: Link | None = None
     applied_at: CalendarDate | None = None
-    notes: Notes = omitted()
+    notes: Notes = declare_omissible()
     salary_note: SalaryNote | None = None
     resume_id: UUID | None = None
     cover_letter_id: UUID | None = None
@@ -69,7 +69,7 @@ class StatusChangeCreate(Schema):
 
 class ApprovalDecision(Schema):
     decision: Literal["approved", "declined"]
-    reason: Annotated[str, bounded_text(500)] = ""
+    reason: Annotated[str, constrain_text(500)] = ""
     version: BaseVersion = None
 
 

@@ -3,10 +3,10 @@ from typing import Annotated
 from uuid import UUID
 
 from behalfly.attendance.models import AttendanceStatus
-from behalfly.core.fields import bounded_text
+from behalfly.core.fields import constrain_text
 from behalfly.core.schemas import Schema
 
-OfficeName = Annotated[str, bounded_text(80, min_length=1)]
+OfficeName = Annotated[str, constrain_text(80, min_length=1)]
 
 
 class OfficeSummary(Schema):

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, computed_field
 
 from behalfly.chat.models import ConversationSection
-from behalfly.core.fields import bounded_text
+from behalfly.core.fields import constrain_text
 from behalfly.core.pagination import Page, PageParams
 from behalfly.core.schemas import Schema
 from behalfly.documents.models import DocumentKind
@@ -15,7 +15,7 @@ from behalfly.users.schemas import UserSummary
 MAX_MESSAGE_LENGTH = 4000
 MAX_SEQUENCE = 2**31 - 1
 
-MessageText = Annotated[str, bounded_text(MAX_MESSAGE_LENGTH)]
+MessageText = Annotated[str, constrain_text(MAX_MESSAGE_LENGTH)]
 
 
 class MessageCreate(Schema):

@@ -27,7 +27,7 @@ HTTP_URL_PATTERN = re.compile(r"https?://[^\s/\\]\S*", re.IGNORECASE)
 DateT = TypeVar("DateT", bound=date)
 
 
-def bounded_text(max_length: int, *, min_length: int = 0) -> StringConstraints:
+def constrain_text(max_length: int, *, min_length: int = 0) -> StringConstraints:
     """Constrain a string to trimmed text that PostgreSQL can store. Lengths count code points.
 
     The pattern rejects NUL, and pydantic rejects lone surrogates in any constrained string.
@@ -76,8 +76,8 @@ def validate_timezone(name: str) -> str:
     return name
 
 
-Link = Annotated[str, bounded_text(MAX_LINK_LENGTH, min_length=1), AfterValidator(normalize_link)]
+Link = Annotated[str, constrain_text(MAX_LINK_LENGTH, min_length=1), AfterValidator(normalize_link)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(normalize_instant)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
-TimeZoneName = Annotated[str, bounded_text(64), AfterValidator(validate_timezone)]
+TimeZoneName = Annotated[str, constrain_text(64), AfterValidator(validate_timezone)]

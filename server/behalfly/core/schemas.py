@@ -25,6 +25,6 @@ class PatchSchema(Schema):
         return self.model_dump(exclude_unset=True, by_alias=False)
 
 
-def omitted() -> Any:
+def declare_omissible() -> Any:
     """Declare a `PatchSchema` field that may be absent but not null."""
     return Field(default_factory=lambda: None)

@@ -4,21 +4,21 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from behalfly.core.fields import bounded_text
+from behalfly.core.fields import constrain_text
 from behalfly.core.pagination import PageParams
 from behalfly.core.schemas import Schema
 from behalfly.documents.models import DocumentKind
 from behalfly.files.schemas import FileInfo
 from behalfly.users.schemas import UserSummary
 
-DocumentTitle = Annotated[str, bounded_text(120)]
+DocumentTitle = Annotated[str, constrain_text(120)]
 
 
 class DocumentCreate(Schema):
     id: UUID = Field(default_factory=uuid4, description="A repeated id returns the stored version.")
     kind: DocumentKind
     title: DocumentTitle = Field(default="", description="Defaults to the name of the kind.")
-    notes: Annotated[str, bounded_text(10_000)] = ""
+    notes: Annotated[str, constrain_text(10_000)] = ""
 
 
 class DocumentFilters(PageParams):

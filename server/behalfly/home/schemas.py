@@ -7,7 +7,7 @@ from pydantic import Field
 from behalfly.announcements.schemas import AnnouncementRead
 from behalfly.applications.schemas import ApplicationCounts
 from behalfly.chat.schemas import UnansweredConversation
-from behalfly.core.fields import bounded_text
+from behalfly.core.fields import constrain_text
 from behalfly.core.pagination import PageParams
 from behalfly.core.schemas import Schema
 from behalfly.planner.schemas import GoalRead
@@ -20,7 +20,7 @@ StaleTime = Annotated[
 
 
 class ClientFilters(PageParams):
-    search: Annotated[str, bounded_text(100)] = Field(
+    search: Annotated[str, constrain_text(100)] = Field(
         default="", description="Words of the name or email, in any case and without accents."
     )
 

@@ -4,14 +4,14 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from behalfly.core.fields import CalendarDate, Instant, bounded_text
+from behalfly.core.fields import CalendarDate, Instant, constrain_text
 from behalfly.core.pagination import PageParams
-from behalfly.core.schemas import PatchSchema, Schema, omitted
+from behalfly.core.schemas import PatchSchema, Schema, declare_omissible
 from behalfly.planner.models import TaskKind
 
 MAX_GOAL_COUNT = 100_000
 
-Title = Annotated[str, bounded_text(200, min_length=1)]
+Title = Annotated[str, constrain_text(200, min_length=1)]
 GoalTarget = Annotated[int, Field(ge=1, le=MAX_GOAL_COUNT)]
 GoalCount = Annotated[int, Field(ge=0, le=MAX_GOAL_COUNT)]
 Period = Literal["current", "past"]
@@ -27,10 +27,10 @@ class TaskCreate(Schema):
 
 
 class TaskUpdate(PatchSchema):
-    title: Title = omitted()
-    due: CalendarDate = omitted()
-    kind: TaskKind = omitted()
-    done: bool = omitted()
+    title: Title = declare_omissible()
+    due: CalendarDate = declare_omissible()
+    kind: TaskKind = declare_omissible()
+    done: bool = declare_omissible()
     reminder_at: Instant | None = None
 
 
@@ -62,10 +62,10 @@ class GoalCreate(Schema):
 
 
 class GoalUpdate(PatchSchema):
-    title: Title = omitted()
-    target: GoalTarget = omitted()
-    current: GoalCount = omitted()
-    period_end: CalendarDate = omitted()
+    title: Title = declare_omissible()
+    target: GoalTarget = declare_omissible()
+    current: GoalCount = declare_omissible()
+    period_end: CalendarDate = declare_omissible()
     reminder_at: Instant | None = None
 
 

@@ -5,11 +5,11 @@ from uuid import UUID
 
 from pydantic import Field
 
-from behalfly.core.fields import bounded_text
-from behalfly.core.schemas import PatchSchema, Schema, omitted
+from behalfly.core.fields import constrain_text
+from behalfly.core.schemas import PatchSchema, Schema, declare_omissible
 from behalfly.preferences.normalization import CompanySet
 
-Entry = Annotated[str, bounded_text(200, min_length=1)]
+Entry = Annotated[str, constrain_text(200, min_length=1)]
 EntryList = Annotated[list[Entry], Field(max_length=50)]
 
 
@@ -20,11 +20,11 @@ class WorkArrangement(StrEnum):
 
 
 class SearchPreferencesUpdate(PatchSchema):
-    target_roles: EntryList = omitted()
-    locations: EntryList = omitted()
-    work_arrangements: Annotated[list[WorkArrangement], Field(max_length=3)] = omitted()
-    minimum_salary: Annotated[str, bounded_text(100)] = omitted()
-    excluded_companies: EntryList = omitted()
+    target_roles: EntryList = declare_omissible()
+    locations: EntryList = declare_omissible()
+    work_arrangements: Annotated[list[WorkArrangement], Field(max_length=3)] = declare_omissible()
+    minimum_salary: Annotated[str, constrain_text(100)] = declare_omissible()
+    excluded_companies: EntryList = declare_omissible()
     version: int | None = Field(
         default=None,
         exclude=True,

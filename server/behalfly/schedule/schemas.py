@@ -4,13 +4,13 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from behalfly.core.fields import Instant, Link, bounded_text
+from behalfly.core.fields import Instant, Link, constrain_text
 from behalfly.core.pagination import PageParams
-from behalfly.core.schemas import PatchSchema, Schema, omitted
+from behalfly.core.schemas import PatchSchema, Schema, declare_omissible
 from behalfly.schedule.models import DEFAULT_DURATION, EventType
 from behalfly.users.schemas import UserSummary
 
-EventTitle = Annotated[str, bounded_text(200, min_length=1)]
+EventTitle = Annotated[str, constrain_text(200, min_length=1)]
 
 
 class EventCreate(Schema):
@@ -25,9 +25,9 @@ class EventCreate(Schema):
 
 
 class EventUpdate(PatchSchema):
-    type: EventType = omitted()
-    title: EventTitle = omitted()
-    start: Instant = omitted()
+    type: EventType = declare_omissible()
+    title: EventTitle = declare_omissible()
+    start: Instant = declare_omissible()
     end: Instant | None = None
     join_url: Link | None = None
     host_id: UUID | None = None

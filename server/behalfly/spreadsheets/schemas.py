@@ -5,7 +5,7 @@ from typing import Annotated
 from pydantic import Field, Json
 
 from behalfly.applications.statuses import ApplicationStatus
-from behalfly.core.fields import bounded_text
+from behalfly.core.fields import constrain_text
 from behalfly.core.schemas import Schema
 from behalfly.spreadsheets.limits import MAX_COLUMN_COUNT
 
@@ -75,7 +75,7 @@ class ImportOptions(Schema):
     statuses: Json[dict[str, ApplicationStatus]] | None = Field(
         default=None, description="The status for each unrecognized status cell, by its text."
     )
-    sheet_name: Annotated[str, bounded_text(100)] | None = None
+    sheet_name: Annotated[str, constrain_text(100)] | None = None
     code_page: CodePage | None = None
 
 

@@ -3,9 +3,9 @@ from typing import Annotated
 import pytest
 from pydantic import TypeAdapter, ValidationError
 
-from behalfly.core.fields import CalendarDate, Email, Instant, Link, bounded_text
+from behalfly.core.fields import CalendarDate, Email, Instant, Link, constrain_text
 
-ShortText = Annotated[str, bounded_text(3, min_length=1)]
+ShortText = Annotated[str, constrain_text(3, min_length=1)]
 LONG_LINK = "https://example.com/".ljust(2048, "x")
 
 
