@@ -1,5 +1,6 @@
 """Parses in another process, because a thread would hold the GIL and delay other requests."""
 
+import gc
 import resource
 import sys
 from datetime import date
@@ -43,4 +44,6 @@ async def parse_in_process(content: bytes, options: ImportOptions, max_date: dat
 def parse_with_memory_limit(content: bytes, options: ImportOptions, max_date: date) -> ParsedFile:
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_PARSER_MEMORY_BYTES, MAX_PARSER_MEMORY_BYTES))
+    # With the default threshold, garbage collection rescans the parsed rows many times.
+    gc.set_threshold(100_000)
     return parse_file(content, options, max_date)

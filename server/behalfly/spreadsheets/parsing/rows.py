@@ -1,9 +1,9 @@
 """Converts the cells of one row to an application."""
 
+import re
 import unicodedata
 from dataclasses import dataclass
 from datetime import date
-from urllib.parse import urlsplit
 
 from pydantic import ValidationError
 
@@ -21,6 +21,8 @@ from behalfly.spreadsheets.parsing.vocabulary import (
     normalize_keyword,
 )
 from behalfly.spreadsheets.schemas import DateOrder, ImportField, RowErrorCode
+
+DOMAIN_PATTERN = re.compile(r"[\w.-]+\.[^\W\d]{2,}(?:[:/?#]|$)")
 
 RowValues = dict[ImportField, str]
 
@@ -94,14 +96,12 @@ def parse_text_fields(values: RowValues) -> TextFields:
 
 def parse_link(text: str) -> str | None:
     """Return `text` as a URL, or None for other text, such as `REQ-2291` or an email address."""
+    if "://" not in text and not DOMAIN_PATTERN.match(text):
+        return None
     try:
-        link = normalize_link(text)
-        authority = urlsplit(link).netloc
+        return normalize_link(text)
     except ValueError:
         return None
-    host, _, top_level_domain = authority.partition(":")[0].rpartition(".")
-    is_domain = bool(host) and top_level_domain.isalpha() and "@" not in authority
-    return link if "://" in text or is_domain else None
 
 
 def parse_date_field(field: ImportField, text: str, rules: RowRules) -> date | None:

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from behalfly.applications.statuses import ApplicationStatus
 from behalfly.spreadsheets.schemas import ImportField
@@ -44,6 +45,7 @@ MAX_HEADER_LENGTH = 30
 EMPTY_PLACEHOLDERS = {"n/a", "#n/a", "null", "-", "–", "—"}
 
 
+@lru_cache(maxsize=4096)
 def normalize_keyword(text: str) -> str:
     """Return the letters and digits of `text` in lower case, without emoji or punctuation."""
     return re.sub(r"[\W_]+", "", unicodedata.normalize("NFKC", text).casefold())
