@@ -17,8 +17,6 @@ class JobIdentity:
     applied_at: date | None
     # Only a job board's id identifies a job on its own: another link may be a careers page.
     has_board_id: bool = False
-    # Distinguishes the rows of one file that have no link, such as by a requisition number.
-    notes: str = ""
 
 
 def flag_new_jobs(
@@ -45,7 +43,11 @@ def _get_sort_key(job: JobIdentity) -> tuple[int, int, date]:
 def _list_first_occurrences(jobs: Sequence[JobIdentity]) -> list[int]:
     first_indexes: dict[Hashable, int] = {}
     for index, job in enumerate(jobs):
-        first_indexes.setdefault(job.posting_key if job.has_board_id else job, index)
+        if job.posting_key is None:
+            # Rows without a link may differ in a column that is not imported, such as a location.
+            first_indexes[index] = index
+        else:
+            first_indexes.setdefault(job.posting_key if job.has_board_id else job, index)
     return list(first_indexes.values())
 
 

@@ -46,7 +46,6 @@ class ImportedApplication:
             self.keys["posting_key"],
             self.applied_at,
             has_board_id=self.job_url is not None and has_board_id(self.job_url),
-            notes="" if self.job_url else self.notes,
         )
 
 

@@ -14,9 +14,9 @@ MARCH = date(2026, 3, 1)
 SEPTEMBER = date(2026, 9, 1)
 
 
-def build_job(job_url=None, applied_at=MARCH, role_title="Analyst", notes=""):
+def build_job(job_url=None, applied_at=MARCH, role_title="Analyst"):
     status = ApplicationStatus.APPLIED
-    return ImportedApplication("Acme", role_title, job_url, status, applied_at, notes).identity
+    return ImportedApplication("Acme", role_title, job_url, status, applied_at).identity
 
 
 def flag_jobs(jobs, stored_jobs=()):
@@ -47,8 +47,8 @@ def test_same_role_on_another_date_is_a_second_application():
     assert flag_jobs([build_job(applied_at=SEPTEMBER)], [build_job(applied_at=MARCH)]) == [True]
 
 
-def test_rows_without_a_link_are_distinguished_by_their_notes():
-    assert flag_jobs([build_job(notes="REQ-1"), build_job(notes="REQ-2")]) == [True, True]
+def test_rows_without_a_link_are_all_kept():
+    assert flag_jobs([build_job(), build_job()]) == [True, True]
 
 
 job_lists = st.lists(

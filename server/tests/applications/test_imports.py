@@ -37,7 +37,9 @@ async def test_second_import_adds_nothing(import_rows):
 
 
 async def test_keep_repeats_keeps_identical_rows(import_rows):
-    assert await import_rows(build_row(), build_row(), keep_repeats=True) == [True, True]
+    row = build_row(job_url="https://example.com/1")
+
+    assert await import_rows(row, row, keep_repeats=True) == [True, True]
 
 
 async def test_dry_run_stores_nothing(import_rows, list_companies):
