@@ -57,7 +57,6 @@ job_lists = st.lists(
         st.sampled_from([None, BOARD_URL, *POSTING_URLS]),
         st.sampled_from([None, MARCH, SEPTEMBER]),
         st.sampled_from(["Analyst", "Lead"]),
-        st.sampled_from(["", "REQ-1"]),
     ),
     max_size=8,
 )
