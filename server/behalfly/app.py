@@ -14,6 +14,7 @@ from behalfly.core.database_monitor import DatabaseMonitor
 from behalfly.core.settings import Settings
 from behalfly.gateways import Gateways
 from behalfly.presence.tracker import track_presence
+from behalfly.realtime.checkpoints import create_checkpoints_periodically
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.listener import FrameLoader, Listener
 
@@ -44,6 +45,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
                 task_group.create_task(Listener(engine, hub, message_loader).run()),
                 task_group.create_task(DatabaseMonitor(engine).run()),
                 task_group.create_task(track_presence(hub, session_factory)),
+                task_group.create_task(create_checkpoints_periodically(hub, session_factory)),
             ]
             logger.info("api_started")
             yield

@@ -8,5 +8,7 @@ backup_directory=$2
 
 mkdir "$backup_directory" "$backup_directory/files"
 # A file is stored before a record refers to it, so this order misses no file of a dumped record.
-pg_dump --format=custom --file="$backup_directory/database.dump" "$DATABASE_URL"
+# The realtime tables hold transaction ids, which are meaningless on another PostgreSQL server.
+pg_dump --format=custom --exclude-table-data='realtime_*' \
+  --file="$backup_directory/database.dump" "$DATABASE_URL"
 rclone copy "$files" "$backup_directory/files"

@@ -72,10 +72,11 @@ class AppClient:
         return await self._list_all(f"/clients/{self.client_id}/applications")
 
     @asynccontextmanager
-    async def open_socket(self, base_url, **options):
+    async def open_socket(self, base_url, checkpoint_id=None, **options):
         url = f"{base_url.replace('http', 'ws', 1)}/ws"
+        frame = {"type": "auth", "token": self.tokens["accessToken"], "checkpointId": checkpoint_id}
         async with connect(url, proxy=None, max_queue=None, **options) as socket:
-            await socket.send(json.dumps({"type": "auth", "token": self.tokens["accessToken"]}))
+            await socket.send(json.dumps(frame))
             yield socket
 
     async def follow_events(self):

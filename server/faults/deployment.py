@@ -64,6 +64,10 @@ class Deployment:
     async def run_command(self, *command):
         await ChildProcess("command", command, self.directory, self.environment).run_to_completion()
 
+    def is_database_ready(self):
+        latest_log = self.postgres.read_log().rpartition("starting PostgreSQL")[2]
+        return "ready to accept connections" in latest_log
+
     async def fetch_rows(self, query):
         async with await psycopg.AsyncConnection.connect(self.database_url) as connection:
             return await (await connection.execute(query)).fetchall()
@@ -85,9 +89,7 @@ class Deployment:
 
     async def _start_database(self):
         self.postgres = await self._start(await create_postgres_process(self.directory))
-        await wait_until(
-            lambda: "ready to accept connections" in self.postgres.read_log(), "PostgreSQL is ready"
-        )
+        await wait_until(self.is_database_ready, "PostgreSQL is ready")
         self._postgres_url = f"postgresql://postgres@127.0.0.1:{self.postgres.port}"
         self.database_url = self.environment["DATABASE_URL"] = f"{self._postgres_url}/behalfly"
         await self.recreate_database()

@@ -7,9 +7,11 @@ from obstore.store import S3Store
 from faults.deployment import BUCKET_PATH
 from faults.invariants import assert_recovered
 from faults.services import SERVER_DIRECTORY
+from tests.support.records import read_all_records
 
 BACKUP_SCRIPT = SERVER_DIRECTORY / "deploy" / "backup.sh"
 RESTORE_SCRIPT = SERVER_DIRECTORY / "deploy" / "restore.sh"
+EXCLUDED_RECORDS = {"realtime_checkpoints": [], "realtime_event_log": []}
 
 
 @pytest.fixture
@@ -17,16 +19,6 @@ def bucket(deployment):
     return S3Store.from_url(
         deployment.environment["STORAGE_URL"], client_options={"allow_http": True}
     )
-
-
-async def read_all_records(deployment):
-    tables = await deployment.fetch_rows(
-        "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
-    )
-    return {
-        table: await deployment.fetch_rows(f"SELECT entry::text FROM {table} AS entry ORDER BY 1")
-        for (table,) in tables
-    }
 
 
 def read_all_objects(bucket):
@@ -38,7 +30,7 @@ async def test_restore_gives_back_every_record_and_file(deployment, workload, bu
     backup_directory = tmp_path / "backup"
     await workload.wait_for_writes()
     await asyncio.gather(*(process.stop() for process in deployment.application_processes))
-    records, objects = await read_all_records(deployment), read_all_objects(bucket)
+    records, objects = read_all_records(deployment.database_url), read_all_objects(bucket)
 
     await deployment.run_command(BACKUP_SCRIPT, BUCKET_PATH, backup_directory)
     await deployment.recreate_database()
@@ -46,7 +38,7 @@ async def test_restore_gives_back_every_record_and_file(deployment, workload, bu
     assert read_all_objects(bucket) == {}
     await deployment.run_command(RESTORE_SCRIPT, backup_directory, BUCKET_PATH)
 
-    assert await read_all_records(deployment) == records
+    assert read_all_records(deployment.database_url) == records | EXCLUDED_RECORDS
     assert read_all_objects(bucket) == objects
     await asyncio.gather(*(process.start() for process in deployment.application_processes))
     await assert_recovered(deployment, workload)

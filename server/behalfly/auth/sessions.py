@@ -53,14 +53,6 @@ async def load_session_user(session: AsyncSession, session_id: UUID) -> User:
     return user
 
 
-async def lock_session(session: AsyncSession, session_id: UUID) -> None:
-    """Raise 401 if the session is revoked, and block its revocation during this transaction."""
-    if not await session.scalar(
-        select(AuthSession.id).filter_by(id=session_id).with_for_update(read=True, key_share=True)
-    ):
-        raise RevokedSessionError(session_id)
-
-
 async def issue_tokens(
     session: AsyncSession, settings: Settings, session_id: UUID, refresh_token: str
 ) -> SessionTokens:

@@ -3,10 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.chat.events import MessageEventType, build_message_notify_call
+from behalfly.chat.events import MessageEventType, build_message_publish_statement
 from behalfly.chat.message_json import get_message_json
 from behalfly.chat.models import Conversation, Message
 from behalfly.chat.participants import require_message_access, select_participant_ids
@@ -80,6 +79,4 @@ async def publish_revision(
     conversation.last_revision += 1
     message.revision = conversation.last_revision
     participant_ids = select_participant_ids(conversation.id)
-    await session.execute(
-        select(build_message_notify_call(event_type, message.id, participant_ids))
-    )
+    await session.execute(build_message_publish_statement(event_type, message.id, participant_ids))

@@ -10,7 +10,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     JSON,
-    ColumnElement,
     Select,
     SQLColumnExpression,
     Text,
@@ -28,7 +27,7 @@ from behalfly.chat.models import Conversation, Message
 from behalfly.chat.schemas import MessageDetail
 from behalfly.core.schemas import Schema
 from behalfly.realtime.events import RealtimeEvent
-from behalfly.realtime.publishing import build_notify_call
+from behalfly.realtime.publishing import build_publish_statement
 
 MessageEventType = Literal["message.new", "message.edited", "message.deleted"]
 MESSAGE_EVENT_TYPES = get_args(MessageEventType)
@@ -63,12 +62,12 @@ class MessageDeleted(RealtimeEvent, MessageFrame):
     type: Literal["message.deleted"] = "message.deleted"
 
 
-def build_message_notify_call(
+def build_message_publish_statement(
     event_type: MessageEventType,
     message_id: UUID | SQLColumnExpression[UUID],
     participant_ids: Select[UUID],
-) -> ColumnElement[None]:
-    return build_notify_call(
+) -> Select[None]:
+    return build_publish_statement(
         func.array(participant_ids.scalar_subquery()),
         func.json_build_object("type", event_type, "message_id", message_id),
     )

@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.auth.sessions import SELECT_SESSION_USER, load_session_user
 from behalfly.auth.tokens import AccessClaims
-from behalfly.chat.events import build_message_notify_call
+from behalfly.chat.events import build_message_publish_statement
 from behalfly.chat.message_json import SELECT_MESSAGE_JSON, build_message_json
 from behalfly.chat.models import Conversation, Message, ReadMark
 from behalfly.chat.participants import require_participation, select_participant_ids
@@ -71,12 +71,12 @@ def build_send_statement() -> Select[str, int, datetime, None]:
         client_id=select(conversation.c.client_id).scalar_subquery(),
         key=bindparam("push_key", type_=Text),
     )
-    notify_call = build_message_notify_call("message.new", message.c.id, participant_ids)
+    publication = build_message_publish_statement("message.new", message.c.id, participant_ids)
     return select(
         select(cast(build_message_json(message), Text)).scalar_subquery(),
         rate.c.request_count,
         rate.c.expires_at,
-        select(notify_call).scalar_subquery(),
+        publication.scalar_subquery(),
     ).add_cte(build_read_count_upsert(message).cte("read_count"), pushes.cte("pushes"))
 
 

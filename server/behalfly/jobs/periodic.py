@@ -19,6 +19,7 @@ from behalfly.notifications.outbox import delete_expired_idempotency_keys
 from behalfly.notifications.push_delivery import PushDelivery
 from behalfly.progress.weekly_summary import enqueue_weekly_summaries
 from behalfly.rate_limits.service import delete_expired_windows
+from behalfly.realtime.checkpoints import delete_expired_checkpoints
 
 OUTBOX_INTERVAL = timedelta(seconds=1)
 FILE_CLEANUP_INTERVAL = timedelta(minutes=1)
@@ -29,6 +30,7 @@ DatabaseJob = Callable[[AsyncSession], Awaitable[None]]
 DATABASE_JOBS: list[tuple[DatabaseJob, timedelta]] = [
     (enqueue_start_pushes, timedelta(seconds=10)),
     (enqueue_weekly_summaries, timedelta(minutes=15)),
+    (delete_expired_checkpoints, timedelta(minutes=1)),
     (delete_expired_credentials, timedelta(hours=1)),
     (delete_expired_idempotency_keys, timedelta(hours=1)),
     (delete_expired_windows, timedelta(hours=1)),

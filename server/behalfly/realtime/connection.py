@@ -31,10 +31,19 @@ class Connection:
     def __init__(self, claims: AccessClaims) -> None:
         self.id = uuid4()
         self.claims = claims
+        self.is_ready = False
+        self.has_dropped_event = False
         # 1 for the user's most recently opened socket. None until its own opening is published.
         self.recency_rank: int | None = None
         self.frames: asyncio.Queue[str] = asyncio.Queue(MAX_QUEUED_FRAME_COUNT)
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
+
+    def enqueue_event(self, frame: str) -> None:
+        """Queue an event's frame, or drop it while the session has yet to be checked."""
+        if self.is_ready:
+            self.enqueue_frame(frame)
+        else:
+            self.has_dropped_event = True
 
     def enqueue_frame(self, frame: str) -> None:
         """Queue `frame` without waiting, so that a peer that does not read delays nobody else."""

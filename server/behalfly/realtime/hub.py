@@ -1,6 +1,7 @@
 """The sockets of one API process."""
 
 import asyncio
+import time
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
@@ -9,6 +10,8 @@ from uuid import UUID
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
 
 MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 200
+# The spacing of the refetches of reconnected apps that missed no event.
+REFETCH_INTERVAL_SECONDS = 0.1
 
 
 class SocketHub:
@@ -16,11 +19,19 @@ class SocketHub:
         self.listening = asyncio.Event()
         self.admission_lock = asyncio.Lock()
         self.connections_changed = asyncio.Event()
+        # The latest checkpoint whose earlier events are all in the connections' queues.
+        self.checkpoint_id: UUID | None = None
+        self._next_refetch_time = time.monotonic()
         self._connections_by_user: dict[UUID, list[Connection]] = {}
         self._unauthenticated_counts: Counter[str] = Counter()
 
     def get_connected_user_ids(self) -> set[UUID]:
-        return set(self._connections_by_user)
+        # Sockets are admitted in order, so a user's first one is ready if any is.
+        return {
+            user_id
+            for user_id, connections in self._connections_by_user.items()
+            if connections[0].is_ready
+        }
 
     def get_connections(self, user_ids: Iterable[UUID] | None = None) -> list[Connection]:
         """Return the connections of `user_ids`, or of every user if it is None."""
@@ -29,6 +40,17 @@ class SocketHub:
             for user_id in (self._connections_by_user if user_ids is None else user_ids)
             for connection in self._connections_by_user.get(user_id, ())
         ]
+
+    def mark_ready(self, connection: Connection) -> None:
+        connection.is_ready = True
+        self.connections_changed.set()
+
+    def reserve_refetch_delay_ms(self) -> int:
+        """Return the time until the next free interval, which is 0 unless many apps reconnect."""
+        now = time.monotonic()
+        refetch_time = max(now, self._next_refetch_time)
+        self._next_refetch_time = refetch_time + REFETCH_INTERVAL_SECONDS
+        return round((refetch_time - now) * 1000)
 
     @contextmanager
     def count_unauthenticated_socket(self, remote_address: str) -> Iterator[None]:

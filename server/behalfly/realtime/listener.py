@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from behalfly.auth.sessions import REVOCATION_CHANNEL
 from behalfly.core.database import DATABASE_OUTAGE_ERRORS
 from behalfly.core.logs import describe_exception
+from behalfly.realtime.checkpoints import CHECKPOINT_CHANNEL
 from behalfly.realtime.connection import CloseCode
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.publishing import EVENT_CHANNEL, OPENING_CHANNEL, Envelope, SocketOpening
@@ -62,7 +63,7 @@ class Listener:
 
     async def _listen(self, database: AsyncConnection) -> None:
         await database.execution_options(isolation_level="AUTOCOMMIT")
-        for channel in (EVENT_CHANNEL, OPENING_CHANNEL, REVOCATION_CHANNEL):
+        for channel in (CHECKPOINT_CHANNEL, EVENT_CHANNEL, OPENING_CHANNEL, REVOCATION_CHANNEL):
             await database.exec_driver_sql(f"LISTEN {channel}")
         pooled_connection = await database.get_raw_connection()
         driver = cast(psycopg.AsyncConnection, pooled_connection.driver_connection)
@@ -70,16 +71,20 @@ class Listener:
         while True:
             envelopes = []
             revoked_ids = set()
+            checkpoint_id = self.hub.checkpoint_id
             async for notification in driver.notifies(stop_after=1):
                 if notification.channel == REVOCATION_CHANNEL:
                     revoked_ids.add(UUID(notification.payload))
                 elif notification.channel == OPENING_CHANNEL:
                     self._record_opening(SocketOpening.model_validate_json(notification.payload))
+                elif notification.channel == CHECKPOINT_CHANNEL:
+                    checkpoint_id = UUID(notification.payload)
                 else:
                     envelopes.append(Envelope.model_validate_json(notification.payload))
             if revoked_ids:
                 self._close_sessions(revoked_ids)
             await self._forward_events(database, envelopes)
+            self.hub.checkpoint_id = checkpoint_id
 
     def _record_opening(self, opening: SocketOpening) -> None:
         for connection in self.hub.get_connections([opening.user_id]):
@@ -106,4 +111,4 @@ class Listener:
             frame = next(loaded_frames) if is_loaded else to_json(event).decode()
             if frame is not None:
                 for connection in connections:
-                    connection.enqueue_frame(frame)
+                    connection.enqueue_event(frame)

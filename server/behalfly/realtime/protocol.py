@@ -4,18 +4,18 @@ import asyncio
 from contextlib import ExitStack, suppress
 from datetime import timedelta
 from typing import Any, TypeVar
+from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
-from behalfly.auth.sessions import lock_session
 from behalfly.auth.tokens import decode_access_token
 from behalfly.core.schemas import Schema
 from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
+from behalfly.realtime.admission import admit_connection
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
-from behalfly.realtime.events import Pong, Ready
+from behalfly.realtime.events import Pong
 from behalfly.realtime.hub import MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS, SocketHub
-from behalfly.realtime.publishing import SocketOpening, publish_opening
 from behalfly.realtime.schemas import AuthFrame, PingFrame
 
 MAX_FRAME_LENGTH = 4096
@@ -26,7 +26,6 @@ UNAUTHENTICATED_LIMIT = RateLimit(
     MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS,
     timedelta(seconds=AUTH_TIMEOUT_SECONDS),
 )
-CONNECTION_LIMIT = RateLimit("socket_connections_per_user", 120, timedelta(minutes=1))
 
 FrameT = TypeVar("FrameT", bound=Schema)
 
@@ -55,9 +54,11 @@ async def receive_auth_frame(websocket: WebSocket, remote_address: str) -> AuthF
 
 
 async def answer_pings(websocket: WebSocket, connection: Connection) -> None:
+    hub: SocketHub = websocket.app.state.hub
     while True:
         await receive_frame(websocket, PingFrame)
-        connection.enqueue_frame(Pong().model_dump_json())
+        pong = Pong(checkpoint_id=hub.checkpoint_id if connection.is_ready else None)
+        connection.enqueue_frame(pong.model_dump_json())
 
 
 async def send_queued_frames(websocket: WebSocket, connection: Connection) -> None:
@@ -65,23 +66,9 @@ async def send_queued_frames(websocket: WebSocket, connection: Connection) -> No
         await websocket.send_text(await connection.frames.get())
 
 
-async def subscribe_connection(
-    websocket: WebSocket, connection: Connection, registration: ExitStack
-) -> None:
-    """Check the session, then keep `connection` in the hub until `registration` ends."""
-    state, claims = websocket.app.state, connection.claims
-    async with state.session_factory.begin() as session:
-        await enforce_rate_limit(session, CONNECTION_LIMIT, str(claims.user_id))
-        # The lock makes a concurrent revocation wait until the hub has this connection.
-        await lock_session(session, claims.session_id)
-        await publish_opening(
-            session, SocketOpening(user_id=claims.user_id, connection_id=connection.id)
-        )
-        registration.enter_context(state.hub.register_connection(connection))
-        connection.enqueue_frame(Ready().model_dump_json())
-
-
-async def exchange_frames(websocket: WebSocket, connection: Connection) -> CloseCode:
+async def exchange_frames(
+    websocket: WebSocket, connection: Connection, checkpoint_id: UUID | None
+) -> CloseCode:
     hub: SocketHub = websocket.app.state.hub
     tasks = [
         asyncio.create_task(send_queued_frames(websocket, connection)),
@@ -97,7 +84,9 @@ async def exchange_frames(websocket: WebSocket, connection: Connection) -> Close
             # those requests, keeps a mass reconnection from queueing them past their timeout.
             async with hub.admission_lock:
                 if not any(future.done() for future in futures):
-                    await subscribe_connection(websocket, connection, registration)
+                    registration.enter_context(hub.register_connection(connection))
+                    async with websocket.app.state.autocommit_session_factory() as session:
+                        await admit_connection(session, hub, connection, checkpoint_id)
             await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         for task in tasks:
@@ -119,4 +108,4 @@ async def serve_socket(websocket: WebSocket, remote_address: str) -> CloseCode:
             await hub.listening.wait()
 
     websocket.state.user_id = connection.claims.user_id
-    return await exchange_frames(websocket, connection)
+    return await exchange_frames(websocket, connection, auth_frame.checkpoint_id)

@@ -8,17 +8,22 @@ from pydantic import BaseModel
 from sqlalchemy import (
     ARRAY,
     JSON,
-    ColumnElement,
+    Select,
     SQLColumnExpression,
     Text,
+    Uuid,
     bindparam,
     cast,
+    column,
     func,
     select,
 )
+from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from behalfly.realtime.checkpoints import cast_transaction_id
 from behalfly.realtime.events import RealtimeEvent
+from behalfly.realtime.models import BROADCAST_RECIPIENT_ID, EventLogEntry
 from behalfly.users.access import select_audience_ids
 
 EVENT_CHANNEL = "realtime_events"
@@ -26,12 +31,6 @@ OPENING_CHANNEL = "socket_openings"
 
 # An id takes 39 bytes of NOTIFY's 8,000.
 MAX_RECIPIENTS_PER_ENVELOPE = 150
-
-NOTIFY_PAYLOADS = select(
-    func.pg_notify(
-        EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))).column_valued()
-    )
-)
 
 
 class Envelope(BaseModel):
@@ -46,16 +45,30 @@ class SocketOpening(BaseModel):
     connection_id: UUID
 
 
-async def publish_opening(session: AsyncSession, opening: SocketOpening) -> None:
-    await session.execute(select(func.pg_notify(OPENING_CHANNEL, opening.model_dump_json())))
+def build_publish_statement(
+    user_ids: SQLColumnExpression[Sequence[UUID]], event_json: SQLColumnExpression[Any]
+) -> Select[None]:
+    """Build the SQL that publishes and logs one `Envelope` for each row of its arguments."""
+    envelope = select(user_ids.label("user_ids"), event_json.label("event")).cte("envelope")
+    log_entries = select(
+        func.unnest(func.coalesce(envelope.c.user_ids, array([BROADCAST_RECIPIENT_ID]))),
+        cast_transaction_id(func.pg_current_xact_id()),
+    )
+    log_insert = (
+        insert(EventLogEntry)
+        .from_select(["recipient_id", "transaction_id"], log_entries)
+        .on_conflict_do_nothing()
+    )
+    payload = cast(func.row_to_json(envelope.table_valued()), Text)
+    return select(func.pg_notify(EVENT_CHANNEL, payload)).add_cte(log_insert.cte("log_entries"))
 
 
-def build_notify_call(
-    user_ids: SQLColumnExpression[Sequence[UUID]], event_json: SQLColumnExpression[str]
-) -> ColumnElement[None]:
-    """Build the SQL that publishes an `Envelope` from within the statement that writes."""
-    envelope = func.json_build_object("user_ids", user_ids, "event", cast(event_json, JSON))
-    return func.pg_notify(EVENT_CHANNEL, cast(envelope, Text))
+ENVELOPES = (
+    func.json_to_recordset(bindparam("envelopes", type_=JSON))
+    .table_valued(column("user_ids", ARRAY(Uuid)), column("event", JSON))
+    .render_derived(with_types=True)
+)
+PUBLISH_ENVELOPES = build_publish_statement(ENVELOPES.c.user_ids, ENVELOPES.c.event)
 
 
 def build_envelopes(user_ids: Iterable[UUID] | None, event: RealtimeEvent) -> list[Envelope]:
@@ -74,13 +87,13 @@ async def publish_batch(
     session: AsyncSession, batch: Iterable[tuple[Iterable[UUID] | None, RealtimeEvent]]
 ) -> None:
     """Publish each `(user_ids, event)` pair of `batch` with one statement."""
-    payloads = [
-        envelope.model_dump_json()
+    envelopes = [
+        envelope.model_dump(mode="json")
         for user_ids, event in batch
         for envelope in build_envelopes(user_ids, event)
     ]
-    if payloads:
-        await session.execute(NOTIFY_PAYLOADS, {"payloads": payloads})
+    if envelopes:
+        await session.execute(PUBLISH_ENVELOPES, {"envelopes": envelopes})
 
 
 async def publish_to_users(

@@ -13,7 +13,7 @@ from behalfly.gateways.object_storage import ObjectStorage
 from dev.databases import create_temporary_database
 from dev.seed.runner import seed_database
 
-EXPIRING_TABLES = {"notification_outbox", "rate_limit_windows"}
+EXPIRING_TABLES = {"notification_outbox", "rate_limit_windows", "realtime_event_log"}
 
 
 @pytest.fixture(scope="module")
@@ -35,6 +35,7 @@ async def count_rows_by_table(session):
     return {
         name: await session.scalar(select(func.count()).select_from(table))
         for name, table in Base.metadata.tables.items()
+        if name != "realtime_event_log"
     }
 
 

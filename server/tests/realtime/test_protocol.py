@@ -2,12 +2,13 @@ import asyncio
 import json
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
 
 from behalfly.rate_limits.service import RateLimit
-from behalfly.realtime import connection, hub, protocol
+from behalfly.realtime import admission, connection, hub, protocol
 from tests.support.sockets import TIMEOUT_SECONDS, connect_socket
 
 
@@ -16,7 +17,7 @@ async def test_ping_is_answered(client, open_socket):
 
     await socket.send_frame(type="ping")
 
-    assert await socket.receive_event("pong") == {"type": "pong"}
+    assert await socket.receive_event("pong") == {"type": "pong", "checkpointId": ANY}
 
 
 async def test_socket_that_waits_for_admission_gets_heartbeats(app, base_url, client, sign_in):
@@ -112,7 +113,7 @@ async def test_connection_rate_is_limited_across_instances(
     client, open_socket, second_base_url, sign_in, monkeypatch
 ):
     monkeypatch.setattr(
-        protocol, "CONNECTION_LIMIT", replace(protocol.CONNECTION_LIMIT, max_count=1)
+        admission, "CONNECTION_LIMIT", replace(admission.CONNECTION_LIMIT, max_count=1)
     )
     await open_socket(client)
 
@@ -120,6 +121,21 @@ async def test_connection_rate_is_limited_across_instances(
         await socket.send_frame(type="auth", token=(await sign_in(client)).access_token)
 
         assert await socket.receive_close_code() == 4429
+
+
+async def test_revoked_token_does_not_count_toward_the_connection_rate(
+    base_url, client, sign_in, anonymous_api, open_socket, drain_events, monkeypatch
+):
+    monkeypatch.setattr(
+        admission, "CONNECTION_LIMIT", replace(admission.CONNECTION_LIMIT, max_count=1)
+    )
+    tokens = await sign_in(client)
+    await anonymous_api.post("/auth/logout", json={"refreshToken": tokens.refresh_token})
+    async with connect_socket(base_url) as socket:
+        await socket.send_frame(type="auth", token=tokens.access_token)
+        await socket.receive_close_code()
+
+    assert await drain_events(await open_socket(client), "ready")
 
 
 async def test_socket_that_never_reads_is_dropped(app, client, open_socket):

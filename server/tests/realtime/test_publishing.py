@@ -1,11 +1,11 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import ARRAY, Uuid, literal, select
+from sqlalchemy import ARRAY, JSON, Uuid, literal
 
 from behalfly.accounts.events import AssignmentUpdated
 from behalfly.realtime.publishing import (
-    build_notify_call,
+    build_publish_statement,
     publish_to_all,
     publish_to_client,
     publish_to_users,
@@ -75,11 +75,13 @@ async def test_event_with_2000_recipients_is_sent_once(
     assert await drain_events(socket, event.type) == [event.model_dump(mode="json")]
 
 
-async def test_notify_call_publishes_from_sql(client, open_socket, session_factory, event):
+async def test_statement_publishes_from_sql(client, open_socket, session_factory, event):
     socket = await open_socket(client)
-    call = build_notify_call(literal([client.id], ARRAY(Uuid)), literal(event.model_dump_json()))
+    statement = build_publish_statement(
+        literal([client.id], ARRAY(Uuid)), literal(event.model_dump(mode="json"), JSON)
+    )
 
     async with session_factory.begin() as session:
-        await session.execute(select(call))
+        await session.execute(statement)
 
     assert await socket.receive_event(event.type) == event.model_dump(mode="json")
