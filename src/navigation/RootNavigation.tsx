@@ -2,6 +2,7 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { useOutageRecovery } from '@/lib/core/reachability';
+import { useReadyRefetch } from '@/lib/core/readyRefetch';
 import { useRealtimeConnection } from '@/lib/core/realtime';
 import { useDeviceServices } from '@/lib/device';
 import { useAccountSync } from '@/lib/features/account/sync';
@@ -54,6 +55,7 @@ export function RootNavigation(): ReactElement {
 /** A component of its own, so that the state of these hooks re-renders no screen. */
 function SignedInEffects(): null {
   useRealtimeConnection();
+  useReadyRefetch();
   useOutageRecovery();
   useAccountSync();
   useFeatureSync();

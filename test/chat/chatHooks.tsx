@@ -3,6 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { createQueryClient } from '@/lib/core/queryClient';
+import { useReadyRefetch } from '@/lib/core/readyRefetch';
 import { useIsRealtimeConnected, useRealtimeConnection } from '@/lib/core/realtime';
 import { DeviceServicesContext } from '@/lib/device';
 import {
@@ -21,6 +22,7 @@ import type { TestConversation } from '../support/chat';
 
 function useChatState(conversationId: string) {
   useRealtimeConnection();
+  useReadyRefetch();
   useChatSync();
   return {
     isConnected: useIsRealtimeConnected(),

@@ -8,7 +8,6 @@ import { useConnectionStore } from '@/stores/connectionStore';
 import { useIsForeground } from './appState';
 import { getAppConfig } from './config';
 import { useIsOnline } from './network';
-import { refreshQueries } from './queryClient';
 import { RealtimeConnection, type ServerFrame } from './realtimeConnection';
 
 export type RealtimeEvent<Type extends ServerFrame['type']> = Extract<ServerFrame, { type: Type }>;
@@ -43,11 +42,7 @@ export function useRealtimeConnection(): void {
     };
   }, [isOnline, isForeground, queryClient]);
 
-  // A fetch that starts after `ready` sees every change for which no event will arrive.
-  useRealtimeEvent('ready', () => {
-    useConnectionStore.setState({ status: 'connected' });
-    void refreshQueries(queryClient);
-  });
+  useRealtimeEvent('ready', () => useConnectionStore.setState({ status: 'connected' }));
 }
 
 export function useRealtimeEvent<Type extends ServerFrame['type']>(

@@ -26,8 +26,8 @@ class FakeSocket {
     this.isClosed = true;
   }
 
-  receiveFrame(type: string) {
-    this.onmessage?.({ data: JSON.stringify({ type }) });
+  receiveFrame(type: string, fields = {}) {
+    this.onmessage?.({ data: JSON.stringify({ type, ...fields }) });
   }
 }
 
@@ -65,6 +65,18 @@ test('the first frame carries the access token', async () => {
   getLastSocket().onopen?.();
 
   expect(getLastSocket().sentFrames).toEqual([{ type: 'auth', token: 'token' }]);
+});
+
+test('the next socket presents the last checkpoint that was not null', async () => {
+  await openConnection();
+  getLastSocket().receiveFrame('ready', { checkpointId: 'first' });
+  getLastSocket().receiveFrame('pong', { checkpointId: 'second' });
+  getLastSocket().receiveFrame('pong', { checkpointId: null });
+
+  await measureReconnectDelay();
+  getLastSocket().onopen?.();
+
+  expect(getLastSocket().sentFrames).toMatchObject([{ checkpointId: 'second' }]);
 });
 
 test('a socket that answers heartbeats stays open', async () => {

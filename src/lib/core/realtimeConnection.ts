@@ -24,6 +24,8 @@ export class RealtimeConnection {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isClosed = false;
+  // Lets the server tell whether an event was missed between two sockets.
+  private checkpointId: string | undefined;
 
   constructor(private readonly options: RealtimeConnectionOptions) {
     this.connect();
@@ -45,7 +47,8 @@ export class RealtimeConnection {
     if (this.isClosed) return;
 
     const socket = new WebSocket(this.options.url);
-    socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token }));
+    const authFrame = { type: 'auth', token, checkpointId: this.checkpointId };
+    socket.onopen = () => socket.send(JSON.stringify(authFrame));
     socket.onmessage = ({ data }) => this.handleFrame(JSON.parse(data));
     socket.onclose = ({ code }) => {
       if (code === UNAUTHORIZED_CLOSE_CODE) this.options.onTokenRejected(token);
@@ -58,6 +61,7 @@ export class RealtimeConnection {
   private handleFrame(frame: ServerFrame): void {
     if (frame.type === 'ready' || frame.type === 'pong') {
       this.failureCount = 0;
+      this.checkpointId = frame.checkpointId ?? this.checkpointId;
       this.setTimer(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
     }
     this.options.onFrame(frame);

@@ -2,6 +2,7 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { refreshQueries } from '@/lib/core/queryClient';
+import { useBeforeReadyRefetch } from '@/lib/core/readyRefetch';
 import { type RealtimeEvent, useRealtimeEvent } from '@/lib/core/realtime';
 import { throttleTask } from '@/lib/core/throttle';
 import { getPreferencesKey } from '@/lib/features/preferences/queries';
@@ -16,8 +17,7 @@ export function useApplicationSync(): void {
   const changeQueue = useMemo(() => createChangeQueue(queryClient), [queryClient]);
   useEffect(() => changeQueue.cancel, [changeQueue]);
 
-  // Every query is refetched after this event.
-  useRealtimeEvent('ready', () => limitLoadedPages(queryClient));
+  useBeforeReadyRefetch(() => limitLoadedPages(queryClient));
 
   useRealtimeEvent('application.updated', (event) => {
     changeQueue.add(event);
