@@ -10,9 +10,12 @@ interface ConnectionState {
   status: ConnectionStatus;
   /** Whether the API answered the latest HTTP request. */
   isServerReachable: boolean;
+  /** The wait before fetching a change that concerns every user. It grows with the open apps. */
+  broadcastDelayMs: number;
 }
 
 export const useConnectionStore = create<ConnectionState>()(() => ({
   status: 'pending',
   isServerReachable: true,
+  broadcastDelayMs: 0,
 }));

@@ -73,9 +73,7 @@ async def admit_connection(
     """
     is_current = await run_checks(session, connection, checkpoint_id)
     has_missed_event = not is_current or connection.has_dropped_event
-    ready = Ready(
-        checkpoint_id=hub.checkpoint_id,
-        refetch_delay_ms=0 if has_missed_event else hub.reserve_refetch_delay_ms(),
-    )
+    delay_ms = 0 if has_missed_event else hub.refetch_schedule.reserve_delay_ms()
+    ready = Ready(**dict(hub.get_socket_status()), refetch_delay_ms=delay_ms)
     connection.enqueue_frame(ready.model_dump_json())
     hub.mark_ready(connection)

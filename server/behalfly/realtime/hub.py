@@ -1,17 +1,16 @@
 """The sockets of one API process."""
 
 import asyncio
-import time
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
+from behalfly.realtime.events import SocketStatus
+from behalfly.realtime.pacing import RefetchSchedule, choose_broadcast_delay_ms
 
 MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS = 200
-# The spacing of the refetches of reconnected apps that missed no event.
-REFETCH_INTERVAL_SECONDS = 0.1
 
 
 class SocketHub:
@@ -21,7 +20,8 @@ class SocketHub:
         self.connections_changed = asyncio.Event()
         # The latest checkpoint whose earlier events are all in the connections' queues.
         self.checkpoint_id: UUID | None = None
-        self._next_refetch_time = time.monotonic()
+        self.refetch_schedule = RefetchSchedule()
+        self._socket_count = 0
         self._connections_by_user: dict[UUID, list[Connection]] = {}
         self._unauthenticated_counts: Counter[str] = Counter()
 
@@ -45,12 +45,11 @@ class SocketHub:
         connection.is_ready = True
         self.connections_changed.set()
 
-    def reserve_refetch_delay_ms(self) -> int:
-        """Return the time until the next free interval, which is 0 unless many apps reconnect."""
-        now = time.monotonic()
-        refetch_time = max(now, self._next_refetch_time)
-        self._next_refetch_time = refetch_time + REFETCH_INTERVAL_SECONDS
-        return round((refetch_time - now) * 1000)
+    def get_socket_status(self) -> SocketStatus:
+        return SocketStatus(
+            checkpoint_id=self.checkpoint_id,
+            broadcast_delay_ms=choose_broadcast_delay_ms(self._socket_count),
+        )
 
     @contextmanager
     def count_unauthenticated_socket(self, remote_address: str) -> Iterator[None]:
@@ -72,11 +71,12 @@ class SocketHub:
         user_id = connection.claims.user_id
         connections = self._connections_by_user.setdefault(user_id, [])
         connections.append(connection)
-        self.connections_changed.set()
+        self._socket_count += 1
         try:
             yield
         finally:
             connections.remove(connection)
+            self._socket_count -= 1
             if not connections:
                 del self._connections_by_user[user_id]
             self.connections_changed.set()

@@ -57,7 +57,8 @@ async def answer_pings(websocket: WebSocket, connection: Connection) -> None:
     hub: SocketHub = websocket.app.state.hub
     while True:
         await receive_frame(websocket, PingFrame)
-        pong = Pong(checkpoint_id=hub.checkpoint_id if connection.is_ready else None)
+        # Before `ready`, a newer checkpoint would hide the events that the app has missed.
+        pong = Pong(**dict(hub.get_socket_status())) if connection.is_ready else Pong()
         connection.enqueue_frame(pong.model_dump_json())
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 import pytest
 
 from behalfly.planner.events import PlannerUpdated
-from behalfly.realtime import admission, hub
+from behalfly.realtime import admission
 from behalfly.realtime.checkpoints import create_checkpoint
 from behalfly.realtime.models import Checkpoint
 from behalfly.realtime.publishing import publish_to_users
@@ -17,7 +17,7 @@ BUSY_DELAY_MS = 60_000
 
 @pytest.fixture(autouse=True)
 def simulate_mass_reconnection(app, monkeypatch):
-    monkeypatch.setattr(app.state.hub, "reserve_refetch_delay_ms", lambda: BUSY_DELAY_MS)
+    monkeypatch.setattr(app.state.hub.refetch_schedule, "reserve_delay_ms", lambda: BUSY_DELAY_MS)
 
 
 @pytest.fixture
@@ -135,12 +135,3 @@ async def test_pongs_carry_newer_checkpoints(client, open_socket, session_factor
 
     await wait_until(has_newer_checkpoint, "a pong has the checkpoint")
     assert await has_newer_checkpoint()
-
-
-def test_refetches_of_simultaneous_reconnections_are_spaced(monkeypatch):
-    monkeypatch.setattr(hub, "REFETCH_INTERVAL_SECONDS", 60)
-    socket_hub = hub.SocketHub()
-
-    delays_ms = [socket_hub.reserve_refetch_delay_ms() for _ in range(3)]
-
-    assert delays_ms == pytest.approx([0, 60_000, 120_000], rel=0.1)

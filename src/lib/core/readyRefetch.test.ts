@@ -26,7 +26,7 @@ async function renderWithCachedQuery() {
 
 async function receiveReady(refetchDelayMs: number) {
   const [, handleReady] = jest.mocked(useRealtimeEvent).mock.lastCall!;
-  handleReady({ type: 'ready', checkpointId: null, refetchDelayMs });
+  handleReady({ type: 'ready', checkpointId: null, broadcastDelayMs: 0, refetchDelayMs });
   await jest.advanceTimersByTimeAsync(0);
 }
 

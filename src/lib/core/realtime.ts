@@ -42,7 +42,12 @@ export function useRealtimeConnection(): void {
     };
   }, [isOnline, isForeground, queryClient]);
 
-  useRealtimeEvent('ready', () => useConnectionStore.setState({ status: 'connected' }));
+  useRealtimeEvent('ready', ({ broadcastDelayMs }) =>
+    useConnectionStore.setState({ status: 'connected', broadcastDelayMs }),
+  );
+  useRealtimeEvent('pong', ({ broadcastDelayMs }) =>
+    useConnectionStore.setState({ broadcastDelayMs }),
+  );
 }
 
 export function useRealtimeEvent<Type extends ServerFrame['type']>(

@@ -3,6 +3,7 @@ import { useQuery, type QueryState } from '@tanstack/react-query';
 import { api } from '@/lib/api/client';
 import type { Schema } from '@/lib/api/types';
 import { getServerTime } from '@/lib/core/serverClock';
+import { useConnectionStore } from '@/stores/connectionStore';
 
 import { groupAttentionItems } from './attention';
 
@@ -21,7 +22,8 @@ const ERROR_REFETCH_DELAY_MS = 30_000;
 function getRefetchDelay({ data, error }: QueryState<{ staleAt: string }>): number | false {
   if (!data) return false;
   if (error) return ERROR_REFETCH_DELAY_MS;
-  return Math.max(Date.parse(data.staleAt) - getServerTime(), MIN_REFETCH_DELAY_MS);
+  const refetchTime = Date.parse(data.staleAt) + useConnectionStore.getState().broadcastDelayMs;
+  return Math.max(refetchTime - getServerTime(), MIN_REFETCH_DELAY_MS);
 }
 
 export function useClientHomeQuery() {

@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 
 import { refreshQueries } from '@/lib/core/queryClient';
 import { useIsRealtimeConnected, useRealtimeEvent } from '@/lib/core/realtime';
 import { throttleTask } from '@/lib/core/throttle';
 import { CLIENTS_QUERY_KEY } from '@/lib/features/clients/queries';
+import { useConnectionStore } from '@/stores/connectionStore';
 import { useIsStaff } from '@/stores/sessionStore';
 
 import { HOME_QUERY_KEY } from './queries';
@@ -26,11 +27,18 @@ export function useHomeSync(): void {
   }, [queryClient]);
   useEffect(() => cancel, [cancel]);
 
+  const announcementTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(announcementTimer.current), []);
+
   function handleChatEvent(): void {
     if (showsMessages) scheduleRefresh();
   }
 
-  useRealtimeEvent('announcement.updated', scheduleRefresh);
+  useRealtimeEvent('announcement.updated', () => {
+    clearTimeout(announcementTimer.current);
+    const { broadcastDelayMs } = useConnectionStore.getState();
+    announcementTimer.current = setTimeout(scheduleRefresh, broadcastDelayMs);
+  });
   useRealtimeEvent('application.updated', scheduleRefresh);
   useRealtimeEvent('applications.imported', scheduleRefresh);
   useRealtimeEvent('preferences.updated', scheduleRefresh);

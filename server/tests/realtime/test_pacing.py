@@ -1,0 +1,39 @@
+import time
+
+import pytest
+
+from behalfly.realtime import pacing
+
+
+@pytest.fixture
+def set_clock(monkeypatch):
+    return lambda seconds: monkeypatch.setattr(time, "monotonic", lambda: seconds)
+
+
+def test_refetches_of_simultaneous_reconnections_are_spaced(set_clock):
+    schedule = pacing.RefetchSchedule()
+    set_clock(50)
+
+    assert [schedule.reserve_delay_ms() for _ in range(3)] == [0, 100, 200]
+
+
+def test_refetch_after_an_idle_interval_is_not_delayed(set_clock):
+    schedule = pacing.RefetchSchedule()
+    set_clock(50)
+    schedule.reserve_delay_ms()
+
+    set_clock(50.1)
+
+    assert schedule.reserve_delay_ms() == 0
+
+
+async def test_broadcast_delay_follows_the_number_of_open_sockets(
+    app, client, open_socket, monkeypatch
+):
+    monkeypatch.setattr(pacing.random, "randint", max)
+    socket, *_ = [await open_socket(client) for _ in range(3)]
+
+    await socket.send_frame(type="ping")
+
+    pong = await socket.receive_event("pong")
+    assert pong["broadcastDelayMs"] == len(app.state.hub.get_connections()) * 20
