@@ -17,6 +17,12 @@ from typing import Self
 import psutil
 
 WAIT_TIMEOUT_SECONDS = 90
+# The options of the API command in docs/deployment.md.
+UVICORN_OPTIONS = [
+    "--ws-max-size=4096",
+    "--ws-per-message-deflate=false",
+    "--timeout-graceful-shutdown=10",
+]
 
 # Below the ephemeral range, so that no outgoing connection takes a port while its server restarts.
 _candidate_ports = random.sample(range(20_000, 30_000), 1000)
@@ -29,16 +35,18 @@ def find_free_port() -> int:
             return port
 
 
-async def wait_until(condition: Callable[[], object], description: str) -> None:
+async def wait_until(
+    condition: Callable[[], object], description: str, timeout_seconds: float = WAIT_TIMEOUT_SECONDS
+) -> None:
     """Poll `condition`, which may be asynchronous, until its result is truthy."""
     loop = asyncio.get_running_loop()
-    deadline = loop.time() + WAIT_TIMEOUT_SECONDS
+    deadline = loop.time() + timeout_seconds
     while loop.time() < deadline:
         result = condition()
         if await result if inspect.isawaitable(result) else result:
             return
         await asyncio.sleep(0.1)
-    raise TimeoutError(f"Condition not met within {WAIT_TIMEOUT_SECONDS} s: {description}")
+    raise TimeoutError(f"Condition not met within {timeout_seconds} s: {description}")
 
 
 @dataclass

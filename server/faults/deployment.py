@@ -8,7 +8,14 @@ from contextlib import AsyncExitStack
 import psycopg
 import trustme
 
+from dev.file_store import (
+    S3_ACCESS_KEY,
+    S3_SECRET_KEY,
+    build_s3_environment,
+    create_file_store_process,
+)
 from dev.processes import (
+    UVICORN_OPTIONS,
     ChildProcess,
     create_celery_process,
     create_redis_process,
@@ -19,20 +26,12 @@ from dev.push_server import run_push_server
 from dev.smtp_server import run_smtp_server
 from faults.services import (
     POSTGRES_BIN_DIRECTORY,
-    S3_ACCESS_KEY,
-    S3_SECRET_KEY,
     SERVER_DIRECTORY,
-    create_file_store_process,
     create_postgres_process,
     create_proxy_process,
 )
 
 BUCKET_PATH = "store:behalfly"
-UVICORN_OPTIONS = [
-    "--ws-max-size=4096",
-    "--ws-per-message-deflate=false",
-    "--timeout-graceful-shutdown=10",
-]
 
 
 class Deployment:
@@ -96,16 +95,12 @@ class Deployment:
 
     async def _start_file_store(self):
         self.file_store = await self._start(create_file_store_process(self.directory))
-        endpoint_url = f"http://127.0.0.1:{self.file_store.port}"
+        self.environment |= build_s3_environment(self.file_store)
         self.environment |= {
             "STORAGE_URL": "s3://behalfly",
-            "AWS_ENDPOINT_URL": endpoint_url,
-            "AWS_REGION": "us-east-1",
-            "AWS_ACCESS_KEY_ID": S3_ACCESS_KEY,
-            "AWS_SECRET_ACCESS_KEY": S3_SECRET_KEY,
             "RCLONE_CONFIG_STORE_TYPE": "s3",
             "RCLONE_CONFIG_STORE_PROVIDER": "SeaweedFS",
-            "RCLONE_CONFIG_STORE_ENDPOINT": endpoint_url,
+            "RCLONE_CONFIG_STORE_ENDPOINT": self.environment["AWS_ENDPOINT_URL"],
             "RCLONE_CONFIG_STORE_ACCESS_KEY_ID": S3_ACCESS_KEY,
             "RCLONE_CONFIG_STORE_SECRET_ACCESS_KEY": S3_SECRET_KEY,
         }

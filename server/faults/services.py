@@ -1,6 +1,5 @@
 """Private instances of the third-party servers, bound to loopback."""
 
-import json
 import os
 import shutil
 import signal
@@ -11,8 +10,6 @@ from dev.processes import ChildProcess, find_free_port
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 POSTGRES_BIN_DIRECTORY = Path(subprocess.check_output(["pg_config", "--bindir"], text=True).strip())
-S3_ACCESS_KEY = "test-access-key"
-S3_SECRET_KEY = "test-secret-key"
 
 
 async def create_postgres_process(directory):
@@ -29,40 +26,6 @@ async def create_postgres_process(directory):
     port = find_free_port()
     command = [POSTGRES_BIN_DIRECTORY / "postgres", "-h", "127.0.0.1", "-p", port, "-k", ""]
     return ChildProcess("postgres", command, directory, environment, port, user, signal.SIGINT)
-
-
-def create_file_store_process(directory):
-    data_directory = directory / "seaweedfs"
-    data_directory.mkdir()
-    identity = {
-        "name": "behalfly",
-        "credentials": [{"accessKey": S3_ACCESS_KEY, "secretKey": S3_SECRET_KEY}],
-        "actions": ["Admin", "Read", "Write", "List"],
-    }
-    (directory / "s3.json").write_text(json.dumps({"identities": [identity]}))
-
-    ports = {component: find_free_port() for component in ("master", "volume", "filer", "s3")}
-    options = {
-        "dir": data_directory,
-        "ip": "127.0.0.1",
-        "ip.bind": "127.0.0.1",
-        **{f"{component}.port": port for component, port in ports.items()},
-        **{f"{component}.port.grpc": find_free_port() for component in ports},
-        "master.telemetry": "false",
-        "master.peers": "none",
-        "master.volumeSizeLimitMB": 64,
-        "volume.max": 32,
-        "volume.minFreeSpace": 0,
-        "filer.localSocket": directory / "filer.sock",
-        "s3": "true",
-        "s3.config": directory / "s3.json",
-        "s3.localSocket": directory / "s3.sock",
-        "s3.port.iceberg": 0,
-    }
-    command = ["weed", "-logtostderr", "server", *(f"-{k}={v}" for k, v in options.items())]
-    return ChildProcess(
-        "seaweedfs", command, directory, port=ports["s3"], stop_signal=signal.SIGKILL
-    )
 
 
 def create_proxy_process(directory, port, api_ports, certificate):
