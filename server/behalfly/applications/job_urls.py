@@ -20,6 +20,9 @@ _COMPANY_UUID_PATH = re.compile(r"/[^/]+/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f
 # The title slug has no underscore, but a requisition id may: Designer_JR_123.
 _WORKDAY_PATH = re.compile(r".*?/(?:job|details)/(?:[^/]+/)?[^/_]*_([^/]+)(?:/apply.*)?$")
 _WORKDAY_SITE_TENANT = re.compile(r".*?/recruiting/([^/]+)")
+_COMPANY_PAGE_PATH = re.compile(
+    r"(?:/(?:[a-z]{2}(?:-[a-z]{2})?|about|careers?|jobs|company/[^/]+))*"
+)
 
 
 @dataclass(frozen=True)
@@ -56,6 +59,13 @@ def normalize_job_url(job_url: str) -> str:
 
 def has_board_id(job_url: str) -> bool:
     return normalize_job_url(job_url).partition(":")[0] in _ID_EXTRACTORS
+
+
+def is_company_page(job_url: str) -> bool:
+    """Return whether `job_url` is a home page, a careers page or a company's profile."""
+    url = _parse_job_url(job_url)
+    has_only_path = not url.parameters and url.fragment == "?"
+    return has_only_path and _COMPANY_PAGE_PATH.fullmatch(url.path.lower()) is not None
 
 
 def _parse_job_url(job_url: str) -> _JobUrl:

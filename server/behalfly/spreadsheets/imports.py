@@ -42,4 +42,5 @@ def summarize_row(row: ParsedRow) -> ImportRow:
         status=row.application.status,
         applied_at=row.application.applied_at,
         is_link_moved_to_notes=row.is_link_moved_to_notes,
+        has_unreadable_link=row.has_unreadable_link,
     )

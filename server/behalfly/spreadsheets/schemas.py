@@ -112,6 +112,9 @@ class ImportRow(Schema):
     status: ApplicationStatus
     applied_at: date | None
     is_link_moved_to_notes: bool
+    has_unreadable_link: bool = Field(
+        description="A cell has a HYPERLINK formula whose URL the file does not show."
+    )
 
 
 class ImportRowError(Schema):

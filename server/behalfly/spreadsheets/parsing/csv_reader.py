@@ -7,6 +7,7 @@ import chardet
 from clevercsv import Detector
 
 from behalfly.spreadsheets.parsing.errors import UnreadableFileError
+from behalfly.spreadsheets.parsing.link_formulas import apply_link_formula, is_link_formula
 from behalfly.spreadsheets.parsing.tables import Table, TableRow, collect_rows, create_row
 from behalfly.spreadsheets.schemas import CodePage
 
@@ -21,10 +22,16 @@ def read_csv(content: bytes, code_page: CodePage | None) -> Table:
     # The replacement character marks the rows that need another code page.
     # Fixed-width exports pad with NUL, which the dialect detector rejects.
     text = content.decode(encoding, errors="replace").replace("\0", "")
-    return Table(
-        collect_rows(parse_rows(text)),
-        code_page=None if encoding in UNICODE_ENCODINGS else CodePage(encoding),
-    )
+    rows = collect_rows(map(apply_link_formulas, parse_rows(text)))
+    return Table(rows, code_page=None if encoding in UNICODE_ENCODINGS else CodePage(encoding))
+
+
+def apply_link_formulas(row: TableRow) -> TableRow:
+    for column_index, cell in enumerate(row.cells):
+        if is_link_formula(cell):
+            # A line of the file need not be the row that it was in the sheet.
+            apply_link_formula(row, column_index, cell, resolve_reference=lambda reference: None)
+    return row
 
 
 def detect_encoding(content: bytes) -> str:

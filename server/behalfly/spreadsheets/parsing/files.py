@@ -9,6 +9,7 @@ from behalfly.spreadsheets.parsing.dates import detect_date_order
 from behalfly.spreadsheets.parsing.errors import UnreadableFileError, UnreadableRowError
 from behalfly.spreadsheets.parsing.headers import REQUIRED_FIELDS, find_header, select_data_rows
 from behalfly.spreadsheets.parsing.layout import build_layout
+from behalfly.spreadsheets.parsing.links import RowHyperlinks
 from behalfly.spreadsheets.parsing.rows import (
     ParsedRow,
     RowRules,
@@ -64,7 +65,8 @@ def parse_file(content: bytes, options: ImportOptions, max_date: date) -> Parsed
     for row in data_rows:
         try:
             validate_cells(row, header, table)
-            rows.append(parse_row(row.line, values_by_line[row.line], rules))
+            hyperlinks = extract_hyperlinks(row, layout.columns)
+            rows.append(parse_row(row.line, values_by_line[row.line], hyperlinks, rules))
         except UnreadableRowError as error:
             value = error.value[:MAX_EXCERPT_LENGTH]
             errors.append(
@@ -105,11 +107,13 @@ def validate_cells(row: TableRow, header: TableRow, table: Table) -> None:
 
 def extract_values(row: TableRow, columns: ColumnIndexes, is_own_export: bool) -> RowValues:
     read_cell = unescape_cell if is_own_export else normalize_cell
-    values = {
+    return {
         field: read_cell(row.get_cell(columns[field])) if field in columns else ""
         for field in ImportField
     }
-    link_field = ImportField.JOB_URL if values[ImportField.JOB_URL] else ImportField.ROLE_TITLE
-    if hyperlink := row.hyperlinks.get(columns[link_field]):
-        values[ImportField.JOB_URL] = hyperlink
-    return values
+
+
+def extract_hyperlinks(row: TableRow, columns: ColumnIndexes) -> RowHyperlinks:
+    return {
+        field: row.hyperlinks[index] for field, index in columns.items() if index in row.hyperlinks
+    }

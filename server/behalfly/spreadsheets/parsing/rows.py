@@ -1,6 +1,5 @@
 """Converts the cells of one row to an application."""
 
-import re
 import unicodedata
 from dataclasses import dataclass
 from datetime import date
@@ -10,19 +9,17 @@ from pydantic import ValidationError
 from behalfly.applications.imports import ImportedApplication
 from behalfly.applications.schemas import Company, Notes, RoleTitle, SalaryNote
 from behalfly.applications.statuses import ApplicationStatus
-from behalfly.core.fields import normalize_link
 from behalfly.core.schemas import Schema
 from behalfly.spreadsheets.limits import MAX_EXCERPT_LENGTH
 from behalfly.spreadsheets.parsing.dates import parse_date
 from behalfly.spreadsheets.parsing.errors import UnreadableRowError
+from behalfly.spreadsheets.parsing.links import RowHyperlinks, RowLinks, select_links
 from behalfly.spreadsheets.parsing.vocabulary import (
     EMPTY_PLACEHOLDERS,
     STATUS_BY_KEYWORD,
     normalize_keyword,
 )
 from behalfly.spreadsheets.schemas import DateOrder, ImportField, RowErrorCode
-
-DOMAIN_PATTERN = re.compile(r"[\w.-]+\.[^\W\d]{2,}(?:[:/?#]|$)")
 
 RowValues = dict[ImportField, str]
 
@@ -32,6 +29,7 @@ class ParsedRow:
     line: int
     application: ImportedApplication
     is_link_moved_to_notes: bool
+    has_unreadable_link: bool
 
 
 @dataclass(frozen=True)
@@ -55,11 +53,11 @@ def normalize_cell(text: str) -> str:
     return "\n".join(unicodedata.normalize("NFC", text).replace("\xa0", " ").splitlines())
 
 
-def parse_row(line: int, values: RowValues, rules: RowRules) -> ParsedRow:
-    link_text = values[ImportField.JOB_URL]
-    job_url = parse_link(link_text)
-    is_link_moved = bool(link_text) and job_url is None
-    notes = values[ImportField.NOTES] + (f"\nLink: {link_text}" if is_link_moved else "")
+def parse_row(
+    line: int, values: RowValues, hyperlinks: RowHyperlinks, rules: RowRules
+) -> ParsedRow:
+    links = select_links(values[ImportField.JOB_URL], hyperlinks)
+    notes = build_notes(values, links)
     text_fields = parse_text_fields({**values, ImportField.NOTES: notes})
     applied_at, status_date = (
         parse_date_field(field, values[field], rules)
@@ -72,14 +70,26 @@ def parse_row(line: int, values: RowValues, rules: RowRules) -> ParsedRow:
     application = ImportedApplication(
         company=text_fields.company,
         role_title=text_fields.role_title,
-        job_url=job_url,
+        job_url=links.job_url,
         status=status,
         applied_at=applied_at,
         status_date=status_date,
         notes=text_fields.notes,
         salary_note=text_fields.salary_note or None,
     )
-    return ParsedRow(line, application, is_link_moved)
+    return ParsedRow(
+        line,
+        application,
+        is_link_moved_to_notes=bool(links.invalid_link),
+        has_unreadable_link=None in hyperlinks.values(),
+    )
+
+
+def build_notes(values: RowValues, links: RowLinks) -> str:
+    """Return the notes cell, followed by the values that an application has no field for."""
+    lines = [values[ImportField.NOTES]]
+    lines += [f"Link: {link}" for link in (links.invalid_link, *links.other_links) if link]
+    return "\n".join(lines)
 
 
 def parse_text_fields(values: RowValues) -> TextFields:
@@ -92,16 +102,6 @@ def parse_text_fields(values: RowValues) -> TextFields:
         is_too_long = detail["type"] == "string_too_long"
         code = RowErrorCode.VALUE_TOO_LONG if is_too_long else RowErrorCode.MISSING_VALUE
         raise UnreadableRowError(code, ImportField(str(detail["loc"][0]))) from error
-
-
-def parse_link(text: str) -> str | None:
-    """Return `text` as a URL, or None for other text, such as `REQ-2291` or an email address."""
-    if "://" not in text and not DOMAIN_PATTERN.match(text):
-        return None
-    try:
-        return normalize_link(text)
-    except ValueError:
-        return None
 
 
 def parse_date_field(field: ImportField, text: str, rules: RowRules) -> date | None:

@@ -16,11 +16,22 @@ READ_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1
 class TableRow:
     line: int
     cells: list[str]
-    # The URL behind a workbook cell's text, by column index.
-    hyperlinks: dict[int, str] = field(default_factory=dict)
+    # The URL behind a cell's text, by column index. For a formula, it is empty if the formula
+    # links to nothing, and None if it is unknown.
+    hyperlinks: dict[int, str | None] = field(default_factory=dict)
 
     def get_cell(self, index: int) -> str:
         return self.cells[index] if index < len(self.cells) else ""
+
+    def has_content(self) -> bool:
+        indexes = [index for index, cell in enumerate(self.cells) if cell]
+        # A template fills its link formula down to unused rows, which then show only its label.
+        is_unused = len(indexes) == 1 and self.hyperlinks.get(indexes[0]) == ""
+        return bool(indexes) and not is_unused
+
+    def set_cell(self, index: int, text: str) -> None:
+        self.cells.extend([""] * (index + 1 - len(self.cells)))
+        self.cells[index] = text
 
 
 @dataclass(frozen=True)
@@ -48,4 +59,4 @@ def create_row(line: int, values: list[str]) -> TableRow:
 
 def collect_rows(rows: Iterable[TableRow], row_count: int = READ_ROW_COUNT) -> list[TableRow]:
     """Return the first `row_count` non-empty rows."""
-    return list(islice((row for row in rows if any(row.cells)), row_count))
+    return list(islice((row for row in rows if row.has_content()), row_count))
