@@ -65,6 +65,26 @@ test('the preview shows an unreadable row with its line and cause', async () => 
   expect(screen.getByText('The Role cell is empty.')).toBeOnTheScreen();
 });
 
+test('the preview warns of a link that a formula hides', async () => {
+  await previewImport('Company,Role,Link\nAcme,Analyst,=HYPERLINK(D2)\n');
+
+  expect(await screen.findByText(/^1 row will lose a link/)).toBeOnTheScreen();
+  expect(screen.getByText(/^A formula hides its link/)).toBeOnTheScreen();
+});
+
+test('a row that is already there can be added anyway', async () => {
+  const listApplications = await previewImport(
+    'Company,Role,Link,City\nAcme,Analyst,acme.com/jobs,Leeds\nAcme,Analyst,acme.com/jobs,York\n',
+  );
+  await fireEvent.press(await screen.findByText('Already there (1)'));
+
+  await fireEvent.press(await screen.findByText('Add anyway'));
+  await pressButton('Add 2 applications');
+
+  await screen.findByText('2 applications added');
+  expect(await listApplications()).toHaveLength(2);
+});
+
 test('a client exports applications through the share sheet', async () => {
   const { client } = await createClientWithApplications();
   const { files } = (await launchApp({ account: client })).services;

@@ -7,7 +7,7 @@ from datetime import date
 from itertools import product
 from uuid import UUID
 
-_ANY = "any"
+_ANY = object()
 
 
 @dataclass(frozen=True)
@@ -15,8 +15,16 @@ class JobIdentity:
     company_role_key: UUID
     posting_key: UUID | None
     applied_at: date | None
-    # Only a job board's id identifies a job on its own: another link may be a careers page.
+    requisition_key: str | None
+    # Only a job board's id identifies a job under another company or role.
     has_board_id: bool = False
+    # A link without a posting id may be a careers page, which many applications share.
+    has_posting_id: bool = False
+
+    @property
+    def details(self) -> tuple[UUID | None, date | None, str | None]:
+        """The values that distinguish jobs with the same company and role."""
+        return self.posting_key, self.applied_at, self.requisition_key
 
 
 def flag_new_jobs(
@@ -35,9 +43,15 @@ def flag_new_jobs(
     return [index in new_index_set for index in range(len(jobs))]
 
 
-def _get_sort_key(job: JobIdentity) -> tuple[int, int, date]:
-    posting_key = job.posting_key.int if job.posting_key else 0
-    return job.company_role_key.int, posting_key, job.applied_at or date.max
+def _get_sort_key(job: JobIdentity) -> tuple[int, int, int, date, str]:
+    return (
+        job.company_role_key.int,
+        # A job with fewer details fits more stored jobs, so it is paired later.
+        sum(value is None for value in job.details),
+        job.posting_key.int if job.posting_key else 0,
+        job.applied_at or date.max,
+        job.requisition_key or "",
+    )
 
 
 def _list_first_occurrences(jobs: Sequence[JobIdentity]) -> list[int]:
@@ -52,35 +66,39 @@ def _list_first_occurrences(jobs: Sequence[JobIdentity]) -> list[int]:
 
 
 def _list_exact_keys(job: JobIdentity) -> list[Hashable]:
-    return [(job.company_role_key, job.posting_key, job.applied_at)]
+    return [(job.company_role_key, *job.details)]
 
 
 def _list_posting_keys(job: JobIdentity) -> list[Hashable]:
-    name_key = _ANY if job.has_board_id else job.company_role_key
-    return [(name_key, job.posting_key, _ANY)] if job.posting_key else []
+    """Match on any date where an id shows that the posting is the same."""
+    if job.has_board_id:
+        return [(_ANY, job.posting_key, _ANY, _ANY)]
+    if job.has_posting_id:
+        requisition_keys = _list_compatible_values(job.requisition_key)
+        return [(job.company_role_key, job.posting_key, _ANY, key) for key in requisition_keys]
+    if job.posting_key and job.requisition_key:
+        return [(job.company_role_key, job.posting_key, _ANY, job.requisition_key)]
+    return []
 
 
 def _list_partial_keys(job: JobIdentity) -> list[Hashable]:
-    """Match by company and role where either link is missing and the dates do not conflict."""
-    posting_key = None if job.posting_key else _ANY
-    dates = (job.applied_at, None) if job.applied_at else (_ANY,)
-    return [(job.company_role_key, posting_key, applied_at) for applied_at in dates]
+    """Match by company and role where each detail is equal or missing on either side."""
+    return list(product([job.company_role_key], *map(_list_compatible_values, job.details)))
+
+
+def _list_compatible_values(value: Hashable) -> list[Hashable]:
+    return [_ANY] if value is None else [value, None]
 
 
 class _UnpairedJobs:
-    """Stored jobs by (company_role_key, posting_key, applied_at), with _ANY as a wildcard."""
+    """Stored jobs by (company_role_key, *details), with _ANY as a wildcard."""
 
     def __init__(self, jobs: Iterable[JobIdentity]) -> None:
         self._indexes_by_key: dict[Hashable, list[int]] = defaultdict(list)
         self._paired_indexes: set[int] = set()
         for index, job in enumerate(jobs):
-            name_key, posting_key, applied_at = (
-                job.company_role_key,
-                job.posting_key,
-                job.applied_at,
-            )
-            keys = product([name_key], [posting_key, _ANY], [applied_at, _ANY])
-            for key in (*keys, (_ANY, posting_key, _ANY)):
+            keys = product([job.company_role_key], *([value, _ANY] for value in job.details))
+            for key in (*keys, (_ANY, job.posting_key, _ANY, _ANY)):
                 self._indexes_by_key[key].append(index)
 
     def take_match(self, keys: Iterable[Hashable]) -> bool:

@@ -1,10 +1,10 @@
 """Bulk insertion of a client's earlier applications."""
 
 import asyncio
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
-from itertools import compress, starmap
+from itertools import compress
 from typing import Any
 from uuid import uuid4
 
@@ -15,8 +15,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from behalfly.applications.duplicates import LookupKeys, compute_lookup_keys
 from behalfly.applications.events import ApplicationsImported
 from behalfly.applications.import_matching import JobIdentity, flag_new_jobs
-from behalfly.applications.job_urls import has_board_id
+from behalfly.applications.job_urls import has_board_id, has_posting_id
 from behalfly.applications.models import Application, StatusChange
+from behalfly.applications.requisition_ids import extract_requisition_key
 from behalfly.applications.statuses import ApplicationStatus, get_initial_stage
 from behalfly.applications.writes import lock_client_applications
 from behalfly.core.dates import get_day_start, get_now, to_local_date
@@ -45,7 +46,9 @@ class ImportedApplication:
             self.keys["company_role_key"],
             self.keys["posting_key"],
             self.applied_at,
+            extract_requisition_key(self.notes),
             has_board_id=self.job_url is not None and has_board_id(self.job_url),
+            has_posting_id=self.job_url is not None and has_posting_id(self.job_url),
         )
 
 
@@ -57,25 +60,34 @@ async def import_applications(
     *,
     dry_run: bool = False,
     keep_repeats: bool = False,
+    allowed_duplicate_indexes: Collection[int] = (),
 ) -> list[bool]:
     """Insert the rows that the client does not have yet, and return whether each row is new.
 
     The rows are history: exclusion and approval do not apply, and none counts as sent by the team.
     With `keep_repeats`, a row is compared only with stored applications, not with earlier rows.
+    The rows at `allowed_duplicate_indexes` count as new even if they match.
     """
     if not dry_run:
         await lock_client_applications(session, client.id)
-    stored_keys = await session.execute(
-        select(Application.company_role_key, Application.posting_key, Application.applied_at).where(
-            Application.client_id == client.id
-        )
+    stored_rows = await session.execute(
+        select(
+            Application.company_role_key,
+            Application.posting_key,
+            Application.applied_at,
+            Application.notes,
+        ).where(Application.client_id == client.id)
+    )
+    # A generator, so that the notes are searched in the thread.
+    stored_jobs = (
+        JobIdentity(company_role_key, posting_key, applied_at, extract_requisition_key(notes))
+        for company_role_key, posting_key, applied_at, notes in stored_rows
     )
     new_flags = await asyncio.to_thread(
-        flag_new_jobs,
-        [row.identity for row in rows],
-        starmap(JobIdentity, stored_keys),
-        keep_repeats=keep_repeats,
+        flag_new_jobs, [row.identity for row in rows], stored_jobs, keep_repeats=keep_repeats
     )
+    for index in allowed_duplicate_indexes:
+        new_flags[index] = True
     if any(new_flags) and not dry_run:
         statement = await asyncio.to_thread(_build_insert, compress(rows, new_flags), user, client)
         await session.execute(statement)

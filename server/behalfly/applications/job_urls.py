@@ -20,6 +20,11 @@ _COMPANY_UUID_PATH = re.compile(r"/[^/]+/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f
 # The title slug has no underscore, but a requisition id may: Designer_JR_123.
 _WORKDAY_PATH = re.compile(r".*?/(?:job|details)/(?:[^/]+/)?[^/_]*_([^/]+)(?:/apply.*)?$")
 _WORKDAY_SITE_TENANT = re.compile(r".*?/recruiting/([^/]+)")
+# A segment that is a number other than a year, or a long number in the last segment.
+_POSTING_PATH = re.compile(
+    r"/(?:jobs?|positions?|openings?|details)/(?!20\d\d/)\d+/|/(?!20\d\d$)\d+$|\d{6}[^/]*$"
+)
+_POSTING_PARAMETER = re.compile(r"(?:job|req|requisition|posting|position|vacancy)[_-]?id")
 _COMPANY_PAGE_PATH = re.compile(
     r"(?:/(?:[a-z]{2}(?:-[a-z]{2})?|about|careers?|jobs|company/[^/]+))*"
 )
@@ -61,6 +66,17 @@ def has_board_id(job_url: str) -> bool:
     return normalize_job_url(job_url).partition(":")[0] in _ID_EXTRACTORS
 
 
+def has_posting_id(job_url: str) -> bool:
+    """Return whether `job_url` evidently names one posting, on a job board or elsewhere."""
+    if has_board_id(job_url):
+        return True
+    url = _parse_job_url(job_url)
+    if any(value and _POSTING_PARAMETER.fullmatch(name) for name, value in url.parameters):
+        return True
+    path = url.path.lower()
+    return bool(_POSTING_PATH.search(path)) and not _COMPANY_PAGE_PATH.fullmatch(path)
+
+
 def is_company_page(job_url: str) -> bool:
     """Return whether `job_url` is a home page, a careers page or a company's profile."""
     url = _parse_job_url(job_url)
@@ -68,6 +84,7 @@ def is_company_page(job_url: str) -> bool:
     return has_only_path and _COMPANY_PAGE_PATH.fullmatch(url.path.lower()) is not None
 
 
+@lru_cache
 def _parse_job_url(job_url: str) -> _JobUrl:
     parts = AnyHttpUrl(job_url)
     host = (parts.host or "").removeprefix("www.")

@@ -19,6 +19,7 @@ async def import_file(
             f"Required columns were not found: fields={', '.join(parsed.layout.missing_fields)}",
             code="import_missing_columns",
         )
+    allowed_lines = set(options.allow_duplicate_lines or [])
     is_new_by_row = await import_applications(
         session,
         user,
@@ -27,6 +28,9 @@ async def import_file(
         dry_run=options.dry_run,
         # Repeats in an export are applications that the team saved with `allowDuplicate`.
         keep_repeats=parsed.is_own_export,
+        allowed_duplicate_indexes=[
+            index for index, row in enumerate(parsed.rows) if row.line in allowed_lines
+        ],
     )
     result = ImportResult(layout=parsed.layout, added=[], existing=[], errors=parsed.errors)
     for row, is_new in zip(parsed.rows, is_new_by_row, strict=True):

@@ -30,6 +30,7 @@ class ImportField(StrEnum):
     STATUS_DATE = "statusDate"
     NOTES = "notes"
     SALARY_NOTE = "salaryNote"
+    REQUISITION_ID = "requisitionId"
 
 
 class DateOrder(StrEnum):
@@ -77,6 +78,9 @@ class ImportOptions(Schema):
     )
     sheet_name: Annotated[str, constrain_text(100)] | None = None
     code_page: CodePage | None = None
+    allow_duplicate_lines: Json[list[int]] | None = Field(
+        default=None, description="The lines to add even if they match a stored application."
+    )
 
 
 class FileColumn(Schema):

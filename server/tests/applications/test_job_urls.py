@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from behalfly.applications.job_urls import normalize_job_url
+from behalfly.applications.job_urls import has_posting_id, normalize_job_url
 
 POSTING_UUID = "0b1c2d3e-4f50-4a6b-8c7d-9e0f1a2b3c4d"
 WORKDAY_HOST = "https://acme.wd5.myworkdayjobs.com"
@@ -120,3 +120,32 @@ def test_distinct_posting_ids_never_share_a_key(template, slug, distinct_ids):
 @given(st.sampled_from([url for urls in EQUIVALENT_URLS.values() for url in urls]), st.text())
 def test_arbitrary_text_after_the_host_yields_an_encodable_key(url, suffix):
     assert normalize_job_url(url + suffix).encode()
+
+
+@pytest.mark.parametrize(
+    "job_url",
+    [
+        "https://linkedin.com/jobs/view/designer-41",
+        "https://careers.example.com/jobs/17",
+        "https://example.com/en/jobs/2812345/designer",
+        "https://example.com/careers/designer-7440000",
+        "https://example.com/careers?jobId=A17",
+    ],
+)
+def test_url_of_one_posting_has_a_posting_id(job_url):
+    assert has_posting_id(job_url)
+
+
+@pytest.mark.parametrize(
+    "job_url",
+    [
+        "https://example.com",
+        "https://example.com/careers?page=2",
+        "https://example.com/graduates/2026",
+        "https://acme.wd5.myworkdayjobs.com/en-US/External",
+        "https://acme.taleo.net/careersection/2/jobsearch.ftl",
+        "https://linkedin.com/company/1234567",
+    ],
+)
+def test_careers_page_has_no_posting_id(job_url):
+    assert not has_posting_id(job_url)

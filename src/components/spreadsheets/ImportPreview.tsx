@@ -34,12 +34,21 @@ interface ImportPreviewProps extends Omit<ImportRequest, 'options'> {
 
 export function ImportPreview({ clientId, file, onPickFile, onImported }: ImportPreviewProps) {
   const [options, setOptions] = useState<ImportOptions>({});
+  const [allowDuplicateLines, setAllowDuplicateLines] = useState<number[]>([]);
   const previewQuery = useImportPreviewQuery({ clientId, file, options });
   const importMutation = useImportMutation({ clientId, file, options });
   const isOnline = useIsOnline();
 
   function changeOptions(changes: ImportOptions): void {
     setOptions({ ...options, ...changes });
+    // Under other options, a line can be another row or no longer a duplicate.
+    setAllowDuplicateLines([]);
+  }
+
+  function toggleDuplicateLine(line: number): void {
+    setAllowDuplicateLines((lines) =>
+      lines.includes(line) ? lines.filter((each) => each !== line) : [...lines, line],
+    );
   }
 
   if (isDateOrderError(previewQuery.error)) {
@@ -74,6 +83,8 @@ export function ImportPreview({ clientId, file, onPickFile, onImported }: Import
         <>
           <ImportRowList
             result={result}
+            allowDuplicateLines={allowDuplicateLines}
+            onToggleDuplicate={toggleDuplicateLine}
             header={<ImportLayoutCard result={result} options={options} onChange={changeOptions} />}
           />
           <ScreenFooter>
@@ -82,10 +93,10 @@ export function ImportPreview({ clientId, file, onPickFile, onImported }: Import
               <InlineNotice tone="danger" message={describeFileError(importMutation.error)} />
             )}
             <Button
-              label={`Add ${formatCount(result.added.length, 'application')}`}
-              disabled={!isOnline || result.added.length === 0}
+              label={`Add ${formatCount(result.added.length + allowDuplicateLines.length, 'application')}`}
+              disabled={!isOnline || result.added.length + allowDuplicateLines.length === 0}
               isLoading={previewQuery.isFetching || importMutation.isPending}
-              onPress={() => importMutation.mutate(undefined, { onSuccess: onImported })}
+              onPress={() => importMutation.mutate(allowDuplicateLines, { onSuccess: onImported })}
             />
           </ScreenFooter>
         </>
@@ -94,12 +105,16 @@ export function ImportPreview({ clientId, file, onPickFile, onImported }: Import
   );
 }
 
-function PreviewWarning({ result: { layout, errors } }: { result: ImportResult }) {
+function PreviewWarning({ result: { layout, added, errors } }: { result: ImportResult }) {
   if (layout.missingFields.length > 0) {
     const labels = formatList(layout.missingFields.map((field) => IMPORT_FIELD_LABELS[field]));
     return <InlineNotice tone="warning" message={`Choose a column for ${labels}.`} />;
   }
-  if (errors.length === 0) return null;
-  const message = `${formatCount(errors.length, 'row')} can’t be read and will be left out. Scroll down to see why.`;
-  return <InlineNotice tone="warning" message={message} />;
+  const unreadableLinkCount = added.filter((row) => row.hasUnreadableLink).length;
+  const problems = [
+    errors.length > 0 && `${formatCount(errors.length, 'row')} can’t be read and will be left out.`,
+    unreadableLinkCount > 0 && `${formatCount(unreadableLinkCount, 'row')} will lose a link.`,
+  ].filter(Boolean);
+  if (problems.length === 0) return null;
+  return <InlineNotice tone="warning" message={`${problems.join(' ')} Scroll down to see why.`} />;
 }

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
+import { Chip } from '@/components/shared/buttons/Chip';
 import { ChipGroup } from '@/components/shared/buttons/ChipGroup';
 import { Badge } from '@/components/shared/display/Badge';
 import { Card } from '@/components/shared/layout/Card';
@@ -23,9 +24,17 @@ const ROW_GROUPS = [
 interface ImportRowListProps {
   result: ImportResult;
   header: ReactNode;
+  /** The lines of `result.existing` that the user has chosen to add anyway. */
+  allowDuplicateLines: number[];
+  onToggleDuplicate: (line: number) => void;
 }
 
-export function ImportRowList({ result, header }: ImportRowListProps) {
+export function ImportRowList({
+  result,
+  header,
+  allowDuplicateLines,
+  onToggleDuplicate,
+}: ImportRowListProps) {
   const [group, setGroup] = useState<(typeof ROW_GROUPS)[number]['value']>('added');
   const groupOptions = ROW_GROUPS.map(({ value, label }) => ({
     value,
@@ -36,7 +45,21 @@ export function ImportRowList({ result, header }: ImportRowListProps) {
     <FlashList<Row>
       data={result[group]}
       keyExtractor={(row) => String(row.line)}
-      renderItem={({ item }) => <ImportRowCard row={item} />}
+      renderItem={({ item }) => (
+        <ImportRowCard row={item}>
+          {group === 'existing' && (
+            <View className="mt-1 flex-row">
+              <Chip
+                role="checkbox"
+                label="Add anyway"
+                icon={allowDuplicateLines.includes(item.line) ? 'checkbox' : 'square-outline'}
+                isSelected={allowDuplicateLines.includes(item.line)}
+                onPress={() => onToggleDuplicate(item.line)}
+              />
+            </View>
+          )}
+        </ImportRowCard>
+      )}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View className="gap-3 py-3">
@@ -59,7 +82,7 @@ export function ImportRowList({ result, header }: ImportRowListProps) {
   );
 }
 
-function ImportRowCard({ row }: { row: Row }) {
+function ImportRowCard({ row, children }: { row: Row; children: ReactNode }) {
   if ('code' in row) {
     return (
       <Card className="mb-3 gap-1">
@@ -82,6 +105,13 @@ function ImportRowCard({ row }: { row: Row }) {
           row.isLinkMovedToNotes && 'Its link isn’t a web address, so it goes in the notes',
         )}
       </Text>
+      {row.hasUnreadableLink && (
+        <Text className="text-sm text-danger">
+          A formula hides its link’s web address. To keep the link, paste the address into the sheet
+          and choose the file again.
+        </Text>
+      )}
+      {children}
     </Card>
   );
 }

@@ -16,6 +16,8 @@ RowHyperlinks = dict[ImportField, str | None]
 @dataclass(frozen=True)
 class RowLinks:
     job_url: str | None
+    # The text that the link cell shows in place of its hyperlink.
+    label: str
     # The content of the link cell, if it is not a web address.
     invalid_link: str
     # The links behind the other cells, except `job_url`.
@@ -36,7 +38,13 @@ def select_links(link_text: str, hyperlinks: RowHyperlinks) -> RowLinks:
         for hyperlink in dict.fromkeys(hyperlinks.values())
         if hyperlink and hyperlink != link and (parse_link(hyperlink) or hyperlink) != job_url
     ]
-    return RowLinks(job_url, "" if link_url else link, other_links)
+    has_label = link_text != link and parse_link(link_text) is None
+    return RowLinks(
+        job_url,
+        label=link_text if has_label else "",
+        invalid_link="" if link_url else link,
+        other_links=other_links,
+    )
 
 
 def parse_link(text: str) -> str | None:

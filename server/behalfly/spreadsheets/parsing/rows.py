@@ -7,6 +7,7 @@ from datetime import date
 from pydantic import ValidationError
 
 from behalfly.applications.imports import ImportedApplication
+from behalfly.applications.requisition_ids import format_requisition_note, has_requisition_id
 from behalfly.applications.schemas import Company, Notes, RoleTitle, SalaryNote
 from behalfly.applications.statuses import ApplicationStatus
 from behalfly.core.schemas import Schema
@@ -88,6 +89,10 @@ def parse_row(
 def build_notes(values: RowValues, links: RowLinks) -> str:
     """Return the notes cell, followed by the values that an application has no field for."""
     lines = [values[ImportField.NOTES]]
+    if requisition_id := values[ImportField.REQUISITION_ID]:
+        lines.append(format_requisition_note(requisition_id))
+    if has_requisition_id(links.label):
+        lines.append(links.label)
     lines += [f"Link: {link}" for link in (links.invalid_link, *links.other_links) if link]
     return "\n".join(lines)
 

@@ -22,6 +22,10 @@ FIELD_HEADERS = {
     ImportField.STATUS_DATE: "status date, last status change",
     ImportField.NOTES: "notes, note, comments, comment",
     ImportField.SALARY_NOTE: "salary note, salary, salary range, compensation, pay",
+    ImportField.REQUISITION_ID: "requisition id, requisition number, requisition no, requisition, "
+    "job requisition id, job req id, req id, req number, req no, req, job id, job number, job no, "
+    "job code, job reference, job ref, posting id, position id, vacancy id, reference number, "
+    "reference no, reference id, ref number, ref no, ref id, ref",
 }
 
 STATUS_WORDS = {
@@ -51,6 +55,11 @@ def normalize_keyword(text: str) -> str:
     return re.sub(r"[\W_]+", "", unicodedata.normalize("NFKC", text).casefold())
 
 
+def normalize_header(header: str) -> str:
+    # Without its sign, "Job #" would name the role's column.
+    return normalize_keyword(re.sub("#$", "number", header))
+
+
 def split_keywords(keywords: str) -> list[str]:
     return [normalize_keyword(keyword) for keyword in keywords.split(",")]
 
@@ -74,7 +83,7 @@ def recognize_columns(headers: list[str]) -> dict[ImportField, int]:
         (*ranked_field, index)
         for index, header in enumerate(headers)
         if len(header) <= MAX_HEADER_LENGTH
-        and (ranked_field := RANKED_FIELD_BY_KEYWORD.get(normalize_keyword(header)))
+        and (ranked_field := RANKED_FIELD_BY_KEYWORD.get(normalize_header(header)))
     ]
     column_indexes: dict[ImportField, int] = {}
     for _, field, index in sorted(matches):

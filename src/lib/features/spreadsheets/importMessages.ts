@@ -10,6 +10,7 @@ export const IMPORT_FIELD_LABELS: Record<Schema<'ImportField'>, string> = {
   appliedAt: 'Date applied',
   statusDate: 'Status date',
   jobUrl: 'Job link',
+  requisitionId: 'Job ID',
   notes: 'Notes',
   salaryNote: 'Salary',
 };

@@ -30,7 +30,7 @@ export function useImportPreviewQuery(request: ImportRequest) {
 
   return useQuery({
     queryKey: ['importPreview', request],
-    queryFn: () => uploadImport(files, request, true),
+    queryFn: () => uploadImport(files, request, { dryRun: true }),
     placeholderData: keepPreviousData,
     // Every fetch uploads the file, so only a change of `request` or Retry starts one.
     staleTime: 'static',
@@ -45,7 +45,8 @@ export function useImportMutation(request: ImportRequest) {
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: () => uploadImport(files, request, false),
+    mutationFn: (allowDuplicateLines: number[]) =>
+      uploadImport(files, request, { dryRun: false, allowDuplicateLines }),
     onSuccess: () => void reloadApplications(queryClient, request.clientId),
   });
 }
@@ -53,7 +54,7 @@ export function useImportMutation(request: ImportRequest) {
 async function uploadImport(
   files: FileService,
   { clientId, file, options }: ImportRequest,
-  dryRun: boolean,
+  { dryRun, allowDuplicateLines }: { dryRun: boolean; allowDuplicateLines?: number[] },
 ): Promise<ImportResult> {
   return api.upload('/clients/{client_id}/application-imports', {
     path: { client_id: clientId },
@@ -62,6 +63,7 @@ async function uploadImport(
       ...options,
       columns: options.columns && JSON.stringify(options.columns),
       statuses: options.statuses && JSON.stringify(options.statuses),
+      allowDuplicateLines: allowDuplicateLines && JSON.stringify(allowDuplicateLines),
       dryRun,
     },
   });
