@@ -17,7 +17,8 @@ _LATIN_EQUIVALENTS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", 
 _ACCENTS = re.compile("(?<=[a-zα-ω])[\u0300-\u036f]+")
 _INITIAL_DOT = re.compile(r"(?<=\b\w)\.")
 _UNSPACED_FORM = re.compile("|".join([r"\.com\b", *map(re.escape, UNSPACED_FORMS)]))
-_LIST_SEPARATOR = re.compile("[,;，、]")
+_LIST_SEPARATOR = re.compile("[,;，；、\t]")
+_QUOTED_NAME = re.compile("“[^“”]*”")
 
 _MAX_SUFFIX_WORD_COUNT = 5
 _STOP_WORDS = frozenset({"and", "the"})
@@ -70,11 +71,16 @@ def normalize_company(company: str) -> str:
     return _list_company_keys(company)[-1]
 
 
+def _list_company_names(entry: str) -> list[str]:
+    """Return `entry` and, unless it is one name in quotation marks, each name that it may list."""
+    return [entry] if _QUOTED_NAME.fullmatch(entry) else [entry, *_LIST_SEPARATOR.split(entry)]
+
+
 class CompanySet:
-    """The companies that `entries` name. An entry is a name or a comma-separated list of names."""
+    """The companies that `entries` name, under any spelling."""
 
     def __init__(self, entries: Iterable[str]) -> None:
-        names = {name for entry in entries for name in (entry, *_LIST_SEPARATOR.split(entry))}
+        names = {name for entry in entries for name in _list_company_names(entry)}
         self._keys = {key for name in names for key in _list_company_keys(name) if key}
 
     def __contains__(self, company: str) -> bool:

@@ -24,6 +24,20 @@ async def test_exclusion_is_not_a_substring_match(exclude_companies, post_applic
     assert (await post_application(company="Metabase")).status_code == 201
 
 
+async def test_quoted_name_with_a_comma_does_not_exclude_its_first_word(
+    exclude_companies, post_application
+):
+    await exclude_companies("“Skidmore, Owings & Merrill”")
+
+    assert (await post_application(company="Skidmore")).status_code == 201
+
+
+async def test_list_in_one_entry_excludes_each_company(exclude_companies, post_application):
+    await exclude_companies("Google, Meta")
+
+    assert_excluded(await post_application(company="Meta Inc"))
+
+
 async def test_application_cannot_be_renamed_to_an_excluded_company(
     exclude_companies, create_application, patch_application
 ):

@@ -82,6 +82,9 @@ def test_different_roles_have_different_keys(first, second):
     [
         ("Pepsi Co", "PepsiCo, Inc.", True),
         ("Google, Meta", "Meta Inc", True),
+        ("“Google”, “Meta”", "Meta", True),
+        ("“Paul, Weiss”", "Paul Weiss LLP", True),
+        ("“Paul, Weiss”", "Paul", False),
         ("Acme, Inc.", "Globex, Inc.", False),
         ("Acme,", "", False),
     ],

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/shared/buttons/Chip';
 import { IconButton } from '@/components/shared/buttons/IconButton';
@@ -8,6 +8,10 @@ import { FieldFrame } from '@/components/shared/forms/FieldFrame';
 import type { FieldProps } from '@/components/shared/forms/fieldProps';
 import { joinEntries, splitEntries } from '@/lib/features/preferences/form';
 import { useThemeColors } from '@/theme/useThemeColors';
+
+// An empty input is one line high. With text, it grows by itself.
+const FIELD_PADDING = 20;
+const LINE_HEIGHT = 24;
 
 /** Edits a value with one entry per line: a chip for each entry, and an input for the last line. */
 export function EntryListField<Values extends FieldValues, Output>({
@@ -18,6 +22,7 @@ export function EntryListField<Values extends FieldValues, Output>({
   placeholder,
 }: FieldProps<Values, Output> & { placeholder: string }) {
   const colors = useThemeColors();
+  const { fontScale } = useWindowDimensions();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const text: string = field.value;
@@ -61,6 +66,9 @@ export function EntryListField<Values extends FieldValues, Output>({
             onBlur={() => setIsFocused(false)}
             onSubmitEditing={addDraft}
             submitBehavior={draft ? 'submit' : 'blurAndSubmit'}
+            // A single-line input would join the lines of a pasted list into one entry.
+            multiline
+            style={draft === '' && { height: FIELD_PADDING + LINE_HEIGHT * fontScale }}
             returnKeyType="done"
             autoCapitalize="words"
             autoCorrect={false}

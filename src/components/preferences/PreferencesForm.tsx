@@ -21,6 +21,7 @@ import {
 import { useIsClient } from '@/stores/sessionStore';
 
 import { EntryListField } from './EntryListField';
+import { ExcludedCompaniesField } from './ExcludedCompaniesField';
 import { WorkArrangementField } from './WorkArrangementField';
 
 export const PREFERENCES_TITLE = 'Search preferences';
@@ -76,13 +77,7 @@ export function PreferencesForm({ preferences }: { preferences: SearchPreference
         placeholder="Such as £60,000 a year"
         returnKeyType="done"
       />
-      <EntryListField
-        control={control}
-        name="excludedCompanies"
-        label="Excluded companies"
-        placeholder="Add a company"
-        hint="Nothing can be sent to these. A current employer belongs here."
-      />
+      <ExcludedCompaniesField control={control} />
       {isClient && (
         <SwitchField
           control={control}

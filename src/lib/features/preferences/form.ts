@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from '@/lib/core/textSchema';
 
+import { isAmbiguousEntry } from './companyEntries';
 import type { SearchPreferences } from './queries';
 
 /** One entry per line. The last line is the one being typed, so saving includes it too. */
@@ -19,7 +20,10 @@ export const preferencesFormSchema = z.object({
   locations: entryListSchema,
   workArrangements: z.custom<SearchPreferences['workArrangements']>(),
   minimumSalary: createTextSchema(100),
-  excludedCompanies: entryListSchema,
+  excludedCompanies: entryListSchema.refine(
+    (entries) => !entries.some(isAmbiguousEntry),
+    'Answer the question below, then save',
+  ),
   requiresApproval: z.boolean(),
 });
 
