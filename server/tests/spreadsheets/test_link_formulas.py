@@ -88,6 +88,21 @@ def test_array_formula_gives_the_job_url():
     assert parse_applications(save_workbook(workbook))[0].job_url == URL
 
 
+def test_formula_in_a_text_cell_gives_the_job_url():
+    workbook = load_workbook(io.BytesIO(build_workbook(Jobs=build_rows(link=LITERAL_FORMULAS[0]))))
+    workbook["Jobs"]["C2"].data_type = "s"
+
+    assert parse_applications(save_workbook(workbook))[0].job_url == URL
+
+
+def test_formulas_come_from_the_chosen_sheet():
+    content = build_workbook(Help=[["Read me"]], Jobs=build_rows(link=LITERAL_FORMULAS[0]))
+    # Excel and Google Sheets write relative paths, and openpyxl absolute ones.
+    content = replace_xml(content, 'Target="/xl/worksheets/', 'Target="worksheets/')
+
+    assert parse_applications(content)[0].job_url == URL
+
+
 def test_shared_formula_uses_the_address_in_each_row():
     rows = [*build_rows(link="=FIRST"), ["Birch", "Lead", "=SECOND", None, "example.com/jobs/8"]]
     first_formula = '<f t="shared" ref="C2:C3" si="0">HYPERLINK(E2,"Open")</f>'

@@ -1,6 +1,5 @@
 """Evaluates the HYPERLINK formulas whose arguments join text and cell references."""
 
-import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
@@ -8,7 +7,6 @@ from openpyxl.formula.tokenizer import Token, Tokenizer, TokenizerError
 
 from behalfly.spreadsheets.parsing.tables import TableRow
 
-LINK_FORMULA_PATTERN = re.compile(r"=.*\bHYPERLINK\(", re.IGNORECASE | re.DOTALL)
 CONCATENATION_FUNCTIONS = {"CONCATENATE(", "CONCAT(", "_XLFN.CONCAT("}
 
 # Returns the text of a reference such as `$D2` or `Links!A1`, or None if it is unknown.
@@ -23,7 +21,7 @@ class LinkCell:
 
 
 def is_link_formula(text: str) -> bool:
-    return LINK_FORMULA_PATTERN.match(text) is not None
+    return text.startswith("=") and "HYPERLINK(" in text.upper()
 
 
 def apply_link_formula(

@@ -57,7 +57,7 @@ def normalize_keyword(text: str) -> str:
 
 def normalize_header(header: str) -> str:
     # Without its sign, "Job #" would name the role's column.
-    return normalize_keyword(re.sub("#$", "number", header))
+    return normalize_keyword(f"{header} number" if header.endswith("#") else header)
 
 
 def split_keywords(keywords: str) -> list[str]:

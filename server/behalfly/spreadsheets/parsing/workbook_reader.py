@@ -50,7 +50,8 @@ def read_sheet(content: bytes, sheet_name: str | None) -> Table:
             "import_unknown_sheet", f"Workbook has no such sheet: sheet_name={name!r}"
         )
     sheet = sheets[name]
-    rows = apply_link_formulas(rows_by_name[name], read_formulas(content, sheet.name), workbook)
+    formulas = find_text_formulas(rows_by_name[name]) | read_formulas(content, sheet.name)
+    rows = apply_link_formulas(rows_by_name[name], formulas, workbook)
     apply_hyperlinks(rows, sheet)
     fill_merged_cells(rows, sheet)
     return Table(rows, sheet_name=name, sheet_names=names)
@@ -72,6 +73,16 @@ def read_sheet_rows(sheet: CalamineSheet) -> list[TableRow]:
         for line, values in enumerate(sheet.to_python(skip_empty_area=False), start=1)
         if any(values)
     )
+
+
+def find_text_formulas(rows: list[TableRow]) -> Formulas:
+    """Return the link formulas in cells that are formatted as text."""
+    return {
+        (row.line, column_index): cell
+        for row in rows
+        for column_index, cell in enumerate(row.cells)
+        if is_link_formula(cell)
+    }
 
 
 def apply_link_formulas(
