@@ -23,7 +23,10 @@ export function EntryListField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output> & { placeholder: string }) {
   const colors = useThemeColors();
   const { fontScale } = useWindowDimensions();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const text: string = field.value;
   const draftStart = text.lastIndexOf('\n') + 1;
@@ -57,6 +60,7 @@ export function EntryListField<Values extends FieldValues, Output>({
         )}
         <View className="flex-row items-center">
           <TextInput
+            ref={ref}
             accessibilityLabel={label}
             placeholder={placeholder}
             placeholderTextColor={colors.muted}
