@@ -292,6 +292,39 @@ describe('detail', () => {
   });
 });
 
+describe('Approvals tap guard', () => {
+  const TOP_BUTTON = 'Approve Staff Designer at Fernway';
+  const SECOND_BUTTON = 'Approve Staff Designer at Lumen Bank';
+  let secondApplication: ApplicationSummary;
+
+  beforeEach(async () => {
+    const proposal = { status: 'planned', requestApproval: true } as const;
+    secondApplication = await createApplication(recruiter, client, {
+      ...proposal,
+      company: 'Lumen Bank',
+    });
+    await createApplication(recruiter, client, proposal);
+    const app = await launchApp({ account: client });
+    await app.navigate('Approvals');
+    await waitFor(() => expect(screen.getByLabelText(SECOND_BUTTON)).toBeEnabled());
+  });
+
+  test('an approval disables the button that moves under the finger', async () => {
+    await pressLabel(TOP_BUTTON);
+
+    await waitFor(() => expect(screen.getByLabelText(SECOND_BUTTON)).toBeDisabled());
+  });
+
+  test('the team’s edit disables the button that moves to the top', async () => {
+    await recruiter.api.patch('/applications/{application_id}', {
+      path: { application_id: secondApplication.id },
+      body: { notes: 'Closes on Friday' },
+    });
+
+    await waitFor(() => expect(screen.getByLabelText(SECOND_BUTTON)).toBeDisabled());
+  });
+});
+
 test('Home’s invitation goes once preferences are saved, with the entry still being typed', async () => {
   const app = await launchApp({ account: client });
   await pressButton(/Tell your team what you want/);

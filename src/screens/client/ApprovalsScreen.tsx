@@ -14,9 +14,11 @@ const TAP_GUARD_MS = 700;
 export function ApprovalsScreen(): ReactElement {
   const user = useCurrentUser();
   const listQuery = useApplicationListQuery(user.id, { approval: 'pending' });
-  const waitingCount = listQuery.data?.pages[0]?.totalCount;
-  // When a card comes or goes, another job's button moves under the finger.
-  const hasJustMoved = useDebouncedValue(waitingCount, TAP_GUARD_MS) !== waitingCount;
+  const firstPage = listQuery.data?.pages[0];
+  const waitingCount = firstPage?.totalCount;
+  // When a card comes, goes or moves to the top, another job's button moves under the finger.
+  const layoutKey = `${waitingCount} ${firstPage?.items[0]?.id}`;
+  const hasJustMoved = useDebouncedValue(layoutKey, TAP_GUARD_MS) !== layoutKey;
 
   return (
     <ScreenLayout
