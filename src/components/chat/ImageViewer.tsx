@@ -18,7 +18,7 @@ export function ImageViewer({ file, onClose }: { file: RemoteFile; onClose: () =
   const shareMutation = useRemoteFileMutation('share');
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay label="Photo viewer" onClose={onClose}>
       <View
         className="flex-1 bg-background"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}

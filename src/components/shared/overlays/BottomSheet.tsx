@@ -24,7 +24,7 @@ export function BottomSheet({ isVisible, title, onClose, children }: BottomSheet
   if (!isVisible) return null;
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -33,7 +33,6 @@ export function BottomSheet({ isVisible, title, onClose, children }: BottomSheet
       >
         <Animated.View entering={SLIDE_IN} style={styles.sheet}>
           <View
-            role="dialog"
             className="shrink rounded-t-3xl bg-surface"
             style={{ paddingBottom: insets.bottom }}
           >

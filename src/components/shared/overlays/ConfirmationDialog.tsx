@@ -4,7 +4,6 @@ import type { ConfirmationRequest } from '@/lib/core/confirmation';
 
 import { Button } from '../buttons/Button';
 import { TintedIcon } from '../display/TintedIcon';
-import { useAnnouncedText } from '../display/useAnnouncedText';
 import { Overlay } from './Overlay';
 
 export function ConfirmationDialog({
@@ -15,15 +14,13 @@ export function ConfirmationDialog({
   isDestructive = false,
   respond,
 }: ConfirmationRequest) {
-  useAnnouncedText(title);
-
   return (
-    <Overlay onClose={() => respond(false)}>
+    <Overlay label={title} role="alertdialog" onClose={() => respond(false)}>
       <View
         className="flex-1 items-center justify-center px-6 py-16"
         style={styles.touchTransparent}
       >
-        <View role="alertdialog" className="w-full max-w-sm shrink rounded-2xl bg-surface">
+        <View className="w-full max-w-sm shrink rounded-2xl bg-surface">
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
             <View className="mb-3 items-center gap-2">
               <TintedIcon

@@ -3,11 +3,15 @@ import { use, useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from 
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useAnnouncedText } from '../display/useAnnouncedText';
 import { Portal } from './Portal';
 
 const FADE_IN = FadeIn.duration(150);
 
 interface OverlayProps {
+  /** The accessible name, which a screen reader speaks when the overlay opens. */
+  label: string;
+  role?: 'dialog' | 'alertdialog';
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,7 +27,9 @@ function ScreenOverlay(props: OverlayProps) {
   return useIsFocused() ? <OverlayLayer {...props} /> : null;
 }
 
-function OverlayLayer({ onClose, children }: OverlayProps) {
+function OverlayLayer({ label, role = 'dialog', onClose, children }: OverlayProps) {
+  useAnnouncedText(label);
+
   const handleBackPress = useEffectEvent(() => {
     onClose();
     return true;
@@ -41,6 +47,8 @@ function OverlayLayer({ onClose, children }: OverlayProps) {
   return (
     <Portal>
       <Animated.View
+        role={role}
+        aria-label={label}
         entering={FADE_IN}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
