@@ -9,6 +9,7 @@ import { useRefreshControl } from '../layout/useRefreshControl';
 import { NextPageFooter } from './NextPageFooter';
 import { QueryFallback } from './QueryFallback';
 import { Skeleton } from './Skeleton';
+import { useFirstPageRefetch } from './useFirstPageRefetch';
 
 interface PaginatedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -21,7 +22,7 @@ interface PaginatedListProps<Item> {
   hasFloatingAction?: boolean;
 }
 
-/** A list of cards that loads the next page near its end and refreshes on a pull. */
+/** A list of cards that loads the next page near its end, and the first again on a pull. */
 export function PaginatedList<Item extends { id: string }>({
   query,
   renderItem,
@@ -30,7 +31,8 @@ export function PaginatedList<Item extends { id: string }>({
   empty,
   hasFloatingAction = false,
 }: PaginatedListProps<Item>) {
-  const refetch = () => Promise.all([query.refetch(), onRefresh?.()]);
+  const refetchFirstPage = useFirstPageRefetch(query);
+  const refetch = () => Promise.all([refetchFirstPage(), onRefresh?.()]);
   const refreshControl = useRefreshControl(refetch);
   const paddingBottom = useScrollBottomPadding(hasFloatingAction);
   const { data, error, fetchStatus } = query;

@@ -1,5 +1,6 @@
 import type { Query, QueryClient, QueryFilters } from '@tanstack/react-query';
 
+import { dropLaterPages } from '@/lib/core/loadedPages';
 import { refreshQueries } from '@/lib/core/queryClient';
 
 import { type ApplicationListData, type ChangedVersions, mergeFirstPage } from './listMerge';
@@ -64,15 +65,4 @@ async function updateOpenList(
 async function reloadLists(queryClient: QueryClient, filters: QueryFilters): Promise<void> {
   dropLaterPages(queryClient, filters);
   await queryClient.invalidateQueries(filters);
-}
-
-function dropLaterPages(queryClient: QueryClient, filters: QueryFilters, pageCount = 1): void {
-  queryClient.setQueriesData<ApplicationListData>(
-    filters,
-    (cached) =>
-      cached && {
-        pages: cached.pages.slice(0, pageCount),
-        pageParams: cached.pageParams.slice(0, pageCount),
-      },
-  );
 }
