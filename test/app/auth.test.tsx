@@ -91,6 +91,20 @@ describe('Sign In', () => {
 
     await app.waitForRoute('Home');
   });
+
+  test('going back while a code is being sent stays on Sign In', async () => {
+    const app = await openSignIn();
+    await app.navigate('ForgotPassword', { email: `${crypto.randomUUID()}@example.com` });
+    const releaseRequests = app.network.holdRequests(/forgot/);
+    await pressButton('Send code');
+    await waitFor(() => expect(app.network.countRequests(/forgot/)).toBe(1));
+
+    await app.goBack();
+    releaseRequests();
+    await app.waitForRequests();
+
+    expect(app.getCurrentRoute()?.name).toBe('SignIn');
+  });
 });
 
 describe('session', () => {

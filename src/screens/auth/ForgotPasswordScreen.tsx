@@ -28,7 +28,8 @@ export function ForgotPasswordScreen({ route }: ForgotPasswordScreenProps): Reac
       submitLabel="Send code"
       onSubmit={async (values) => {
         await requestCode.mutateAsync(values.email);
-        openResetPassword(values);
+        // The user may have gone back during the request.
+        if (navigation.isFocused()) openResetPassword(values);
       }}
       secondaryAction={{ label: 'I have a code', onSubmit: openResetPassword }}
       canSubmitOffline
