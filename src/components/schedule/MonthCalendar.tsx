@@ -1,4 +1,4 @@
-import { Text, View } from 'react-native';
+import { Text, View, type ViewProps } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { IconButton } from '@/components/shared/buttons/IconButton';
@@ -29,6 +29,7 @@ interface MonthCalendarProps {
   selectedDate: string;
   agendaByDate: AgendaByDate;
   onSelectDate: (date: string) => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 export function MonthCalendar({
@@ -36,6 +37,7 @@ export function MonthCalendar({
   selectedDate,
   agendaByDate,
   onSelectDate,
+  onLayout,
 }: MonthCalendarProps) {
   const colors = useThemeColors();
   const { region } = useCurrentUser();
@@ -63,7 +65,7 @@ export function MonthCalendar({
   }
 
   return (
-    <View className="mx-4 rounded-2xl bg-surface pb-1 shadow-sm">
+    <View onLayout={onLayout} className="mx-4 rounded-2xl bg-surface pb-1 shadow-sm">
       <View className="flex-row items-center px-1 pt-1">
         <IconButton
           label="Previous month"

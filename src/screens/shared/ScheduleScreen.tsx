@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { type ScrollView, useWindowDimensions } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { DayAgenda } from '@/components/schedule/DayAgenda';
 import { MonthCalendar } from '@/components/schedule/MonthCalendar';
+import { useAgendaScroll } from '@/components/schedule/useAgendaScroll';
 import { ChipGroup, type Option } from '@/components/shared/buttons/ChipGroup';
 import { FloatingActionButton } from '@/components/shared/buttons/FloatingActionButton';
 import { TextButton } from '@/components/shared/buttons/TextButton';
@@ -28,9 +28,6 @@ const FILTER_OPTIONS: Option<AgendaFilter>[] = [
   ...EVENT_TYPE_OPTIONS,
 ];
 
-// The height of the header, chips, month grid, first agenda row and tab bar together.
-const MIN_AGENDA_WINDOW_HEIGHT = 760;
-
 function getEmptyMessage(filter: AgendaFilter, isClient: boolean): string {
   if (filter !== 'all') return 'Nothing of this type on this day.';
   return `Nothing planned. Tap + to ${isClient ? 'add a task or deadline' : 'book a meeting'}.`;
@@ -50,16 +47,13 @@ export function ScheduleScreen(): ReactElement {
     () => groupAgendaByDate(filter, agendaQuery.data),
     [agendaQuery.data, filter],
   );
-  const scrollViewRef = useRef<ScrollView>(null);
-  const hiddenHeight = MIN_AGENDA_WINDOW_HEIGHT - useWindowDimensions().height;
+  const { scrollProps, onCalendarLayout, scrollToAgenda } = useAgendaScroll();
   const holidayName = getHolidayName(region, selectedDate);
 
   function selectDate(date: string): void {
     setSelectedDate(date === today ? undefined : date);
     // The month arrows select a date too, and must stay under the finger.
-    if (hiddenHeight > 0 && getMonth(date) === getMonth(selectedDate)) {
-      scrollViewRef.current?.scrollTo({ y: hiddenHeight });
-    }
+    if (getMonth(date) === getMonth(selectedDate)) scrollToAgenda();
   }
 
   function addItem(): void {
@@ -83,17 +77,14 @@ export function ScheduleScreen(): ReactElement {
         </>
       }
     >
-      <ScrollContent
-        onRefresh={agendaQuery.refetch}
-        scrollViewRef={scrollViewRef}
-        hasFloatingAction
-      >
+      <ScrollContent onRefresh={agendaQuery.refetch} {...scrollProps} hasFloatingAction>
         <ChipGroup label="Type" options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
         <MonthCalendar
           today={today}
           selectedDate={selectedDate}
           agendaByDate={agendaByDate}
           onSelectDate={selectDate}
+          onLayout={onCalendarLayout}
         />
         <SectionHeading
           title={formatLongDate(selectedDate)}

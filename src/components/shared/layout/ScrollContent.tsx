@@ -1,14 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactNode, type RefObject } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { useScrollBottomPadding } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
-interface ScrollContentProps {
+export interface ScrollControlProps extends Pick<ScrollViewProps, 'onLayout' | 'onScroll'> {
+  scrollViewRef?: RefObject<ScrollView | null>;
+}
+
+interface ScrollContentProps extends ScrollControlProps {
   onRefresh?: () => Promise<unknown>;
   hasFloatingAction?: boolean;
-  scrollViewRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -17,6 +20,8 @@ export function ScrollContent({
   onRefresh,
   hasFloatingAction = false,
   scrollViewRef: providedRef,
+  onLayout,
+  onScroll,
   children,
 }: ScrollContentProps) {
   const refreshControl = useRefreshControl(onRefresh);
@@ -28,6 +33,8 @@ export function ScrollContent({
   return (
     <ScrollView
       ref={scrollViewRef}
+      onLayout={onLayout}
+      onScroll={onScroll}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
