@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { InlineNotice } from '@/components/shared/display/InlineNotice';
 import { Card } from '@/components/shared/layout/Card';
 import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
-import { parseDate } from '@/lib/core/formatting/dates';
 import { useIsOnline } from '@/lib/core/network';
-import { useCurrentTime } from '@/lib/core/useCurrentTime';
+import { isApplicationClosed } from '@/lib/features/applications/status';
 import type { ApplicationSummary } from '@/lib/features/applications/types';
 import { getInterviewTitle } from '@/lib/features/schedule/eventForm';
 import { useEventListQuery } from '@/lib/features/schedule/queries';
@@ -23,9 +21,7 @@ export function ApplicationInterviews({ application }: ApplicationInterviewsProp
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isStaff = useIsStaff();
-  const now = useCurrentTime();
-  const isClosed = application.status === 'rejected' || application.status === 'withdrawn';
-  const canBook = isStaff && !isClosed;
+  const canBook = isStaff && !isApplicationClosed(application);
   const eventsQuery = useEventListQuery({ clientId, applicationId });
 
   const title = getInterviewTitle(application);
@@ -40,12 +36,6 @@ export function ApplicationInterviews({ application }: ApplicationInterviewsProp
       {(events) =>
         (canBook || events.length > 0) && (
           <Card title="Interviews" action={canBook ? bookAction : undefined}>
-            {isStaff && isClosed && events.some(({ start }) => parseDate(start) > now) && (
-              <InlineNotice
-                tone="warning"
-                message="This application is closed, but an interview is still booked. Open it to cancel it."
-              />
-            )}
             <ClientEventList events={events} />
           </Card>
         )

@@ -11,6 +11,7 @@ import { TimelineCard } from '@/components/applications/detail/TimelineCard';
 import { JobHeading } from '@/components/applications/JobHeading';
 import { JobPostingLink } from '@/components/applications/JobPostingLink';
 import { ApplicationInterviews } from '@/components/schedule/ApplicationInterviews';
+import { ClosedApplicationNotice } from '@/components/schedule/ClosedApplicationNotice';
 import { TextButton } from '@/components/shared/buttons/TextButton';
 import { Card } from '@/components/shared/layout/Card';
 import { ScreenLayout } from '@/components/shared/layout/ScreenLayout';
@@ -19,6 +20,7 @@ import { QueryBoundary } from '@/components/shared/states/QueryBoundary';
 import { useIsOnline } from '@/lib/core/network';
 import { formatFilterDate } from '@/lib/features/applications/labels';
 import { useApplicationQuery } from '@/lib/features/applications/queries';
+import { isApplicationClosed } from '@/lib/features/applications/status';
 import { useClientQuery } from '@/lib/features/clients/queries';
 import { useIsStaff } from '@/stores/sessionStore';
 
@@ -57,6 +59,9 @@ export function ApplicationDetailScreen({
                   <Text className="text-sm text-muted">{formatFilterDate(application)}</Text>
                 </View>
               </Card>
+              {isStaff && isApplicationClosed(application) && (
+                <ClosedApplicationNotice application={application} />
+              )}
               <ApprovalCard application={application} isStaff={isStaff} />
               <TimelineCard application={application} isStaff={isStaff} />
               {application.status !== 'planned' && (
