@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import type { Schema } from '@/lib/api/types';
 import { formatIsoDate } from '@/lib/core/formatting/dates';
 
 import { createAccount, createClientWithRecruiter, type TestAccount } from '../support/accounts';
 import { launchApp, type TestApp } from '../support/app';
-import { createApplication } from '../support/applications';
+import { changeStatus, createApplication } from '../support/applications';
 import {
   enterText,
   openTab,
@@ -46,6 +47,13 @@ async function waitForReminderTimes(app: TestApp, deviceTimes: string[]): Promis
     const reminders = await app.services.reminders.listScheduled();
     expect(reminders.map(({ timestamp }) => timestamp)).toEqual(deviceTimes.map(Date.parse));
   });
+}
+
+/** Reports `layout` for the nearest view that has `onLayout` around the element with `label`. */
+async function fireAncestorLayout(label: string, layout: { y: number; height: number }) {
+  let element = await screen.findByLabelText(label);
+  while (!element.props.onLayout) element = element.parent!;
+  await fireEvent(element, 'layout', { nativeEvent: { layout } });
 }
 
 describe('Schedule', () => {
@@ -98,6 +106,18 @@ describe('Schedule', () => {
     await pressLabel('Next month');
 
     expect(await screen.findByText(/Tap \+ to add a task or deadline/)).toBeOnTheScreen();
+  });
+
+  test('on a small screen, choosing a day scrolls its agenda into view', async () => {
+    await launchApp({ account: await createAccount() });
+    await openTab('Schedule');
+    // The month grid ends at the bottom edge of the scroll view.
+    await fireAncestorLayout('Type', { y: 0, height: 450 });
+    await fireAncestorLayout('Next month', { y: 70, height: 380 });
+
+    await pressLabel(/day 15 /);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 208 });
   });
 });
 
@@ -175,6 +195,22 @@ describe('events', () => {
 
     await app.waitForRoute('ApplicationDetail');
     expect(await screen.findByText('Designer at Northwind')).toBeOnTheScreen();
+  });
+
+  test('closing an application leads the team to its booked interview', async () => {
+    const accounts = await createClientWithRecruiter();
+    const { id: applicationId } = await createApplication(accounts.recruiter, accounts.client);
+    const { id: eventId } = await bookEvent(accounts, { type: 'interview', applicationId });
+    const app = await launchApp({ account: accounts.recruiter });
+    await app.navigate('ApplicationDetail', { applicationId });
+    await screen.findByText('Search review');
+    expect(screen.queryByText(/an interview is still booked/)).toBeNull();
+
+    await changeStatus(accounts.recruiter, applicationId, 'rejected');
+    await screen.findByText(/an interview is still booked/);
+    await fireEvent.press(screen.getByText('Open the interview'));
+
+    expect(app.getCurrentRoute()).toMatchObject({ name: 'EventDetail', params: { eventId } });
   });
 
   test('an interview can be linked to its application afterwards', async () => {
