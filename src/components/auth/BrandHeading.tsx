@@ -6,13 +6,18 @@ import { Logo } from '@/components/shared/display/Logo';
 interface BrandHeadingProps {
   title: string;
   subtitle: string;
+  hasLogo?: boolean;
 }
 
-export function BrandHeading({ title, subtitle }: BrandHeadingProps): ReactElement {
+export function BrandHeading({ title, subtitle, hasLogo = true }: BrandHeadingProps): ReactElement {
   return (
     <View>
-      <Logo />
-      <Text role="heading" className="mt-6 text-[28px] font-bold leading-9 text-foreground">
+      {hasLogo && (
+        <View className="mb-6">
+          <Logo />
+        </View>
+      )}
+      <Text role="heading" className="text-[28px] font-bold leading-9 text-foreground">
         {title}
       </Text>
       <Text className="mt-1 text-base text-muted">{subtitle}</Text>

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BrandHeading } from '@/components/auth/BrandHeading';
 import { EmailField } from '@/components/auth/EmailField';
@@ -24,11 +24,15 @@ const END_REASON_NOTICES: Partial<Record<SessionEndReason, string>> = {
     'Your face or fingerprint is no longer available to Behalfly, so biometric sign-in is off. Sign in with your password.',
 };
 
+// In a shorter window, the logo would push "Forgot password" under the footer.
+const MIN_LOGO_WINDOW_HEIGHT = 700;
+
 /** `email` is the account whose password was just reset. */
 type SignInScreenProps = StaticScreenProps<{ email: string } | undefined>;
 
 export function SignInScreen({ route: { params } }: SignInScreenProps): ReactElement {
   const navigation = useNavigation();
+  const hasLogo = useWindowDimensions().height >= MIN_LOGO_WINDOW_HEIGHT;
   const signIn = useSignInMutation();
   const notice = useSessionStore(({ endReason }) => endReason && END_REASON_NOTICES[endReason]);
   const rememberMe = useDeviceSettingsStore((settings) => settings.rememberMe);
@@ -46,7 +50,11 @@ export function SignInScreen({ route: { params } }: SignInScreenProps): ReactEle
       canSubmitOffline
       shouldConfirmDiscard={false}
     >
-      <BrandHeading title="Sign in to Behalfly" subtitle="Your team is working on your search." />
+      <BrandHeading
+        title="Sign in to Behalfly"
+        subtitle="Your team is working on your search."
+        hasLogo={hasLogo}
+      />
       {notice && <InlineNotice message={notice} />}
       <EmailField
         control={form.control}
