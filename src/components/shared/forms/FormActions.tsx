@@ -9,12 +9,15 @@ export function FormActions({ submission }: { submission: FormSubmission }) {
   const { errorMessage, primaryButton, secondaryButton, runningLabel, isBlocked } = submission;
 
   function renderButton(action: Action, variant: 'primary' | 'secondary') {
+    const isLoading = runningLabel === action.label;
+    const isOtherActionRunning = runningLabel !== null && !isLoading;
+
     return (
       <Button
         {...action}
         variant={variant}
-        isLoading={runningLabel === action.label}
-        disabled={isBlocked}
+        isLoading={isLoading}
+        disabled={isBlocked || isOtherActionRunning}
         className="max-w-full grow"
       />
     );
