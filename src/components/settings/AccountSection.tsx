@@ -73,6 +73,7 @@ function SignOutRow(): ReactElement {
         title: `You have ${formatCount(unsentCount, 'unsent message')}`,
         message: 'Signing out deletes what hasn’t been sent.',
         confirmLabel: 'Sign out anyway',
+        cancelLabel: 'Stay signed in',
         isDestructive: true,
       }));
     if (isConfirmed) endSession('signedOut');

@@ -23,6 +23,7 @@ export function PasswordField<Values extends FieldValues, Output>(
           color="muted"
           iconSize={20}
           onPress={() => setIsRevealed(!isRevealed)}
+          className="-mr-3"
         />
       }
     />
