@@ -5,6 +5,10 @@ textarea {
   outline: none;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 div:has(> input[role='switch']) {
   width: 48px !important;
   height: 28px !important;

@@ -122,3 +122,17 @@ test('edit after sending', async ({ app, page }) => {
   await page.getByText('Role was').scrollIntoViewIfNeeded();
   await app.captureScreen('team-detail-corrected');
 });
+
+test('closed with an interview booked', async ({ app, page }) => {
+  await openTeamList(app);
+  await app.pressButton(/^Northwind Health/);
+  await app.pressButton('Change status');
+  await app.pressButton(/Rejected$/);
+  await page.getByText('This application is closed').waitFor();
+  await app.captureScreen('team-detail-closed');
+
+  // Other scenarios show this application at the interview stage.
+  await app.pressButton(/^Undo$/);
+  await app.pressButton('Undo move');
+  await page.getByText('This application is closed').waitFor({ state: 'hidden' });
+});

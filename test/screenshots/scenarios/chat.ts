@@ -1,5 +1,15 @@
 import { test } from '../support/fixtures';
 
+const NON_LATIN_MESSAGES = [
+  '面试定在星期二下午两点，请提前十分钟进入会议并准备好作品集。',
+  'تم تحديد موعد المقابلة يوم الثلاثاء في الساعة الثانية بعد الظهر.',
+  'הראיון עם Northwind נקבע ליום שלישי בשעה 14:00.',
+  'Собеседование назначено на вторник.',
+];
+const LONG_PARAGRAPH =
+  'The panel has three parts: a portfolio review, a whiteboard exercise and a talk with the hiring manager.\n\nBring two case studies, and be ready to say what you would do differently in each.';
+const LONG_LINK = `https://jobs.example.com/apply?token=${'0123456789abcdef'.repeat(5)}`;
+
 // This scenario runs first, so that Priya is still online in the client's.
 test('team', async ({ app, page }) => {
   await app.signIn('priya');
@@ -67,4 +77,27 @@ test('new client', async ({ app }) => {
   await app.failRequests(/messages$/);
   await app.pressButton(/Priya and Tom/);
   await app.captureScreen('error');
+});
+
+test('long and non-Latin text', async ({ app }) => {
+  async function sendMessages(texts: string[]): Promise<void> {
+    for (const text of texts) {
+      await app.fillField('Message', text);
+      await app.pressButton('Send');
+    }
+  }
+
+  await app.signIn('priya');
+  await app.openTab('Messages');
+  await app.pressButton(/Rosa Silva/);
+  await sendMessages(NON_LATIN_MESSAGES);
+  await app.captureScreen('non-latin');
+  await app.goBack();
+
+  await app.lengthenResponses();
+  await app.pressButton(/Rosa Silva/);
+  await sendMessages([LONG_PARAGRAPH, LONG_LINK]);
+  await app.captureScreen('long-text');
+  await app.fillField('Message', LONG_PARAGRAPH);
+  await app.captureScreen('long-draft');
 });

@@ -1,4 +1,7 @@
+import { expect } from '@playwright/test';
+
 import { test } from '../support/fixtures';
+import { getViewport } from '../support/settings';
 
 test('client', async ({ app, page }) => {
   await app.signIn('maya');
@@ -80,4 +83,15 @@ test('long text, an error and offline', async ({ app }) => {
 
   await app.goOffline();
   await app.captureScreen('month-offline');
+});
+
+test('agenda on a small phone', async ({ app, page }) => {
+  await page.setViewportSize(getViewport(320));
+  await app.signIn('maya');
+  await app.openTab('Schedule');
+  await app.pressButton(/day \d.*Mock interview/);
+  await expect(page.getByText('System design').filter({ visible: true }).last()).toBeInViewport({
+    ratio: 1,
+  });
+  await app.captureScreen('agenda', [320]);
 });

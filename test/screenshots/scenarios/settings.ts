@@ -44,3 +44,27 @@ test('biometric gate', async ({ app, page }) => {
   await page.getByText('2 attempts left').waitFor();
   await app.captureScreen('biometric-gate');
 });
+
+test('offline', async ({ app, page }) => {
+  await app.signIn('maya');
+  await app.openTab('Settings');
+  await app.goOffline();
+  await app.captureScreen('top-offline');
+
+  await page.getByRole('button', { name: 'Sign out' }).scrollIntoViewIfNeeded();
+  await app.captureScreen('bottom-offline');
+});
+
+test('signing out with an unsent message', async ({ app }) => {
+  await app.signIn('omar');
+  await app.openTab('Messages');
+  await app.pressButton(/Tom Becker/);
+  await app.goOffline();
+  await app.fillField('Message', 'I’ll send my resume tonight.');
+  await app.pressButton('Send');
+  await app.goBack();
+
+  await app.openTab('Settings');
+  await app.pressButton('Sign out');
+  await app.captureScreen('unsent-messages');
+});

@@ -91,8 +91,8 @@ export class AppDriver {
   }
 
   /** Saves the current screen as `<domain>-<name>`, in each colour scheme and width. */
-  async captureScreen(name: string): Promise<void> {
-    for (const width of WIDTHS) {
+  async captureScreen(name: string, widths = WIDTHS): Promise<void> {
+    for (const width of widths) {
       await this.page.setViewportSize(getViewport(width));
       for (const colorScheme of COLOR_SCHEMES) {
         await this.page.emulateMedia({ colorScheme });
