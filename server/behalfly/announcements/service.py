@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -34,14 +34,18 @@ def build_push_key(announcement: Announcement) -> str:
     return f"announcement:{announcement.id}"
 
 
+# Built once, because every home screen executes it.
+SELECT_UNEXPIRED = (
+    select(Announcement)
+    .where(Announcement.ends_at > bindparam("now"))
+    .order_by(*(key.desc() for key in SORT_KEYS))
+)
+
+
 async def get_banner_content(session: AsyncSession) -> BannerContent:
     """Return the active announcements, newest first. A scheduled one reveals only its start."""
     now = get_now()
-    result = await session.scalars(
-        select(Announcement)
-        .where(Announcement.ends_at > now)
-        .order_by(*(key.desc() for key in SORT_KEYS))
-    )
+    result = await session.scalars(SELECT_UNEXPIRED, {"now": now})
     rows = result.all()
     return BannerContent(
         announcements=[

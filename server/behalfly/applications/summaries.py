@@ -1,9 +1,10 @@
 """Aggregates for the home screens."""
 
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Mapping
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -36,40 +37,59 @@ class ClientActivity:
     last_sent_on: date | None
 
 
-async def count_by_status(session: AsyncSession, client_id: UUID) -> ApplicationCounts:
-    rows = await session.execute(
-        select(Application.status, Application.approval, func.count())
+def select_status_groups(
+    client_id: UUID | SQLColumnExpression[UUID],
+) -> Select[ApplicationStatus, ApprovalState | None, int]:
+    """Select the rows that `sum_status_groups` takes."""
+    return (
+        select(Application.status, Application.approval, func.count().label("row_count"))
         .where(Application.client_id == client_id)
         .group_by(Application.status, Application.approval)
     )
+
+
+def sum_status_groups(groups: Iterable[Mapping[Any, Any]]) -> ApplicationCounts:
     counts = Counter[str]()
-    for status, approval, row_count in rows:
-        counts[status.value] += row_count
+    for group in groups:
+        status, approval, row_count = group["status"], group["approval"], group["row_count"]
+        counts[status] += row_count
         counts["total"] += row_count
-        if status is ApplicationStatus.PLANNED and approval is ApprovalState.PENDING:
+        if status == ApplicationStatus.PLANNED and approval == ApprovalState.PENDING:
             counts["awaiting_approval"] = row_count
     return ApplicationCounts(**counts)
+
+
+async def count_by_status(session: AsyncSession, client_id: UUID) -> ApplicationCounts:
+    result = await session.execute(select_status_groups(client_id))
+    return sum_status_groups(result.mappings())
+
+
+def select_count(
+    client_id: SQLColumnExpression[UUID], condition: ColumnElement[bool]
+) -> ScalarSelect[int]:
+    return (
+        select(func.count()).where(Application.client_id == client_id, condition).scalar_subquery()
+    )
+
+
+def select_sent_this_week(
+    client_id: SQLColumnExpression[UUID], today: SQLColumnExpression[date]
+) -> ScalarSelect[int]:
+    """Count the applications sent in the week of `today`, which starts on Monday."""
+    week_start = cast(func.date_trunc("week", today), Date)
+    return select_count(client_id, Application.sent_on.between(week_start, week_start + 6))
 
 
 async def get_activity_by_client(
     session: AsyncSession, client_ids: Collection[UUID]
 ) -> dict[UUID, ClientActivity]:
-    """Summarize each client in one query. A week starts on Monday in the client's time zone."""
-
-    def select_count(condition: ColumnElement[bool]) -> ScalarSelect[int]:
-        return (
-            select(func.count())
-            .where(Application.client_id == User.id, condition)
-            .scalar_subquery()
-        )
-
-    week_start = cast(func.date_trunc("week", select_local_date(get_now(), User.timezone)), Date)
+    """Summarize each client in one query, by the calendar of the client's time zone."""
     rows = await session.execute(
         select(
             User.id,
-            select_count(Application.sent_on.between(week_start, week_start + 6)),
-            select_count(Application.status == ApplicationStatus.INTERVIEW),
-            select_count(Application.status == ApplicationStatus.OFFER),
+            select_sent_this_week(User.id, select_local_date(get_now(), User.timezone)),
+            select_count(User.id, Application.status == ApplicationStatus.INTERVIEW),
+            select_count(User.id, Application.status == ApplicationStatus.OFFER),
             select_last_sent_date(User.id),
         ).where(User.id.in_(client_ids))
     )

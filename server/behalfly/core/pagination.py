@@ -10,7 +10,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from fastapi import Query
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -30,6 +30,8 @@ CURSOR_VALUE_TYPES: dict[type, Any] = {
 
 ItemT = TypeVar("ItemT")
 SortKey = ColumnElement[Any] | QueryableAttribute[Any]
+# The rows of a page, and the cursor of the next page.
+RowPage = tuple[Sequence[Row[*tuple[Any, ...]]], str | None]
 
 
 class Page(Schema, Generic[ItemT]):
@@ -65,6 +67,45 @@ def decode_cursor(cursor: str, keys: Sequence[SortKey]) -> tuple[Any, ...]:
         raise InvalidFieldError("cursor", "Expected a nextCursor value of this list") from error
 
 
+class Paginator:
+    """Pages through `statement` in the order of `keys`. A frequent list builds one and reuses it.
+
+    `keys` must be non-null and unique together. Their values are appended to each row.
+    """
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        *,
+        keys: Sequence[SortKey],
+        descending: bool = False,
+    ) -> None:
+        self.keys = keys
+        self.descending = descending
+        key_columns = [key.label(f"sort_key_{index}") for index, key in enumerate(keys)]
+        self.statement = (
+            statement.add_columns(*key_columns)
+            .order_by(*(key.desc() if descending else key.asc() for key in keys))
+            .limit(bindparam("row_limit", type_=Integer))
+        )
+
+    async def fetch_page(
+        self, session: AsyncSession, params: PageParams, **bind_values: Any
+    ) -> RowPage:
+        statement = self.statement
+        if params.cursor is not None:
+            position = tuple_(*decode_cursor(params.cursor, self.keys))
+            row_key = tuple_(*self.keys)
+            is_after_cursor = row_key < position if self.descending else row_key > position
+            statement = statement.where(is_after_cursor)
+        result = await session.execute(statement, {**bind_values, "row_limit": params.limit + 1})
+        rows = result.all()
+        if len(rows) <= params.limit:
+            return rows, None
+        page_rows = rows[: params.limit]
+        return page_rows, encode_cursor(page_rows[-1][-len(self.keys) :])
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -72,22 +113,6 @@ async def fetch_page(
     *,
     keys: Sequence[SortKey],
     descending: bool = False,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return one page of `statement`, ordered by `keys`, and the cursor of the next page.
-
-    `keys` must be non-null and unique together. Their values are appended to each row.
-    """
-    if params.cursor is not None:
-        position = tuple_(*decode_cursor(params.cursor, keys))
-        row_key = tuple_(*keys)
-        statement = statement.where(row_key < position if descending else row_key > position)
-    result = await session.execute(
-        statement.add_columns(*(key.label(f"sort_key_{index}") for index, key in enumerate(keys)))
-        .order_by(*(key.desc() if descending else key.asc() for key in keys))
-        .limit(params.limit + 1)
-    )
-    rows = result.all()
-    if len(rows) <= params.limit:
-        return rows, None
-    page_rows = rows[: params.limit]
-    return page_rows, encode_cursor(page_rows[-1][-len(keys) :])
+) -> RowPage:
+    """Fetch one page of a `statement` that was built for this request. See `Paginator`."""
+    return await Paginator(statement, keys=keys, descending=descending).fetch_page(session, params)

@@ -1,16 +1,20 @@
 """Reads of a client's own tasks and goals."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.core.dates import get_now, get_today
 from behalfly.core.errors import ForbiddenError, NotFoundError
-from behalfly.core.pagination import MAX_PAGE_SIZE, Page, fetch_page
+from behalfly.core.json_rows import select_json_rows
+from behalfly.core.pagination import MAX_PAGE_SIZE, Page, SortKey, fetch_page
 from behalfly.planner.models import Goal, ItemT, Task
 from behalfly.planner.schemas import GoalFilters, GoalRead, PlannerReminders, TaskFilters, TaskRead
 from behalfly.users.models import User
+
+GOAL_SORT_KEYS: list[SortKey] = [Goal.period_end, Goal.created_at, Goal.id]
 
 
 async def get_own_item(
@@ -46,40 +50,50 @@ async def list_tasks(session: AsyncSession, client: User, filters: TaskFilters) 
     return Page[TaskRead](items=tasks, next_cursor=next_cursor)
 
 
+def is_past_goal(today: date | SQLColumnExpression[date]) -> ColumnElement[bool]:
+    return Goal.period_end < today
+
+
 async def list_goals(session: AsyncSession, client: User, filters: GoalFilters) -> Page[GoalRead]:
     statement = select(Goal).where(Goal.client_id == client.id)
     if filters.period:
-        is_past = Goal.period_end < get_today(client.timezone)
+        is_past = is_past_goal(get_today(client.timezone))
         statement = statement.where(is_past if filters.period == "past" else ~is_past)
     rows, next_cursor = await fetch_page(
-        session,
-        statement,
-        filters,
-        keys=[Goal.period_end, Goal.created_at, Goal.id],
-        descending=filters.period == "past",
+        session, statement, filters, keys=GOAL_SORT_KEYS, descending=filters.period == "past"
     )
     goals = [GoalRead.model_validate(row[0]) for row in rows]
     return Page[GoalRead](items=goals, next_cursor=next_cursor)
 
 
-async def list_active_goals(session: AsyncSession, client: User, limit: int = 5) -> list[GoalRead]:
-    """Return the goals whose period has not ended in the client's time zone, soonest end first."""
-    page = await list_goals(session, client, GoalFilters(period="current", limit=limit))
-    return page.items
+def select_active_goals(
+    client_id: SQLColumnExpression[UUID], today: SQLColumnExpression[date]
+) -> Select[Goal]:
+    """Select the goals whose period has not ended, soonest end first."""
+    return (
+        select(Goal)
+        .where(Goal.client_id == client_id, ~is_past_goal(today))
+        .order_by(*GOAL_SORT_KEYS)
+    )
 
 
-def select_next_reminders(client: User, model: type[ItemT]) -> Select[ItemT]:
+def select_next_reminders(model: type[ItemT]) -> Select[ItemT]:
     return (
         select(model)
-        .where(model.client_id == client.id, model.reminder_at > get_now())
+        .where(model.client_id == bindparam("client_id"), model.reminder_at > bindparam("now"))
         .order_by(model.reminder_at, model.id)
         .limit(MAX_PAGE_SIZE)
     )
 
 
+# Built once, because every client's app fetches it at launch and after each reconnection.
+SELECT_REMINDERS = select(
+    select_json_rows(select_next_reminders(Task).where(~Task.done)),
+    select_json_rows(select_next_reminders(Goal).where(Goal.current < Goal.target)),
+)
+
+
 async def list_reminders(session: AsyncSession, client: User) -> PlannerReminders:
-    tasks = await session.scalars(select_next_reminders(client, Task).where(~Task.done))
-    goals = await session.scalars(
-        select_next_reminders(client, Goal).where(Goal.current < Goal.target)
-    )
-    return PlannerReminders.model_validate({"tasks": tasks.all(), "goals": goals.all()})
+    result = await session.execute(SELECT_REMINDERS, {"client_id": client.id, "now": get_now()})
+    tasks, goals = result.one()
+    return PlannerReminders(tasks=tasks, goals=goals)

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import Exists, SQLColumnExpression, exists
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,9 +18,8 @@ async def get_preferences(session: AsyncSession, client_id: UUID) -> SearchPrefe
     return SearchPreferencesDetail.model_validate(preferences)
 
 
-async def has_preferences(session: AsyncSession, client_id: UUID) -> bool:
-    preferences = await get_preferences(session, client_id)
-    return preferences.version > 0
+def has_preferences(client_id: SQLColumnExpression[UUID]) -> Exists:
+    return exists().where(SearchPreferences.client_id == client_id, SearchPreferences.version > 0)
 
 
 async def update_preferences(

@@ -2,18 +2,31 @@
 
 from collections.abc import Collection
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, any_, func, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.core.dates import get_now
 from behalfly.core.errors import InvalidFieldError, NotFoundError
-from behalfly.core.pagination import Page, fetch_page
+from behalfly.core.pagination import Page, Paginator
 from behalfly.schedule.models import DEFAULT_DURATION, MAX_DURATION, MEETING_TYPES, Event
 from behalfly.schedule.schemas import EventFilters, EventRead
-from behalfly.users.access import require_client_access, select_accessible_client_ids
+from behalfly.users.access import require_client_access, select_client_ids_for_role
 from behalfly.users.models import Assignment, Role, User
 
 EventSelect = Select[*tuple[Any, ...]]
@@ -28,43 +41,51 @@ EVENT_ROWS: EventSelect = select(
 )
 
 
-def ends_after(instant: datetime) -> ColumnElement[bool]:
+def ends_after(instant: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     return and_(Event.start > instant - MAX_DURATION, instant < EFFECTIVE_END)
 
 
 def select_own_schedule(user: User) -> EventSelect:
+    return select_schedule_for_role(user.role, user.id)
+
+
+def select_schedule_for_role(role: Role, user_id: UUID | SQLColumnExpression[UUID]) -> EventSelect:
     """Select a client's events, or the events of a team member's clients.
 
     An admin can access every client, which is too many for one calendar, so theirs holds their
     assigned clients' events and those that they host or booked.
     """
-    if user.role != Role.ADMIN:
-        return EVENT_ROWS.where(Event.client_id.in_(select_accessible_client_ids(user)))
-    assigned_ids = select(Assignment.client_id).where(Assignment.team_member_id == user.id)
+    if role != Role.ADMIN:
+        return EVENT_ROWS.where(Event.client_id.in_(select_client_ids_for_role(role, user_id)))
+    assigned_ids = select(Assignment.client_id).where(Assignment.team_member_id == user_id)
     # Inside OR, PostgreSQL uses an index for `= ANY(array)` and none for `IN (subquery)`.
     is_assigned = Event.client_id == any_(func.array(assigned_ids.scalar_subquery()))
-    return EVENT_ROWS.where(or_(is_assigned, Event.host_id == user.id, Event.created_by == user.id))
+    return EVENT_ROWS.where(or_(is_assigned, Event.host_id == user_id, Event.created_by == user_id))
 
 
-def apply_filters(statement: EventSelect, filters: EventFilters) -> EventSelect:
-    if filters.from_ and filters.to and filters.to < filters.from_:
-        raise InvalidFieldError("to", f"Must not precede from={filters.from_.isoformat()}")
-    now = get_now()
-    if filters.from_:
-        statement = statement.where(ends_after(filters.from_))
-    if filters.to:
-        statement = statement.where(Event.start < filters.to)
-    if filters.period == "upcoming":
-        statement = statement.where(ends_after(now))
-    if filters.period == "past":
-        statement = statement.where(Event.start < now, now >= EFFECTIVE_END)
-    if filters.type:
-        statement = statement.where(Event.type.in_(filters.type))
-    if filters.host_id:
-        statement = statement.where(Event.host_id == filters.host_id)
-    if filters.application_id:
-        statement = statement.where(Event.application_id == filters.application_id)
-    return statement
+NOW = bindparam("now", type_=DateTime(timezone=True))
+PERIOD_CONDITIONS = {
+    "upcoming": ends_after(NOW),
+    "past": and_(Event.start < NOW, EFFECTIVE_END <= NOW),
+}
+# By the name of a field of `EventFilters`, which is also the name of the condition's parameter.
+FILTER_CONDITIONS = {
+    "from_": ends_after(bindparam("from_", type_=DateTime(timezone=True))),
+    "to": Event.start < bindparam("to"),
+    "type": Event.type.in_(bindparam("type")),
+    "host_id": Event.host_id == bindparam("host_id"),
+    "application_id": Event.application_id == bindparam("application_id"),
+}
+
+
+# Every app lists its events at launch and after each reconnection.
+@cache
+def build_paginator(role: Role, period: str | None, filter_names: tuple[str, ...]) -> Paginator:
+    conditions = [FILTER_CONDITIONS[name] for name in filter_names]
+    if period:
+        conditions.append(PERIOD_CONDITIONS[period])
+    statement = select_schedule_for_role(role, bindparam("user_id", type_=Uuid)).where(*conditions)
+    return Paginator(statement, keys=[Event.start, Event.id], descending=period == "past")
 
 
 async def fetch_events(session: AsyncSession, statement: EventSelect) -> list[EventRead]:
@@ -79,20 +100,6 @@ async def fetch_event(session: AsyncSession, event_id: UUID, *, lock: bool = Fal
     return events[0]
 
 
-async def fetch_event_page(
-    session: AsyncSession, statement: EventSelect, filters: EventFilters
-) -> Page[EventRead]:
-    rows, next_cursor = await fetch_page(
-        session,
-        apply_filters(statement, filters),
-        filters,
-        keys=[Event.start, Event.id],
-        descending=filters.period == "past",
-    )
-    events = [EventRead.model_validate(row._asdict()) for row in rows]
-    return Page[EventRead](items=events, next_cursor=next_cursor)
-
-
 async def get_event(
     session: AsyncSession, user: User, event_id: UUID, *, lock: bool = False
 ) -> EventRead:
@@ -104,27 +111,35 @@ async def get_event(
 async def list_own_events(
     session: AsyncSession, user: User, filters: EventFilters
 ) -> Page[EventRead]:
-    return await fetch_event_page(session, select_own_schedule(user), filters)
+    if filters.from_ and filters.to and filters.to < filters.from_:
+        raise InvalidFieldError("to", f"Must not precede from={filters.from_.isoformat()}")
+    filter_values = {name: value for name, value in filters if value and name in FILTER_CONDITIONS}
+    paginator = build_paginator(user.role, filters.period, tuple(filter_values))
+    rows, next_cursor = await paginator.fetch_page(
+        session, filters, user_id=user.id, now=get_now(), **filter_values
+    )
+    events = [EventRead.model_validate(row._asdict()) for row in rows]
+    return Page[EventRead](items=events, next_cursor=next_cursor)
 
 
 async def list_client_events(
     session: AsyncSession, user: User, client_id: UUID, filters: EventFilters
 ) -> Page[EventRead]:
-    await require_client_access(session, user, client_id)
-    return await fetch_event_page(session, EVENT_ROWS.where(Event.client_id == client_id), filters)
+    client = await require_client_access(session, user, client_id)
+    return await list_own_events(session, client, filters)
 
 
-async def get_next_meeting(session: AsyncSession, client_id: UUID) -> EventRead | None:
-    """Return the client's earliest meeting with the team that has not ended."""
-    meetings = await fetch_events(
-        session,
+def select_next_meeting(
+    client_id: SQLColumnExpression[UUID], now: ColumnElement[datetime]
+) -> EventSelect:
+    """Select the client's earliest meeting with the team that has not ended."""
+    return (
         EVENT_ROWS.where(
-            Event.client_id == client_id, Event.type.in_(MEETING_TYPES), ends_after(get_now())
+            Event.client_id == client_id, Event.type.in_(MEETING_TYPES), ends_after(now)
         )
         .order_by(Event.start, Event.id)
-        .limit(1),
+        .limit(1)
     )
-    return meetings[0] if meetings else None
 
 
 async def get_next_events(

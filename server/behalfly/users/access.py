@@ -15,13 +15,19 @@ AccessAssignment = aliased(Assignment, name="access_assignment")
 
 
 def select_accessible_client_ids(user: User) -> Select[UUID]:
+    return select_client_ids_for_role(user.role, user.id)
+
+
+def select_client_ids_for_role(
+    role: Role, user_id: UUID | SQLColumnExpression[UUID]
+) -> Select[UUID]:
     """Select a client's own id, a team member's assigned clients, or every client for an admin."""
-    match user.role:
+    match role:
         case Role.CLIENT:
-            return select(AccessUser.id).where(AccessUser.id == user.id)
+            return select(AccessUser.id).where(AccessUser.id == user_id)
         case Role.TEAM:
             return select(AccessAssignment.client_id).where(
-                AccessAssignment.team_member_id == user.id
+                AccessAssignment.team_member_id == user_id
             )
         case Role.ADMIN:
             return select(AccessUser.id).where(AccessUser.role == Role.CLIENT)

@@ -15,7 +15,9 @@ async def find_active_user(session: AsyncSession, email: str) -> User | None:
 
 async def load_profile(session: AsyncSession, user: User) -> UserProfile:
     profile = UserProfile.model_validate(user)
-    if user.role != Role.ADMIN:
+    if user.role == Role.CLIENT:
+        profile.client_ids = [user.id]
+    elif user.role == Role.TEAM:
         profile.client_ids = sorted(await session.scalars(select_accessible_client_ids(user)))
     return profile
 

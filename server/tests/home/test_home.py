@@ -24,13 +24,33 @@ async def test_home_has_the_earliest_meeting(client_api, book_event, tomorrow):
     await book_event(tomorrow + timedelta(hours=2))
     earliest = await book_event(tomorrow)
 
-    assert (await client_api.get("/home")).json()["nextMeeting"]["id"] == earliest["id"]
+    assert (await client_api.get("/home")).json()["nextMeeting"] == earliest
 
 
 async def test_home_has_the_active_goals(client_api):
     await client_api.post("/goals", json={"title": "Calls", "target": 5, "periodEnd": "2099-12-31"})
 
     assert [goal["title"] for goal in (await client_api.get("/home")).json()["goals"]] == ["Calls"]
+
+
+async def test_home_has_the_five_goals_that_end_first(client_api):
+    for day in [4, 6, 1, 3, 5, 2]:
+        goal = {"title": f"Day {day}", "target": 5, "periodEnd": f"2099-12-0{day}"}
+        await client_api.post("/goals", json=goal)
+
+    goals = (await client_api.get("/home")).json()["goals"]
+
+    assert [goal["title"] for goal in goals] == ["Day 1", "Day 2", "Day 3", "Day 4", "Day 5"]
+
+
+async def test_home_counts_the_week_in_the_clients_time_zone(client_api, create_application):
+    await client_api.patch("/me", json={"timezone": "Pacific/Auckland"})
+    await create_application(status="applied", appliedAt="2026-03-09")
+
+    with time_machine.travel(datetime(2026, 3, 8, 12, tzinfo=UTC)):
+        home = (await client_api.get("/home")).json()
+
+    assert home["sentThisWeek"] == 1
 
 
 async def test_home_is_stale_when_the_next_meeting_ends(client_api, book_event):

@@ -3,8 +3,6 @@ import asyncio
 import pytest
 import time_machine
 
-from behalfly.planner.queries import list_active_goals
-
 
 @pytest.mark.parametrize("target", [0, 1.5, 2**31])
 async def test_invalid_target_returns_422_with_the_field(client_api, target):
@@ -52,13 +50,12 @@ async def test_list_omits_other_clients_goals(create_goal, other_client_api):
     [("America/Los_Angeles", 1), ("Asia/Kolkata", 1), ("Pacific/Auckland", 0)],
 )
 async def test_goal_is_active_through_its_last_day_in_the_clients_time_zone(
-    create_goal, client, session_factory, timezone, expected_count
+    create_goal, client_api, timezone, expected_count
 ):
-    await create_goal(periodEnd="2090-06-30")
-    client.timezone = timezone
+    await create_goal(periodEnd="2024-06-30")
+    await client_api.patch("/me", json={"timezone": timezone})
 
-    async with session_factory() as session:
-        with time_machine.travel("2090-06-30T18:29:00+00:00"):
-            goals = await list_active_goals(session, client)
+    with time_machine.travel("2024-06-30T18:29:00+00:00"):
+        goals = (await client_api.get("/home")).json()["goals"]
 
     assert len(goals) == expected_count

@@ -1,7 +1,5 @@
 import pytest
 
-from behalfly.preferences.service import has_preferences
-
 
 @pytest.fixture
 def path(client):
@@ -49,10 +47,15 @@ async def test_team_cannot_end_the_approval_requirement(
     assert response.json()["requiresApproval"] is True
 
 
+async def test_saved_preferences_show_on_home(client_api, path):
+    await client_api.patch(path, json={"locations": ["London"]})
+
+    assert (await client_api.get("/home")).json()["hasPreferences"]
+
+
 async def test_approval_requirement_alone_does_not_count_as_preferences(
-    set_approval_requirement, session_factory, client
+    set_approval_requirement, client_api
 ):
     await set_approval_requirement(True)
 
-    async with session_factory() as session:
-        assert not await has_preferences(session, client.id)
+    assert not (await client_api.get("/home")).json()["hasPreferences"]

@@ -19,6 +19,10 @@ async def test_profile_of_a_team_member_lists_the_assigned_clients(
     }
 
 
+async def test_clients_profile_lists_only_their_own_id(client, client_api, other_client):
+    assert (await client_api.get("/me")).json()["clientIds"] == [str(client.id)]
+
+
 async def test_update_changes_only_the_given_field(client_api):
     await client_api.patch("/me", json={"timezone": "Asia/Calcutta"})
     await client_api.patch("/me", json={"region": "GB-SCT"})

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from behalfly.core.dates import get_now
-from behalfly.schedule.queries import get_next_events, get_next_meeting
+from behalfly.schedule.queries import get_next_events
 
 
 def get_relative_time(minutes):
@@ -94,18 +94,15 @@ async def test_admin_schedule_holds_the_events_that_they_host_or_booked(
     assert sorted(await list_titles(admin_api)) == ["Booked", "Hosted"]
 
 
-async def test_next_meeting_skips_interviews_and_ended_meetings(
-    book_event, client, session_factory
-):
+async def test_next_meeting_skips_interviews_and_ended_meetings(book_event, client_api):
     await book_event(start=get_relative_time(-120))
     await book_event(type="interview", start=get_relative_time(30))
     await book_event(type="mentorship", title="Expected", start=get_relative_time(60))
     await book_event(start=get_relative_time(90))
 
-    async with session_factory() as session:
-        meeting = await get_next_meeting(session, client.id)
+    meeting = (await client_api.get("/home")).json()["nextMeeting"]
 
-    assert meeting.title == "Expected"
+    assert meeting["title"] == "Expected"
 
 
 async def test_next_events_has_each_clients_earliest_event(
