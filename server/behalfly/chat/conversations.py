@@ -1,10 +1,11 @@
 """Creating and listing conversations."""
 
 from datetime import UTC, datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam, func, select, tuple_
+from sqlalchemy import CTE, ColumnElement, Select, Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.chat.message_json import MESSAGE_JSON, build_json, build_json_array
@@ -22,13 +23,27 @@ from behalfly.chat.unread import (
     get_unread_totals,
     match_read_mark,
 )
-from behalfly.core.pagination import decode_cursor, encode_cursor
+from behalfly.core.pagination import Paginator
 from behalfly.presence.models import Presence
 from behalfly.users.models import User
 
+
+def build_user_conversations() -> CTE:
+    """Build the relation that both a page and the unread total read, so that it is derived once."""
+    # The subquery hides the value from the planner. PostgreSQL would otherwise plan the statement
+    # for each request, which takes longer than executing it.
+    user_id = select(bindparam("user_id", type_=Uuid)).scalar_subquery()
+    return (
+        SELECT_PARTICIPATIONS.add_columns(PARTICIPATIONS, UNREAD_COUNT.label("unread_count"))
+        .where(PARTICIPATIONS.c.user_id == user_id)
+        .cte("user_conversations")
+    )
+
+
+USER_CONVERSATIONS = build_user_conversations()
 # A conversation without messages sorts after all others.
-LAST_ACTIVITY = func.coalesce(PARTICIPATIONS.c.last_message_at, datetime.fromtimestamp(0, UTC))
-SORT_KEYS = (LAST_ACTIVITY, PARTICIPATIONS.c.id)
+LAST_ACTIVITY = func.coalesce(USER_CONVERSATIONS.c.last_message_at, datetime.fromtimestamp(0, UTC))
+UNREAD_TOTAL = select(func.sum(USER_CONVERSATIONS.c.unread_count)).correlate(None)
 
 
 def select_participant_json(conversation_id: ColumnElement[UUID]) -> Select[Any]:
@@ -51,14 +66,11 @@ def select_participant_json(conversation_id: ColumnElement[UUID]) -> Select[Any]
 
 
 def select_user_conversations() -> Select[*tuple[Any, ...]]:
-    conversation = PARTICIPATIONS.c
+    conversation = USER_CONVERSATIONS.c
     last_message = select(MESSAGE_JSON).where(
         Message.conversation_id == conversation.id, Message.sequence == conversation.last_sequence
     )
-    # The subquery hides the value from the planner. PostgreSQL would otherwise plan the statement
-    # for each request, which takes longer than executing it.
-    user_id = select(bindparam("user_id", type_=Uuid)).scalar_subquery()
-    return SELECT_PARTICIPATIONS.add_columns(
+    return select(
         conversation.id,
         conversation.client_id,
         select(User.name).where(User.id == conversation.client_id).label("client_name"),
@@ -66,20 +78,25 @@ def select_user_conversations() -> Select[*tuple[Any, ...]]:
         build_json_array(select_participant_json(conversation.id)).label("participants"),
         last_message.label("last_message"),
         conversation.last_message_at,
-        UNREAD_COUNT.label("unread_count"),
-    ).where(conversation.user_id == user_id)
+        conversation.unread_count,
+    )
 
 
-# Built once, because every app refetches its list after each message and each reconnection.
-SELECT_CONVERSATION_LIST = (
-    select_user_conversations()
-    .add_columns(LAST_ACTIVITY.label("last_activity"))
-    .order_by(*(key.desc() for key in SORT_KEYS))
-    .limit(bindparam("limit"))
-)
 SELECT_CONVERSATION_DETAIL = select_user_conversations().where(
-    PARTICIPATIONS.c.id == bindparam("conversation_id")
+    USER_CONVERSATIONS.c.id == bindparam("conversation_id")
 )
+
+
+# Every app refetches its list after each message and each reconnection.
+@cache
+def build_paginator(filter_names: tuple[str, ...]) -> Paginator:
+    """Each of `filter_names` is a column, which must equal the parameter of the same name."""
+    statement = (
+        select_user_conversations()
+        .add_columns(UNREAD_TOTAL.label("unread_total"))
+        .where(*(USER_CONVERSATIONS.c[name] == bindparam(name) for name in filter_names))
+    )
+    return Paginator(statement, keys=[LAST_ACTIVITY, USER_CONVERSATIONS.c.id], descending=True)
 
 
 async def create_conversations(session: AsyncSession, client_id: UUID) -> None:
@@ -92,20 +109,20 @@ async def create_conversations(session: AsyncSession, client_id: UUID) -> None:
 async def list_conversations(
     session: AsyncSession, user: User, filters: ConversationFilters
 ) -> ConversationPage:
-    statement = SELECT_CONVERSATION_LIST
-    if filters.client_id is not None:
-        statement = statement.where(PARTICIPATIONS.c.client_id == filters.client_id)
-    if filters.section is not None:
-        statement = statement.where(PARTICIPATIONS.c.section == filters.section)
-    if filters.cursor is not None:
-        statement = statement.where(tuple_(*SORT_KEYS) < decode_cursor(filters.cursor, SORT_KEYS))
-    result = await session.execute(statement, {"user_id": user.id, "limit": filters.limit + 1})
-    rows = result.fetchmany(filters.limit)
-    has_next_page = result.first() is not None
+    filter_values = filters.model_dump(
+        include={"client_id", "section"}, exclude_none=True, by_alias=False
+    )
+    rows, next_cursor = await build_paginator(tuple(filter_values)).fetch_page(
+        session, filters, user_id=user.id, **filter_values
+    )
+    if rows:
+        unread_total = rows[0].unread_total
+    else:
+        unread_total = (await get_unread_totals(session, [user.id]))[user.id]
     return ConversationPage(
         items=[ConversationDetail.model_validate(row._asdict()) for row in rows],
-        next_cursor=encode_cursor([rows[-1].last_activity, rows[-1].id]) if has_next_page else None,
-        unread_total=(await get_unread_totals(session, [user.id]))[user.id],
+        next_cursor=next_cursor,
+        unread_total=unread_total,
     )
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import (
     Subquery,
     Uuid,
     bindparam,
+    func,
     or_,
     select,
     union_all,
@@ -31,15 +32,16 @@ def build_participations() -> Subquery:
     """
     writer_assignment = aliased(Assignment)
     writer = aliased(User)
-    has_writer = (
-        select(writer.id)
-        .join(writer_assignment, writer_assignment.team_member_id == writer.id)
+    # A count, because PostgreSQL may answer EXISTS by scanning every client's assignments.
+    writer_count = (
+        select(func.count())
+        .join_from(writer, writer_assignment, writer_assignment.team_member_id == writer.id)
         .where(
             writer_assignment.client_id == Conversation.client_id,
             writer.team_type == TeamType.WRITER,
             writer.is_active,
         )
-        .exists()
+        .scalar_subquery()
     )
     clients = select(Conversation, Conversation.client_id.label("user_id"))
     members = (
@@ -51,7 +53,7 @@ def build_participations() -> Subquery:
             or_(
                 Conversation.section == ConversationSection.GENERAL,
                 User.team_type == TeamType.WRITER,
-                ~has_writer,
+                writer_count == 0,
             ),
         )
     )

@@ -115,6 +115,14 @@ async def test_total_covers_conversations_outside_the_page(client_api, recruiter
     assert response.json()["unreadTotal"] == 2
 
 
+async def test_empty_page_has_the_total(client_api, recruiter_api, other_client, send_message):
+    await send_message(recruiter_api)
+
+    page = (await client_api.get(f"/conversations?clientId={other_client.id}")).json()
+
+    assert (page["items"], page["unreadTotal"]) == ([], 1)
+
+
 async def test_totals_of_several_users_are_separate(
     client, recruiter, admin, recruiter_api, send_message, session_factory
 ):
