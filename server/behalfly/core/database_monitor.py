@@ -15,6 +15,7 @@ from behalfly.core.database import DATABASE_OUTAGE_ERRORS
 
 PROBE_INTERVAL_SECONDS = 1
 PROBE_TIMEOUT_SECONDS = 4
+TIMEOUT_STEP_COUNT = 10
 
 logger = structlog.get_logger()
 
@@ -38,16 +39,21 @@ class DatabaseMonitor:
             await asyncio.sleep(PROBE_INTERVAL_SECONDS)
 
     async def _probe_until_failure(self) -> None:
-        loop = asyncio.get_running_loop()
         async with self._engine.connect() as connection:
             await connection.execution_options(isolation_level="AUTOCOMMIT")
             while True:
-                timer = loop.call_later(PROBE_TIMEOUT_SECONDS, self._abort_connections)
+                timer = asyncio.create_task(self._abort_after_timeout())
                 try:
                     await connection.execute(select(1))
                 finally:
                     timer.cancel()
                 await asyncio.sleep(PROBE_INTERVAL_SECONDS)
+
+    async def _abort_after_timeout(self) -> None:
+        # One slow iteration of an overloaded event loop uses up only one step.
+        for _ in range(TIMEOUT_STEP_COUNT):
+            await asyncio.sleep(PROBE_TIMEOUT_SECONDS / TIMEOUT_STEP_COUNT)
+        self._abort_connections()
 
     def _add_connection(self, connection: AdaptedConnection, entry: ConnectionPoolEntry) -> None:
         self._connections.add(connection.driver_connection)

@@ -1,13 +1,15 @@
 """An API instance that reaches the test database through a proxy which the tests interrupt."""
 
 import asyncio
+import time
 from contextlib import suppress
 
 import pytest
-from sqlalchemy import make_url
+from sqlalchemy import event, make_url, select
 
 from behalfly.app import create_app
 from behalfly.core import database_monitor
+from behalfly.core.database import create_engine
 from dev.serving import bind_free_port, serve_app
 from tests.support.sockets import TIMEOUT_SECONDS
 
@@ -108,3 +110,25 @@ async def test_request_to_a_suspended_database_returns_503(api, proxy, monkeypat
     response = await api.get("/me", timeout=TIMEOUT_SECONDS)
 
     assert response.status_code == 503
+
+
+async def test_slow_event_loop_is_not_mistaken_for_a_suspended_database(database_url, monkeypatch):
+    monkeypatch.setattr(database_monitor, "PROBE_TIMEOUT_SECONDS", 0.5)
+    engine = create_engine(database_url)
+    is_answered = asyncio.Event()
+
+    @event.listens_for(engine.sync_engine, "before_execute", once=True)
+    def block_event_loop(*arguments):
+        asyncio.get_running_loop().call_soon(time.sleep, 0.6)
+
+    event.listen(engine.sync_engine, "after_execute", lambda *arguments: is_answered.set())
+    monitor_task = asyncio.create_task(database_monitor.DatabaseMonitor(engine).run())
+    try:
+        async with engine.connect() as connection, asyncio.timeout(TIMEOUT_SECONDS):
+            await is_answered.wait()
+
+            assert await connection.scalar(select(1)) == 1
+    finally:
+        monitor_task.cancel()
+        await asyncio.wait([monitor_task])
+        await engine.dispose()
