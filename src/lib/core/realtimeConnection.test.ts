@@ -104,9 +104,29 @@ test('a half-open socket is replaced after an unanswered heartbeat', async () =>
 test('a socket that never becomes ready is replaced', async () => {
   await openConnection();
 
-  await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS + 1000);
+  await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS + 2000);
 
   expect(sockets.map((socket) => socket.isClosed)).toEqual([true, false]);
+});
+
+test('the wait for ready grows with the backoff', async () => {
+  await openConnection();
+  for (let attempt = 0; attempt < 3; attempt++) await measureReconnectDelay();
+  const startTime = Date.now();
+
+  await jest.advanceTimersToNextTimerAsync();
+
+  expect(Date.now() - startTime).toBe(RESPONSE_TIMEOUT_MS + 8000);
+});
+
+test('a heartbeat renews the access token', async () => {
+  const getToken = jest.fn().mockResolvedValue('token');
+  await openConnection(getToken);
+  getLastSocket().receiveFrame('ready');
+
+  await jest.advanceTimersByTimeAsync(HEARTBEAT_INTERVAL_MS);
+
+  expect(getToken).toHaveBeenCalledTimes(2);
 });
 
 test('the reconnect delay doubles up to its maximum', async () => {

@@ -55,7 +55,8 @@ export class RealtimeConnection {
       this.reconnect();
     };
     this.socket = socket;
-    this.setTimer(() => this.reconnect(), RESPONSE_TIMEOUT_MS);
+    // An overloaded server would otherwise spend its time on attempts that were given up.
+    this.setTimer(() => this.reconnect(), RESPONSE_TIMEOUT_MS + this.getBackoffMs());
   }
 
   private handleFrame(frame: ServerFrame): void {
@@ -68,6 +69,8 @@ export class RealtimeConnection {
   }
 
   private sendHeartbeat(): void {
+    // Renews an expiring token, so that a reconnection needs no request. The next one retries.
+    this.options.getToken().catch(() => undefined);
     this.socket?.send(JSON.stringify({ type: 'ping' }));
     this.setTimer(() => this.reconnect(), RESPONSE_TIMEOUT_MS);
   }
@@ -77,10 +80,14 @@ export class RealtimeConnection {
 
     this.disconnect();
     this.options.onFailure();
-    const backoffMs = Math.min(MIN_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
+    const backoffMs = this.getBackoffMs();
     this.failureCount += 1;
     // The jitter spreads out the clients that a server restart disconnected at once.
     this.setTimer(() => this.connect(), backoffMs * Math.random());
+  }
+
+  private getBackoffMs(): number {
+    return Math.min(MIN_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
   }
 
   private disconnect(): void {
