@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 import structlog
 from fastapi import FastAPI
@@ -14,12 +14,15 @@ from behalfly.core.database_monitor import DatabaseMonitor
 from behalfly.core.settings import Settings
 from behalfly.gateways import Gateways
 from behalfly.presence.tracker import track_presence
+from behalfly.realtime.admission import SocketAdmission
 from behalfly.realtime.checkpoints import create_checkpoints_periodically
+from behalfly.realtime.frames import FrameLoader
 from behalfly.realtime.hub import SocketHub
-from behalfly.realtime.listener import FrameLoader, Listener
+from behalfly.realtime.listener import Listener
 
 # The listener and the monitor each hold one.
 BACKGROUND_CONNECTION_COUNT = 2
+LISTENER_STARTUP_TIMEOUT_SECONDS = 1
 
 logger = structlog.get_logger()
 
@@ -47,6 +50,9 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
                 task_group.create_task(track_presence(hub, session_factory)),
                 task_group.create_task(create_checkpoints_periodically(hub, session_factory)),
             ]
+            # The handshakes of thousands of waiting apps could time out the listener's connection.
+            with suppress(TimeoutError):
+                await asyncio.wait_for(hub.listening.wait(), LISTENER_STARTUP_TIMEOUT_SECONDS)
             logger.info("api_started")
             yield
             for task in tasks:
@@ -59,4 +65,5 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.session_factory = session_factory
     app.state.autocommit_session_factory = create_session_factory(engine)
     app.state.hub = hub
+    app.state.socket_admission = SocketAdmission(engine, hub, message_loader)
     return app

@@ -25,6 +25,8 @@ class AppClient:
         self.status_counts = Counter()
         self.max_response_seconds = 0
         self.connection_count = 0
+        self.refetch_count = 0
+        self._checkpoint_id = None
         # What the app would display.
         self.message_ids = set()
         self.application_versions = {}
@@ -83,7 +85,9 @@ class AppClient:
         base_url, tls_context = self._deployment.base_url, self._deployment.tls_context
         while True:
             with suppress(WebSocketException):
-                async with self.open_socket(base_url, ssl=tls_context) as socket:
+                async with self.open_socket(
+                    base_url, self._checkpoint_id, ssl=tls_context
+                ) as socket:
                     async for frame in socket:
                         await self._apply_event(json.loads(frame))
             await asyncio.sleep(RETRY_DELAY_SECONDS)
@@ -92,13 +96,20 @@ class AppClient:
         match event["type"]:
             case "ready":
                 self.connection_count += 1
-                self.message_ids.update(message["id"] for message in await self.list_messages())
-                for application in await self.list_applications():
-                    self._update_application(application["id"], application["version"])
+                self._checkpoint_id = event["checkpointId"]
+                # A delayed refetch is skipped, so that it cannot hide a gap in the replay.
+                if event["refetchDelayMs"] == 0:
+                    await self._refetch_records()
             case "message.new":
                 self.message_ids.add(event["message"]["id"])
             case "application.updated":
                 self._update_application(event["applicationId"], event["version"])
+
+    async def _refetch_records(self):
+        self.message_ids.update(message["id"] for message in await self.list_messages())
+        for application in await self.list_applications():
+            self._update_application(application["id"], application["version"])
+        self.refetch_count += 1
 
     def _update_application(self, application_id, version):
         known_version = self.application_versions.get(application_id, version)

@@ -129,7 +129,9 @@ class Deployment:
         self.tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT)
         authority.configure_trust(self.tls_context)
         certificate = authority.issue_cert("127.0.0.1")
-        await self._start(create_proxy_process(self.directory, proxy_port, api_ports, certificate))
+        self.proxy = await self._start(
+            create_proxy_process(self.directory, proxy_port, api_ports, certificate)
+        )
 
     def _create_api_process(self, port):
         command = [sys.executable, "-m", "uvicorn", "behalfly.asgi:app", f"--port={port}"]

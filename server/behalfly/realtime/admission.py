@@ -1,32 +1,40 @@
-"""The checks between a socket's auth frame and `ready`.
+"""The steps between a socket's auth frame and `ready`.
 
-Every open app runs them at once after a restart, so they are a single prebuilt statement.
+Every open app takes them at once after a restart, so the checks are a single prebuilt statement.
 """
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, Text, Uuid, bindparam, case, cast, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from behalfly.auth.sessions import SELECT_SESSION_USER, RevokedSessionError
 from behalfly.rate_limits.service import RateLimit, build_count_statement, check_request_count
-from behalfly.realtime.checkpoints import is_checkpoint_current
+from behalfly.realtime.checkpoints import select_events_since
 from behalfly.realtime.connection import Connection
 from behalfly.realtime.events import Ready
+from behalfly.realtime.frames import FrameLoader, PublishedEvent
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.publishing import OPENING_CHANNEL, SocketOpening
 
 CONNECTION_LIMIT = RateLimit("socket_connections_per_user", 120, timedelta(minutes=1))
+MAX_REPLAYED_EVENT_COUNT = 200
+# After this event, the user may no longer read the content of earlier ones.
+ACCESS_CHANGE_EVENT_TYPE = "assignment.updated"
 
 
-def build_admission_statement() -> Select[bool, int, datetime, bool, None]:
+def build_check_statement() -> Select[bool, int, datetime, list[PublishedEvent] | None, None]:
     """Build the statement that authorizes, counts and publishes the opening of a socket."""
     user_id = bindparam("user_id", type_=Uuid)
     has_session = SELECT_SESSION_USER.exists()
     # The holder of a revoked token must not use up the user's limit.
     rate_key = case((has_session, cast(user_id, Text)), else_="")
     rate = build_count_statement(CONNECTION_LIMIT.name, CONNECTION_LIMIT.window, rate_key).cte()
+    missed_events = select_events_since(
+        bindparam("checkpoint_id", type_=Uuid), user_id, limit=MAX_REPLAYED_EVENT_COUNT + 1
+    )
     publication = select(func.pg_notify(OPENING_CHANNEL, bindparam("opening", type_=Text))).where(
         has_session, rate.c.request_count <= bindparam("max_request_count")
     )
@@ -34,18 +42,18 @@ def build_admission_statement() -> Select[bool, int, datetime, bool, None]:
         has_session,
         rate.c.request_count,
         rate.c.expires_at,
-        is_checkpoint_current(bindparam("checkpoint_id", type_=Uuid), user_id),
+        missed_events.scalar_subquery(),
         publication.scalar_subquery(),
     )
 
 
-ADMIT_SOCKET = build_admission_statement()
+CHECK_SOCKET = build_check_statement()
 
 
 async def run_checks(
-    session: AsyncSession, connection: Connection, checkpoint_id: UUID | None
-) -> bool:
-    """Return whether `checkpoint_id` is current. Raise if `connection` must be refused."""
+    database: AsyncConnection, connection: Connection, checkpoint_id: UUID | None
+) -> list[PublishedEvent] | None:
+    """Return the events since the checkpoint, or None if it is unknown. Raise on a refusal."""
     claims = connection.claims
     opening = SocketOpening(user_id=claims.user_id, connection_id=connection.id)
     parameters = {
@@ -55,25 +63,42 @@ async def run_checks(
         "opening": opening.model_dump_json(),
         "checkpoint_id": checkpoint_id,
     }
-    result = await session.execute(ADMIT_SOCKET, parameters)
-    has_session, request_count, window_end, is_current, _ = result.one()
+    result = await database.execute(CHECK_SOCKET, parameters)
+    has_session, request_count, window_end, missed_events, _ = result.one()
     if not has_session:
         raise RevokedSessionError(claims.session_id)
     check_request_count(CONNECTION_LIMIT, request_count, window_end)
-    return is_current
+    return missed_events
 
 
-async def admit_connection(
-    session: AsyncSession, hub: SocketHub, connection: Connection, checkpoint_id: UUID | None
-) -> None:
-    """Send `ready` to `connection`, or raise.
+def can_replay_events(events: list[PublishedEvent]) -> bool:
+    has_access_change = any(event["type"] == ACCESS_CHANGE_EVENT_TYPE for event in events)
+    return len(events) <= MAX_REPLAYED_EVENT_COUNT and not has_access_change
 
-    `connection` must be registered in `hub` already. Then a concurrent revocation or event is
-    either visible to the checks or reaches the connection.
-    """
-    is_current = await run_checks(session, connection, checkpoint_id)
-    has_missed_event = not is_current or connection.has_dropped_event
-    delay_ms = 0 if has_missed_event else hub.refetch_schedule.reserve_delay_ms()
-    ready = Ready(**dict(hub.get_socket_status()), refetch_delay_ms=delay_ms)
-    connection.enqueue_frame(ready.model_dump_json())
-    hub.mark_ready(connection)
+
+@dataclass(frozen=True)
+class SocketAdmission:
+    engine: AsyncEngine
+    hub: SocketHub
+    loader: FrameLoader
+
+    async def admit_connection(self, connection: Connection, checkpoint_id: UUID | None) -> None:
+        """Send `ready` and, if the app's refetch is delayed, the events that it missed.
+
+        `connection` must be registered in the hub already. Then a concurrent revocation or event
+        is either visible to the checks or reaches the connection.
+        """
+        missed_frames = None
+        async with self.engine.connect() as database:
+            missed_events = await run_checks(database, connection, checkpoint_id)
+            if missed_events is not None and can_replay_events(missed_events):
+                missed_frames = await self.loader.build_frames(database, missed_events)
+
+        ready = Ready.model_validate(self.hub.get_socket_status())
+        if missed_frames is not None and not connection.has_dropped_event:
+            ready.refetch_delay_ms = self.hub.refetch_schedule.reserve_delay_ms()
+        connection.enqueue_frame(ready.model_dump_json())
+        if missed_frames and ready.refetch_delay_ms > 0:
+            for frame in filter(None, missed_frames):
+                connection.enqueue_frame(frame)
+        self.hub.mark_ready(connection)

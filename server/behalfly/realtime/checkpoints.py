@@ -1,4 +1,4 @@
-"""Checkpoints, which tell whether an app missed an event while it had no socket.
+"""Checkpoints, which tell which events an app missed while it had no socket.
 
 A checkpoint's id is published with NOTIFY, which delivers in commit order. So the id reaches a
 socket only after the events of every transaction that had finished at that checkpoint.
@@ -11,13 +11,14 @@ from uuid import UUID, uuid4
 
 import structlog
 from sqlalchemy import (
+    JSON,
     BigInteger,
     ColumnElement,
+    Select,
     Text,
     any_,
     cast,
     delete,
-    exists,
     func,
     insert,
     or_,
@@ -27,6 +28,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.core.database import DATABASE_OUTAGE_ERRORS, SessionFactory
 from behalfly.core.dates import get_now
+from behalfly.realtime.frames import PublishedEvent
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.models import BROADCAST_RECIPIENT_ID, Checkpoint, EventLogEntry
 
@@ -70,18 +72,24 @@ async def create_checkpoints_periodically(hub: SocketHub, session_factory: Sessi
         await asyncio.sleep(CHECKPOINT_INTERVAL_SECONDS)
 
 
-def is_checkpoint_current(
-    checkpoint_id: ColumnElement[UUID], user_id: ColumnElement[UUID]
-) -> ColumnElement[bool]:
-    """Test whether the checkpoint exists and no event for `user_id` has committed since."""
-    has_later_event = exists().where(
-        EventLogEntry.recipient_id.in_([user_id, BROADCAST_RECIPIENT_ID]),
-        or_(
-            EventLogEntry.transaction_id >= Checkpoint.next_transaction_id,
-            EventLogEntry.transaction_id == any_(Checkpoint.running_transaction_ids),
-        ),
+def select_events_since(
+    checkpoint_id: ColumnElement[UUID], user_id: ColumnElement[UUID], limit: int
+) -> Select[list[PublishedEvent] | None]:
+    """Select the user's events that committed after the checkpoint, or no row if it is unknown."""
+    events = (
+        select(EventLogEntry.event)
+        .where(
+            EventLogEntry.recipient_id.in_([user_id, BROADCAST_RECIPIENT_ID]),
+            or_(
+                EventLogEntry.transaction_id >= Checkpoint.next_transaction_id,
+                EventLogEntry.transaction_id == any_(Checkpoint.running_transaction_ids),
+            ),
+        )
+        .order_by(EventLogEntry.sequence)
+        .limit(limit)
     )
-    return exists().where(Checkpoint.id == checkpoint_id, ~has_later_event)
+    event_array = func.array(events.scalar_subquery())
+    return select(func.to_json(event_array, type_=JSON)).where(Checkpoint.id == checkpoint_id)
 
 
 async def delete_expired_checkpoints(session: AsyncSession) -> None:

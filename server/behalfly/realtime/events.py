@@ -29,7 +29,7 @@ class Ready(RealtimeEvent, SocketStatus):
     type: Literal["ready"] = "ready"
     refetch_delay_ms: int = Field(
         default=0,
-        description="Above 0 only if no event has been missed since the auth frame's checkpoint.",
+        description="If above 0, every event since the auth frame's checkpoint is sent again.",
     )
 
 

@@ -52,13 +52,13 @@ class SocketHub:
         )
 
     @contextmanager
-    def count_unauthenticated_socket(self, remote_address: str) -> Iterator[None]:
+    def count_unauthenticated_socket(self, remote_address: str) -> Iterator[int]:
         counts = self._unauthenticated_counts
         if counts[remote_address] >= MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS:
             raise SocketCloseError(CloseCode.TOO_MANY_SOCKETS)
         counts[remote_address] += 1
         try:
-            yield
+            yield counts[remote_address]
         finally:
             counts[remote_address] -= 1
             if counts[remote_address] == 0:

@@ -1,14 +1,12 @@
 """Forwarding of PostgreSQL notifications to the sockets of this process."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Collection
 from dataclasses import dataclass
-from typing import Any, cast
+from typing import cast
 from uuid import UUID
 
 import psycopg
 import structlog
-from pydantic_core import to_json
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from behalfly.auth.sessions import REVOCATION_CHANNEL
@@ -16,23 +14,13 @@ from behalfly.core.database import DATABASE_OUTAGE_ERRORS
 from behalfly.core.logs import describe_exception
 from behalfly.realtime.checkpoints import CHECKPOINT_CHANNEL
 from behalfly.realtime.connection import CloseCode
+from behalfly.realtime.frames import FrameLoader
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.publishing import EVENT_CHANNEL, OPENING_CHANNEL, Envelope, SocketOpening
 
 RECONNECT_DELAY_SECONDS = 0.5
 
 logger = structlog.get_logger()
-
-
-@dataclass(frozen=True)
-class FrameLoader:
-    """Adds stored content to events of `event_types`.
-
-    `load_frames` returns one JSON frame per event, or None where the record no longer exists.
-    """
-
-    event_types: Collection[str]
-    load_frames: Callable[[AsyncConnection, list[dict[str, Any]]], Awaitable[list[str | None]]]
 
 
 @dataclass(frozen=True)
@@ -55,7 +43,7 @@ class Listener:
             except Exception:
                 logger.exception("listener_failed")
             finally:
-                # Events are lost from here on. Closing the sockets makes their apps refetch.
+                # Events are lost from here on. Closing the sockets makes their apps catch up.
                 self.hub.listening.clear()
                 for connection in self.hub.get_connections():
                     connection.close(CloseCode.TRY_AGAIN_LATER)
@@ -101,14 +89,8 @@ class Listener:
             for envelope in envelopes
             if (connections := self.hub.get_connections(envelope.user_ids))
         ]
-        loaded_types = self.loader.event_types
-        events_to_load = [event for event, _ in deliveries if event["type"] in loaded_types]
-        loaded_frames = iter(
-            await self.loader.load_frames(database, events_to_load) if events_to_load else []
-        )
-        for event, connections in deliveries:
-            is_loaded = event["type"] in loaded_types
-            frame = next(loaded_frames) if is_loaded else to_json(event).decode()
+        frames = await self.loader.build_frames(database, [event for event, _ in deliveries])
+        for frame, (_, connections) in zip(frames, deliveries, strict=True):
             if frame is not None:
                 for connection in connections:
                     connection.enqueue_event(frame)

@@ -1,8 +1,9 @@
 """Both tables are unlogged. A crash or a failover empties both, which voids every checkpoint."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger
+from sqlalchemy import ARRAY, JSON, BigInteger, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
 from behalfly.core.models import Base, CreationTime, UuidPrimaryKey
@@ -12,13 +13,15 @@ BROADCAST_RECIPIENT_ID = UUID(int=0)
 
 
 class EventLogEntry(Base):
-    """Records that a transaction published one or more events to a user."""
+    """One published event for one recipient. Like the NOTIFY payload, it holds no user's text."""
 
     __tablename__ = "realtime_event_log"
     __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
     recipient_id: Mapped[UUID] = mapped_column(primary_key=True)
-    transaction_id: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    transaction_id: Mapped[int] = mapped_column(BigInteger)
+    event: Mapped[dict[str, Any]] = mapped_column(JSON)
 
 
 class Checkpoint(Base):

@@ -6,6 +6,8 @@ import time
 # Each interval is several times the CPU time of one app's requests.
 REFETCH_INTERVAL_MS = 100
 BROADCAST_INTERVAL_MS = 20
+# The time that a mass reconnection gets before the delayed refetches start.
+RECONNECTION_PERIOD_MS = 60_000
 
 
 def choose_broadcast_delay_ms(socket_count: int) -> int:
@@ -13,14 +15,14 @@ def choose_broadcast_delay_ms(socket_count: int) -> int:
 
 
 class RefetchSchedule:
-    """Spaces out the refetches of reconnected apps that missed no event."""
+    """Spaces out the refetches of reconnected apps whose missed events can be replayed."""
 
     def __init__(self) -> None:
         self._next_free_time_ms = 0
 
     def reserve_delay_ms(self) -> int:
-        """Return the time until the next free interval, which is 0 unless many apps reconnect."""
+        """Return 0, unless apps are reconnecting faster than one per REFETCH_INTERVAL_MS."""
         now_ms = round(time.monotonic() * 1000)
-        refetch_time_ms = max(now_ms, self._next_free_time_ms)
-        self._next_free_time_ms = refetch_time_ms + REFETCH_INTERVAL_MS
-        return refetch_time_ms - now_ms
+        backlog_ms = max(self._next_free_time_ms - now_ms, 0)
+        self._next_free_time_ms = now_ms + backlog_ms + REFETCH_INTERVAL_MS
+        return RECONNECTION_PERIOD_MS + backlog_ms if backlog_ms else 0

@@ -12,7 +12,7 @@ from pydantic import ValidationError
 from behalfly.auth.tokens import decode_access_token
 from behalfly.core.schemas import Schema
 from behalfly.rate_limits.service import RateLimit, enforce_rate_limit
-from behalfly.realtime.admission import admit_connection
+from behalfly.realtime.admission import SocketAdmission
 from behalfly.realtime.connection import CloseCode, Connection, SocketCloseError
 from behalfly.realtime.events import Pong
 from behalfly.realtime.hub import MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS, SocketHub
@@ -21,6 +21,7 @@ from behalfly.realtime.schemas import AuthFrame, PingFrame
 MAX_FRAME_LENGTH = 4096
 AUTH_GRACE_SECONDS = 1
 AUTH_TIMEOUT_SECONDS = 10
+UNCOUNTED_SOCKETS_PER_ADDRESS = 10
 UNAUTHENTICATED_LIMIT = RateLimit(
     "unauthenticated_sockets_per_address",
     MAX_UNAUTHENTICATED_SOCKETS_PER_ADDRESS,
@@ -43,8 +44,16 @@ async def receive_frame(websocket: WebSocket, frame_class: type[FrameT]) -> Fram
         raise SocketCloseError(CloseCode.INVALID_FRAME) from error
 
 
-async def receive_auth_frame(websocket: WebSocket, remote_address: str) -> AuthFrame:
-    """Count only a late frame toward the shared limit, so that an app's socket costs no query."""
+async def receive_auth_frame(
+    websocket: WebSocket, remote_address: str, socket_count: int
+) -> AuthFrame:
+    """Receive the first frame. `socket_count` is the address's unauthenticated sockets.
+
+    The shared limit costs a query, and under load every frame is late. So a socket counts toward
+    it only if its frame is late and its address has many others.
+    """
+    if socket_count <= UNCOUNTED_SOCKETS_PER_ADDRESS:
+        return await receive_frame(websocket, AuthFrame)
     with suppress(TimeoutError):
         async with asyncio.timeout(AUTH_GRACE_SECONDS):
             return await receive_frame(websocket, AuthFrame)
@@ -71,6 +80,7 @@ async def exchange_frames(
     websocket: WebSocket, connection: Connection, checkpoint_id: UUID | None
 ) -> CloseCode:
     hub: SocketHub = websocket.app.state.hub
+    admission: SocketAdmission = websocket.app.state.socket_admission
     tasks = [
         asyncio.create_task(send_queued_frames(websocket, connection)),
         asyncio.create_task(answer_pings(websocket, connection)),
@@ -86,8 +96,7 @@ async def exchange_frames(
             async with hub.admission_lock:
                 if not any(future.done() for future in futures):
                     registration.enter_context(hub.register_connection(connection))
-                    async with websocket.app.state.autocommit_session_factory() as session:
-                        await admit_connection(session, hub, connection, checkpoint_id)
+                    await admission.admit_connection(connection, checkpoint_id)
             await asyncio.wait(futures, return_when=asyncio.FIRST_COMPLETED)
     finally:
         for task in tasks:
@@ -102,9 +111,9 @@ async def serve_socket(websocket: WebSocket, remote_address: str) -> CloseCode:
     """Serve an accepted socket, and return the code with which to close it."""
     state = websocket.app.state
     hub: SocketHub = state.hub
-    with hub.count_unauthenticated_socket(remote_address):
+    with hub.count_unauthenticated_socket(remote_address) as socket_count:
         async with asyncio.timeout(AUTH_TIMEOUT_SECONDS):
-            auth_frame = await receive_auth_frame(websocket, remote_address)
+            auth_frame = await receive_auth_frame(websocket, remote_address, socket_count)
             connection = Connection(decode_access_token(state.settings, auth_frame.token))
             await hub.listening.wait()
 

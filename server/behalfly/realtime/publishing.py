@@ -23,6 +23,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.realtime.checkpoints import cast_transaction_id
 from behalfly.realtime.events import RealtimeEvent
+from behalfly.realtime.frames import PublishedEvent
 from behalfly.realtime.models import BROADCAST_RECIPIENT_ID, EventLogEntry
 from behalfly.users.access import select_audience_ids
 
@@ -37,7 +38,7 @@ class Envelope(BaseModel):
     """The NOTIFY payload. `user_ids` is None for an event that every user receives."""
 
     user_ids: list[UUID] | None
-    event: dict[str, Any]
+    event: PublishedEvent
 
 
 class SocketOpening(BaseModel):
@@ -53,11 +54,10 @@ def build_publish_statement(
     log_entries = select(
         func.unnest(func.coalesce(envelope.c.user_ids, array([BROADCAST_RECIPIENT_ID]))),
         cast_transaction_id(func.pg_current_xact_id()),
+        envelope.c.event,
     )
-    log_insert = (
-        insert(EventLogEntry)
-        .from_select(["recipient_id", "transaction_id"], log_entries)
-        .on_conflict_do_nothing()
+    log_insert = insert(EventLogEntry).from_select(
+        ["recipient_id", "transaction_id", "event"], log_entries
     )
     payload = cast(func.row_to_json(envelope.table_valued()), Text)
     return select(func.pg_notify(EVENT_CHANNEL, payload)).add_cte(log_insert.cte("log_entries"))

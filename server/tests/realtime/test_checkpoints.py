@@ -22,13 +22,17 @@ def create_checkpoint(session_factory):
 
 
 @pytest.fixture
-def is_current(session_factory, client):
-    async def check(checkpoint_id):
-        condition = checkpoints.is_checkpoint_current(checkpoint_id, client.id)
-        async with session_factory() as session:
-            return await session.scalar(select(condition))
+def list_event_types(session_factory, client):
+    """Return the types of the client's events since a checkpoint, or None if it is unknown."""
 
-    return check
+    async def list_types(checkpoint_id):
+        async with session_factory() as session:
+            events = await session.scalar(
+                checkpoints.select_events_since(checkpoint_id, client.id, limit=10)
+            )
+        return events and [event["type"] for event in events]
+
+    return list_types
 
 
 @pytest.fixture
@@ -54,37 +58,33 @@ def run_cleanup(session_factory):
     return run
 
 
-async def test_later_event_outdates_a_checkpoint(
-    client, create_checkpoint, publish_event, is_current
+async def test_only_events_after_the_checkpoint_are_listed(
+    client, create_checkpoint, publish_event, list_event_types
 ):
+    await publish_event([client.id])
     checkpoint_id = await create_checkpoint()
 
     await publish_event([client.id])
 
-    assert not await is_current(checkpoint_id)
+    assert await list_event_types(checkpoint_id) == ["planner.updated"]
 
 
-async def test_later_broadcast_outdates_a_checkpoint(create_checkpoint, publish_event, is_current):
-    checkpoint_id = await create_checkpoint()
-
-    await publish_event(None)
-
-    assert not await is_current(checkpoint_id)
-
-
-async def test_later_message_outdates_a_checkpoint(recruiter_api, create_checkpoint, is_current):
+async def test_broadcast_and_message_are_listed_in_order(
+    recruiter_api, create_checkpoint, publish_event, list_event_types
+):
     conversation_id = (await recruiter_api.get("/conversations")).json()["items"][0]["id"]
     checkpoint_id = await create_checkpoint()
 
     await recruiter_api.post(
         f"/conversations/{conversation_id}/messages", json={"id": str(uuid4()), "text": "Hello"}
     )
+    await publish_event(None)
 
-    assert not await is_current(checkpoint_id)
+    assert await list_event_types(checkpoint_id) == ["message.new", "planner.updated"]
 
 
-async def test_earlier_event_that_commits_later_outdates_a_checkpoint(
-    client, other_client, session_factory, event, create_checkpoint, publish_event, is_current
+async def test_earlier_event_that_commits_later_is_listed(
+    client, other_client, session_factory, event, create_checkpoint, publish_event, list_event_types
 ):
     async with session_factory.begin() as session:
         await publish_batch(session, [([client.id], event)])
@@ -92,38 +92,28 @@ async def test_earlier_event_that_commits_later_outdates_a_checkpoint(
         await publish_event([other_client.id])
         checkpoint_id = await create_checkpoint()
 
-    assert not await is_current(checkpoint_id)
+    assert await list_event_types(checkpoint_id) == ["planner.updated"]
 
 
-async def test_checkpoint_after_an_event_is_current(
-    client, create_checkpoint, publish_event, is_current
-):
-    await publish_event([client.id])
-
-    assert await is_current(await create_checkpoint())
-
-
-async def test_event_for_another_user_leaves_a_checkpoint_current(
-    other_client, create_checkpoint, publish_event, is_current
+async def test_event_for_another_user_is_not_listed(
+    other_client, create_checkpoint, publish_event, list_event_types
 ):
     checkpoint_id = await create_checkpoint()
 
     await publish_event([other_client.id])
 
-    assert await is_current(checkpoint_id)
+    assert await list_event_types(checkpoint_id) == []
 
 
-async def test_unknown_checkpoint_is_not_current(is_current):
-    assert not await is_current(uuid4())
-
-
-async def test_cleanup_deletes_an_expired_checkpoint(create_checkpoint, run_cleanup, is_current):
-    with time_machine.travel(get_now() - checkpoints.CHECKPOINT_LIFETIME - timedelta(seconds=10)):
+async def test_expired_checkpoint_is_unknown_after_the_cleanup(
+    create_checkpoint, run_cleanup, list_event_types
+):
+    with time_machine.travel(get_now() - checkpoints.CHECKPOINT_LIFETIME - timedelta(minutes=1)):
         checkpoint_id = await create_checkpoint()
 
     await run_cleanup()
 
-    assert not await is_current(checkpoint_id)
+    assert await list_event_types(checkpoint_id) is None
 
 
 @pytest.mark.parametrize(
@@ -135,7 +125,7 @@ async def test_cleanup_keeps_the_log_from_the_oldest_unfinished_transaction(
 ):
     async with session_factory() as session:
         session.add(Checkpoint(next_transaction_id=9, running_transaction_ids=running_ids))
-        session.add(EventLogEntry(recipient_id=client.id, transaction_id=transaction_id))
+        session.add(EventLogEntry(recipient_id=client.id, transaction_id=transaction_id, event={}))
 
         await checkpoints.delete_expired_checkpoints(session)
 

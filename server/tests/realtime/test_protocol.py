@@ -85,6 +85,7 @@ async def test_unauthenticated_sockets_are_limited_across_instances(
     base_url, second_base_url, monkeypatch
 ):
     monkeypatch.setattr(protocol, "AUTH_GRACE_SECONDS", 0)
+    monkeypatch.setattr(protocol, "UNCOUNTED_SOCKETS_PER_ADDRESS", 0)
     monkeypatch.setattr(
         protocol, "UNAUTHENTICATED_LIMIT", RateLimit(str(uuid4()), 1, timedelta(minutes=1))
     )
@@ -94,6 +95,17 @@ async def test_unauthenticated_sockets_are_limited_across_instances(
         await asyncio.wait(closings, return_when=asyncio.FIRST_COMPLETED)
 
     assert sorted(await asyncio.gather(*closings)) == [1000, 4429]
+
+
+async def test_single_late_socket_does_not_count_toward_the_shared_limit(base_url, monkeypatch):
+    monkeypatch.setattr(protocol, "AUTH_GRACE_SECONDS", 0)
+    monkeypatch.setattr(protocol, "AUTH_TIMEOUT_SECONDS", 0.3)
+    monkeypatch.setattr(
+        protocol, "UNAUTHENTICATED_LIMIT", RateLimit(str(uuid4()), 0, timedelta(minutes=1))
+    )
+
+    async with connect_socket(base_url) as socket:
+        assert await socket.receive_close_code() == 4408
 
 
 async def test_excess_socket_on_another_instance_closes_only_the_oldest(

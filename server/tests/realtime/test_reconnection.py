@@ -1,9 +1,10 @@
 """What `ready` tells an app that has had a socket before."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
+from behalfly.accounts.assignments import unassign_member
 from behalfly.planner.events import PlannerUpdated
 from behalfly.realtime import admission
 from behalfly.realtime.checkpoints import create_checkpoint
@@ -23,6 +24,11 @@ def simulate_mass_reconnection(app, monkeypatch):
 @pytest.fixture
 async def tokens(client, sign_in):
     return await sign_in(client)
+
+
+@pytest.fixture
+async def conversation_path(recruiter_api):
+    return f"/conversations/{(await recruiter_api.get('/conversations')).json()['items'][0]['id']}"
 
 
 @pytest.fixture
@@ -68,18 +74,58 @@ async def test_app_that_missed_no_event_may_delay_its_refetch(socket, tokens, ch
     assert (await socket.receive_event("ready"))["refetchDelayMs"] == BUSY_DELAY_MS
 
 
-async def test_app_that_missed_an_event_refetches_at_once(
-    socket, tokens, checkpoint_id, publish_event
+async def test_missed_message_is_replayed_with_its_content(
+    socket, tokens, conversation_path, recruiter_api, checkpoint_id
 ):
-    await publish_event()
+    await recruiter_api.post(
+        f"{conversation_path}/messages", json={"id": str(uuid4()), "text": "Hi"}
+    )
+
+    await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
+
+    assert (await socket.receive_event("message.new"))["message"]["text"] == "Hi"
+
+
+async def test_message_is_not_replayed_to_a_member_who_has_lost_access(
+    socket,
+    client,
+    recruiter,
+    client_api,
+    conversation_path,
+    checkpoint_id,
+    sign_in,
+    session_factory,
+):
+    await client_api.post(f"{conversation_path}/messages", json={"id": str(uuid4()), "text": "Hi"})
+    async with session_factory.begin() as session:
+        await unassign_member(session, client, recruiter)
+    token = (await sign_in(recruiter)).access_token
+
+    await socket.send_frame(type="auth", token=token, checkpointId=checkpoint_id)
+    ready = await socket.receive_event("ready")
+    await socket.send_frame(type="ping")
+
+    assert ready["refetchDelayMs"] == 0
+    assert "message.new" not in [frame["type"] for frame in await socket.receive_until("pong")]
+
+
+async def test_app_that_missed_too_many_events_refetches_at_once(
+    socket, tokens, checkpoint_id, publish_event, monkeypatch
+):
+    monkeypatch.setattr(admission, "MAX_REPLAYED_EVENT_COUNT", 1)
+    for _ in range(2):
+        await publish_event()
 
     await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
 
     assert (await socket.receive_event("ready"))["refetchDelayMs"] == 0
 
 
-async def test_app_without_a_checkpoint_refetches_at_once(socket, tokens):
-    await socket.send_frame(type="auth", token=tokens.access_token)
+@pytest.mark.parametrize(
+    "fields", [{}, {"checkpointId": str(UUID(int=1))}], ids=["none", "unknown"]
+)
+async def test_app_without_a_valid_checkpoint_refetches_at_once(socket, tokens, fields):
+    await socket.send_frame(type="auth", token=tokens.access_token, **fields)
 
     assert (await socket.receive_event("ready"))["refetchDelayMs"] == 0
 

@@ -1,4 +1,4 @@
-"""Create the tables for realtime checkpoints."""
+"""Create the tables for replaying realtime events."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -11,7 +11,9 @@ def upgrade() -> None:
     op.create_table(
         "realtime_event_log",
         sa.Column("recipient_id", sa.Uuid, primary_key=True),
-        sa.Column("transaction_id", sa.BigInteger, primary_key=True),
+        sa.Column("sequence", sa.BigInteger, sa.Identity(), primary_key=True),
+        sa.Column("transaction_id", sa.BigInteger, nullable=False),
+        sa.Column("event", sa.JSON, nullable=False),
         prefixes=["UNLOGGED"],
     )
     op.create_table(
