@@ -9,6 +9,7 @@ import pytest
 from behalfly.core.database import open_transaction
 from behalfly.realtime.checkpoints import create_checkpoint
 from dev.processes import wait_until
+from faults.app_client import AppClient
 
 SIMULTANEOUS_SOCKET_COUNT = 5
 
