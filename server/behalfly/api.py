@@ -50,7 +50,7 @@ class Api(FastAPI):
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     api = Api(
         title="Behalfly",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         docs_url=None,
         redoc_url=None,
