@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,6 +21,15 @@ async def publish_assignment(
         client_id=client_id, team_member_id=member_id, is_assigned=is_assigned
     )
     await publish_to_users(session, [member_id, *audience_ids], event)
+
+
+async def publish_member_assignments(session: AsyncSession, member: User) -> None:
+    """Publish that `member` became active or inactive, which changes chat participants."""
+    client_ids = await session.scalars(
+        select(Assignment.client_id).filter_by(team_member_id=member.id)
+    )
+    for client_id in client_ids.all():
+        await publish_assignment(session, client_id, member.id, is_assigned=member.is_active)
 
 
 async def assign_member(session: AsyncSession, client: User, member: User) -> None:

@@ -120,8 +120,7 @@ async def deactivate_user(session: AsyncSession, email: str) -> str:
 @run_in_transaction
 async def reactivate_user(session: AsyncSession, email: str) -> str:
     """Let a deactivated user sign in again."""
-    user = await service.get_user_by_email(session, email)
-    user.deactivated_at = None
+    await service.reactivate_user(session, await service.get_user_by_email(session, email))
     return f"Reactivated user: email={email}"
 
 

@@ -4,7 +4,7 @@ from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from behalfly.accounts.assignments import delete_assignments
+from behalfly.accounts.assignments import delete_assignments, publish_member_assignments
 from behalfly.accounts.schemas import UserCreate
 from behalfly.auth.lockout import clear_login_failures
 from behalfly.auth.sessions import revoke_user_sessions
@@ -57,6 +57,12 @@ async def deactivate_user(session: AsyncSession, user: User) -> None:
     # The update waits for a sign-in in progress, so the revocation includes its session.
     await session.flush()
     await revoke_user_sessions(session, user.id)
+    await publish_member_assignments(session, user)
+
+
+async def reactivate_user(session: AsyncSession, user: User) -> None:
+    user.deactivated_at = None
+    await publish_member_assignments(session, user)
 
 
 async def delete_user(session: AsyncSession, user: User) -> None:

@@ -154,6 +154,17 @@ async def test_deactivation_revokes_open_sessions(run_command, client, client_ap
     assert (await client_api.get("/me")).status_code == 401
 
 
+@pytest.mark.parametrize("command", ["deactivate-user", "reactivate-user"])
+async def test_change_of_a_members_activation_reaches_their_team(
+    run_command, recruiter, writer, open_socket, command
+):
+    socket = await open_socket(recruiter)
+
+    await run_command(command, "--email", writer.email)
+
+    assert (await socket.receive_event("assignment.updated"))["teamMemberId"] == str(writer.id)
+
+
 async def test_deactivation_blocks_sign_in_until_reactivation(run_command, client, log_in):
     await run_command("deactivate-user", "--email", client.email)
     assert (await log_in(client.email)).status_code == 401
