@@ -84,7 +84,7 @@ class AppClient:
     async def follow_events(self):
         base_url, tls_context = self._deployment.base_url, self._deployment.tls_context
         while True:
-            with suppress(WebSocketException):
+            with suppress(WebSocketException, ConnectionError):
                 async with self.open_socket(
                     base_url, self._checkpoint_id, ssl=tls_context
                 ) as socket:
@@ -93,23 +93,23 @@ class AppClient:
             await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def _apply_event(self, event):
+        self._checkpoint_id = event.get("checkpointId") or self._checkpoint_id
         match event["type"]:
             case "ready":
-                self.connection_count += 1
-                self._checkpoint_id = event["checkpointId"]
                 # A delayed refetch is skipped, so that it cannot hide a gap in the replay.
                 if event["refetchDelayMs"] == 0:
                     await self._refetch_records()
+                self.connection_count += 1
             case "message.new":
                 self.message_ids.add(event["message"]["id"])
             case "application.updated":
                 self._update_application(event["applicationId"], event["version"])
 
     async def _refetch_records(self):
+        self.refetch_count += 1
         self.message_ids.update(message["id"] for message in await self.list_messages())
         for application in await self.list_applications():
             self._update_application(application["id"], application["version"])
-        self.refetch_count += 1
 
     def _update_application(self, application_id, version):
         known_version = self.application_versions.get(application_id, version)

@@ -5,11 +5,12 @@ process that holds a recipient's socket then loads the content.
 """
 
 from datetime import datetime
-from typing import Any, Literal, get_args
+from typing import Literal, get_args
 from uuid import UUID
 
 from sqlalchemy import (
     JSON,
+    ColumnElement,
     Select,
     SQLColumnExpression,
     Text,
@@ -24,9 +25,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from behalfly.chat.message_json import MESSAGE_JSON, build_json
 from behalfly.chat.models import Conversation, Message
+from behalfly.chat.participants import select_participant_ids
 from behalfly.chat.schemas import MessageDetail
 from behalfly.core.schemas import Schema
 from behalfly.realtime.events import RealtimeEvent
+from behalfly.realtime.frames import PublishedEvent
 from behalfly.realtime.publishing import build_publish_statement
 
 MessageEventType = Literal["message.new", "message.edited", "message.deleted"]
@@ -73,7 +76,7 @@ def build_message_publish_statement(
     )
 
 
-def build_frame_statement() -> Select[str]:
+def build_frame_statement(*conditions: ColumnElement[bool]) -> Select[str]:
     events = (
         func.json_to_recordset(bindparam("events", type_=JSON))
         .table_valued(column("type", Text), column("message_id", Uuid))
@@ -89,16 +92,20 @@ def build_frame_statement() -> Select[str]:
     frame = (
         select(cast(frame_json, Text))
         .join_from(Message, Conversation)
-        .where(Message.id == events.c.message_id)
+        .where(Message.id == events.c.message_id, *conditions)
     )
     return select(frame.scalar_subquery()).select_from(events)
 
 
 SELECT_FRAMES = build_frame_statement()
+SELECT_READABLE_FRAMES = build_frame_statement(
+    bindparam("reader_id", type_=Uuid).in_(select_participant_ids(Conversation.id))
+)
 
 
 async def load_message_frames(
-    connection: AsyncConnection, events: list[dict[str, Any]]
+    connection: AsyncConnection, events: list[PublishedEvent], reader_id: UUID | None
 ) -> list[str | None]:
-    """Return one frame per event, or None where the client has been deleted meanwhile."""
-    return list(await connection.scalars(SELECT_FRAMES, {"events": events}))
+    """Return one frame per event, or None for a deleted client or a `reader_id` without access."""
+    statement = SELECT_FRAMES if reader_id is None else SELECT_READABLE_FRAMES
+    return list(await connection.scalars(statement, {"events": events, "reader_id": reader_id}))

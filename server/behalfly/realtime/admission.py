@@ -14,15 +14,13 @@ from behalfly.auth.sessions import SELECT_SESSION_USER, RevokedSessionError
 from behalfly.rate_limits.service import RateLimit, build_count_statement, check_request_count
 from behalfly.realtime.checkpoints import select_events_since
 from behalfly.realtime.connection import Connection
-from behalfly.realtime.events import Ready
+from behalfly.realtime.events import Pong, Ready
 from behalfly.realtime.frames import FrameLoader, PublishedEvent
 from behalfly.realtime.hub import SocketHub
 from behalfly.realtime.publishing import OPENING_CHANNEL, SocketOpening
 
 CONNECTION_LIMIT = RateLimit("socket_connections_per_user", 120, timedelta(minutes=1))
 MAX_REPLAYED_EVENT_COUNT = 200
-# After this event, the user may no longer read the content of earlier ones.
-ACCESS_CHANGE_EVENT_TYPE = "assignment.updated"
 
 
 def build_check_statement() -> Select[bool, int, datetime, list[PublishedEvent] | None, None]:
@@ -71,11 +69,6 @@ async def run_checks(
     return missed_events
 
 
-def can_replay_events(events: list[PublishedEvent]) -> bool:
-    has_access_change = any(event["type"] == ACCESS_CHANGE_EVENT_TYPE for event in events)
-    return len(events) <= MAX_REPLAYED_EVENT_COUNT and not has_access_change
-
-
 @dataclass(frozen=True)
 class SocketAdmission:
     engine: AsyncEngine
@@ -90,15 +83,20 @@ class SocketAdmission:
         """
         missed_frames = None
         async with self.engine.connect() as database:
-            missed_events = await run_checks(database, connection, checkpoint_id)
-            if missed_events is not None and can_replay_events(missed_events):
-                missed_frames = await self.loader.build_frames(database, missed_events)
+            events = await run_checks(database, connection, checkpoint_id)
+            if events is not None and len(events) <= MAX_REPLAYED_EVENT_COUNT:
+                reader_id = connection.claims.user_id
+                missed_frames = await self.loader.build_frames(database, events, reader_id)
 
-        ready = Ready.model_validate(self.hub.get_socket_status())
-        if missed_frames is not None and not connection.has_dropped_event:
-            ready.refetch_delay_ms = self.hub.refetch_schedule.reserve_delay_ms()
-        connection.enqueue_frame(ready.model_dump_json())
-        if missed_frames and ready.refetch_delay_ms > 0:
-            for frame in filter(None, missed_frames):
-                connection.enqueue_frame(frame)
+        can_replay = missed_frames is not None and not connection.has_dropped_event
+        delay_ms = self.hub.refetch_schedule.reserve_delay_ms() if can_replay else 0
+        status = self.hub.get_socket_status()
+        ready = Ready(**dict(status), refetch_delay_ms=delay_ms)
+        replay_frames = []
+        if missed_frames and delay_ms > 0:
+            # The new checkpoint comes last, so that an interrupted replay is repeated.
+            ready.checkpoint_id = None
+            replay_frames = [*filter(None, missed_frames), Pong(**dict(status)).model_dump_json()]
+        for frame in (ready.model_dump_json(), *replay_frames):
+            connection.enqueue_frame(frame)
         self.hub.mark_ready(connection)

@@ -97,10 +97,11 @@ async def delete_expired_checkpoints(session: AsyncSession) -> None:
     await session.execute(
         delete(Checkpoint).where(Checkpoint.created_at <= get_now() - CHECKPOINT_LIFETIME)
     )
-    # PostgreSQL lists a snapshot's running transactions in ascending order.
-    oldest_id = func.least(Checkpoint.running_transaction_ids[1], Checkpoint.next_transaction_id)
+    min_next_id = select(func.min(Checkpoint.next_transaction_id)).scalar_subquery()
+    running_ids = select(func.unnest(Checkpoint.running_transaction_ids))
     await session.execute(
         delete(EventLogEntry).where(
-            EventLogEntry.transaction_id < select(func.min(oldest_id)).scalar_subquery()
+            EventLogEntry.transaction_id < min_next_id,
+            EventLogEntry.transaction_id.not_in(running_ids),
         )
     )

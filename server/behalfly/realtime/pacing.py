@@ -8,6 +8,8 @@ REFETCH_INTERVAL_MS = 100
 BROADCAST_INTERVAL_MS = 20
 # The time that a mass reconnection gets before the delayed refetches start.
 RECONNECTION_PERIOD_MS = 60_000
+# A burst of 10 reconnections is not a mass reconnection.
+MAX_UNDELAYED_BACKLOG_MS = 1000
 
 
 def choose_broadcast_delay_ms(socket_count: int) -> int:
@@ -25,4 +27,4 @@ class RefetchSchedule:
         now_ms = round(time.monotonic() * 1000)
         backlog_ms = max(self._next_free_time_ms - now_ms, 0)
         self._next_free_time_ms = now_ms + backlog_ms + REFETCH_INTERVAL_MS
-        return RECONNECTION_PERIOD_MS + backlog_ms if backlog_ms else 0
+        return 0 if backlog_ms < MAX_UNDELAYED_BACKLOG_MS else RECONNECTION_PERIOD_MS + backlog_ms

@@ -6,6 +6,7 @@ import time_machine
 from sqlalchemy import exists, select
 
 from behalfly.core.dates import get_now
+from behalfly.jobs.periodic import DATABASE_JOBS
 from behalfly.planner.events import PlannerUpdated
 from behalfly.realtime import checkpoints
 from behalfly.realtime.models import Checkpoint, EventLogEntry
@@ -116,11 +117,15 @@ async def test_expired_checkpoint_is_unknown_after_the_cleanup(
     assert await list_event_types(checkpoint_id) is None
 
 
+def test_worker_runs_the_cleanup():
+    assert checkpoints.delete_expired_checkpoints in dict(DATABASE_JOBS)
+
+
 @pytest.mark.parametrize(
     ("running_ids", "transaction_id", "is_kept"),
-    [([], 8, False), ([], 9, True), ([5, 7], 4, False), ([5, 7], 5, True)],
+    [([], 8, False), ([], 9, True), ([5, 7], 6, False), ([5, 7], 5, True)],
 )
-async def test_cleanup_keeps_the_log_from_the_oldest_unfinished_transaction(
+async def test_cleanup_keeps_only_transactions_that_a_checkpoint_has_not_seen(
     client, session_factory, running_ids, transaction_id, is_kept
 ):
     async with session_factory() as session:

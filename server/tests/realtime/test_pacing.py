@@ -10,17 +10,18 @@ def set_clock(monkeypatch):
     return lambda seconds: monkeypatch.setattr(time, "monotonic", lambda: seconds)
 
 
-def test_refetches_of_simultaneous_reconnections_are_spaced(set_clock):
+def test_refetches_beyond_a_burst_of_ten_are_spaced(set_clock):
     schedule = pacing.RefetchSchedule()
     set_clock(50)
 
-    assert [schedule.reserve_delay_ms() for _ in range(3)] == [0, 60_100, 60_200]
+    assert [schedule.reserve_delay_ms() for _ in range(12)] == [0] * 10 + [61_000, 61_100]
 
 
 def test_refetch_after_an_idle_interval_is_not_delayed(set_clock):
     schedule = pacing.RefetchSchedule()
     set_clock(50)
-    schedule.reserve_delay_ms()
+    for _ in range(10):
+        schedule.reserve_delay_ms()
 
     set_clock(50.1)
 

@@ -1,5 +1,7 @@
-"""What `ready` tells an app that has had a socket before."""
+"""What the server sends to an app that has had a socket before."""
 
+import asyncio
+from contextlib import AsyncExitStack
 from uuid import UUID, uuid4
 
 import pytest
@@ -8,9 +10,8 @@ from behalfly.accounts.assignments import unassign_member
 from behalfly.planner.events import PlannerUpdated
 from behalfly.realtime import admission
 from behalfly.realtime.checkpoints import create_checkpoint
-from behalfly.realtime.models import Checkpoint
+from behalfly.realtime.frames import FrameLoader
 from behalfly.realtime.publishing import publish_to_users
-from dev.processes import wait_until
 from tests.support.sockets import connect_socket
 
 BUSY_DELAY_MS = 60_000
@@ -22,34 +23,44 @@ def simulate_mass_reconnection(app, monkeypatch):
 
 
 @pytest.fixture
-async def tokens(client, sign_in):
-    return await sign_in(client)
+async def tokens(recruiter, sign_in):
+    return await sign_in(recruiter)
 
 
 @pytest.fixture
-async def conversation_path(recruiter_api):
-    return f"/conversations/{(await recruiter_api.get('/conversations')).json()['items'][0]['id']}"
-
-
-@pytest.fixture
-async def checkpoint_id(session_factory):
+async def checkpoint_id(recruiter, session_factory):
     async with session_factory.begin() as session:
         return str(await create_checkpoint(session))
 
 
 @pytest.fixture
-async def socket(base_url):
-    async with connect_socket(base_url) as socket:
-        yield socket
+async def send_message(client_api):
+    conversation_id = (await client_api.get("/conversations")).json()["items"][0]["id"]
+    return lambda: client_api.post(
+        f"/conversations/{conversation_id}/messages", json={"id": str(uuid4()), "text": "Hi"}
+    )
 
 
 @pytest.fixture
-def publish_event(session_factory, client):
-    async def publish():
-        async with session_factory.begin() as session:
-            await publish_to_users(session, [client.id], PlannerUpdated(client_id=client.id))
+async def wait_for_listener(other_client, open_socket, drain_events):
+    socket = await open_socket(other_client)
+    return lambda: drain_events(socket, "ready")
 
-    return publish
+
+@pytest.fixture
+async def reconnect(base_url, tokens, wait_for_listener):
+    """Open the recruiter's socket once every earlier event has been forwarded, and so missed."""
+    async with AsyncExitStack() as stack:
+
+        async def open_with_checkpoint(checkpoint_id):
+            await wait_for_listener()
+            socket = await stack.enter_async_context(connect_socket(base_url))
+            await socket.send_frame(
+                type="auth", token=tokens.access_token, checkpointId=checkpoint_id
+            )
+            return socket
+
+        yield open_with_checkpoint
 
 
 @pytest.fixture
@@ -57,127 +68,149 @@ def run_before_ready(monkeypatch):
     """Run a callback between the checks of an admission and `ready`."""
     run_checks = admission.run_checks
 
-    def install(callback):
+    def install_callback(callback):
         async def check_and_run(*arguments):
-            is_current = await run_checks(*arguments)
+            missed_events = await run_checks(*arguments)
             await callback()
-            return is_current
+            return missed_events
 
         monkeypatch.setattr(admission, "run_checks", check_and_run)
 
-    return install
+    return install_callback
 
 
-async def test_app_that_missed_no_event_may_delay_its_refetch(socket, tokens, checkpoint_id):
-    await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
+async def test_app_with_a_checkpoint_may_delay_its_refetch(reconnect, checkpoint_id):
+    socket = await reconnect(checkpoint_id)
 
     assert (await socket.receive_event("ready"))["refetchDelayMs"] == BUSY_DELAY_MS
 
 
-async def test_missed_message_is_replayed_with_its_content(
-    socket, tokens, conversation_path, recruiter_api, checkpoint_id
-):
-    await recruiter_api.post(
-        f"{conversation_path}/messages", json={"id": str(uuid4()), "text": "Hi"}
-    )
+@pytest.mark.parametrize("unknown_id", [None, str(UUID(int=1))])
+async def test_app_without_a_known_checkpoint_refetches_at_once(reconnect, unknown_id):
+    socket = await reconnect(unknown_id)
 
-    await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
+    assert (await socket.receive_event("ready"))["refetchDelayMs"] == 0
+
+
+async def test_app_that_missed_too_many_events_refetches_at_once(
+    reconnect, checkpoint_id, send_message, monkeypatch
+):
+    monkeypatch.setattr(admission, "MAX_REPLAYED_EVENT_COUNT", 1)
+    for _ in range(2):
+        await send_message()
+
+    socket = await reconnect(checkpoint_id)
+
+    assert (await socket.receive_event("ready"))["refetchDelayMs"] == 0
+
+
+async def test_missed_message_is_replayed_with_its_content(reconnect, checkpoint_id, send_message):
+    await send_message()
+
+    socket = await reconnect(checkpoint_id)
 
     assert (await socket.receive_event("message.new"))["message"]["text"] == "Hi"
 
 
+async def test_new_checkpoint_follows_the_replay(reconnect, checkpoint_id, send_message):
+    await send_message()
+
+    socket = await reconnect(checkpoint_id)
+
+    ready, _, pong = await socket.receive_until("pong")
+    assert ready["checkpointId"] is None
+    assert pong["checkpointId"] is not None
+
+
 async def test_message_is_not_replayed_to_a_member_who_has_lost_access(
-    socket,
-    client,
-    recruiter,
-    client_api,
-    conversation_path,
-    checkpoint_id,
-    sign_in,
-    session_factory,
+    client, recruiter, reconnect, checkpoint_id, send_message, session_factory
 ):
-    await client_api.post(f"{conversation_path}/messages", json={"id": str(uuid4()), "text": "Hi"})
+    await send_message()
     async with session_factory.begin() as session:
         await unassign_member(session, client, recruiter)
-    token = (await sign_in(recruiter)).access_token
 
-    await socket.send_frame(type="auth", token=token, checkpointId=checkpoint_id)
-    ready = await socket.receive_event("ready")
-    await socket.send_frame(type="ping")
+    socket = await reconnect(checkpoint_id)
 
-    assert ready["refetchDelayMs"] == 0
-    assert "message.new" not in [frame["type"] for frame in await socket.receive_until("pong")]
+    frames = await socket.receive_until("pong")
+    assert [frame["type"] for frame in frames] == ["ready", "assignment.updated", "pong"]
 
 
-async def test_app_that_missed_too_many_events_refetches_at_once(
-    socket, tokens, checkpoint_id, publish_event, monkeypatch
-):
-    monkeypatch.setattr(admission, "MAX_REPLAYED_EVENT_COUNT", 1)
-    for _ in range(2):
-        await publish_event()
-
-    await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
-
-    assert (await socket.receive_event("ready"))["refetchDelayMs"] == 0
-
-
-@pytest.mark.parametrize(
-    "fields", [{}, {"checkpointId": str(UUID(int=1))}], ids=["none", "unknown"]
-)
-async def test_app_without_a_valid_checkpoint_refetches_at_once(socket, tokens, fields):
-    await socket.send_frame(type="auth", token=tokens.access_token, **fields)
-
-    assert (await socket.receive_event("ready"))["refetchDelayMs"] == 0
-
-
-async def test_event_during_admission_counts_as_missed(
-    app, client, socket, tokens, checkpoint_id, publish_event, run_before_ready
+async def test_event_during_admission_makes_the_app_refetch_at_once(
+    reconnect, checkpoint_id, send_message, wait_for_listener, run_before_ready
 ):
     async def deliver_event():
-        await publish_event()
-        [connection] = app.state.hub.get_connections([client.id])
-        await wait_until(lambda: connection.has_dropped_event, "the event is forwarded")
+        await send_message()
+        await wait_for_listener()
 
     run_before_ready(deliver_event)
 
-    await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
+    socket = await reconnect(checkpoint_id)
 
     assert (await socket.receive_frame())["refetchDelayMs"] == 0
 
 
 async def test_revocation_during_admission_closes_the_socket(
-    socket, tokens, checkpoint_id, anonymous_api, run_before_ready
+    reconnect, tokens, anonymous_api, run_before_ready
 ):
     body = {"refreshToken": tokens.refresh_token}
     run_before_ready(lambda: anonymous_api.post("/auth/logout", json=body))
 
-    await socket.send_frame(type="auth", token=tokens.access_token, checkpointId=checkpoint_id)
+    socket = await reconnect(None)
 
     assert await socket.receive_close_code() == 4401
 
 
-async def test_pong_before_ready_has_no_checkpoint(app, socket, tokens):
-    await wait_until(lambda: app.state.hub.checkpoint_id, "the process has a checkpoint")
+async def test_user_is_not_online_during_admission(app, recruiter, reconnect, run_before_ready):
+    connected_ids = asyncio.Future()
 
+    async def record_connected_ids():
+        connected_ids.set_result(app.state.hub.get_connected_user_ids())
+
+    run_before_ready(record_connected_ids)
+
+    await reconnect(None)
+
+    assert recruiter.id not in await connected_ids
+
+
+async def test_pong_before_ready_has_no_checkpoint(app, reconnect, checkpoint_id):
     async with app.state.hub.admission_lock:
-        await socket.send_frame(type="auth", token=tokens.access_token)
+        socket = await reconnect(checkpoint_id)
         await socket.send_frame(type="ping")
         pongs = [await socket.receive_frame() for _ in range(2)]
 
     assert [pong["checkpointId"] for pong in pongs] == [None, None]
 
 
-async def test_pongs_carry_newer_checkpoints(client, open_socket, session_factory):
-    socket = await open_socket(client)
+async def test_ready_and_later_pongs_have_a_checkpoint(reconnect, checkpoint_id):
+    socket = await reconnect(checkpoint_id)
+    ready = await socket.receive_event("ready")
+
+    await socket.send_frame(type="ping")
+
+    assert ready["checkpointId"] is not None
+    assert (await socket.receive_event("pong"))["checkpointId"] is not None
+
+
+async def test_checkpoint_does_not_pass_an_event_that_is_being_forwarded(
+    app, recruiter, checkpoint_id, open_socket, wait_for_listener, session_factory, monkeypatch
+):
+    await open_socket(recruiter)
+    await wait_for_listener()
+    event = PlannerUpdated(client_id=recruiter.id)
+    build_frames = FrameLoader.build_frames
+    checkpoint_during_forwarding = asyncio.Future()
+
+    async def record_checkpoint(loader, database, events):
+        if event.model_dump(mode="json") in events:
+            checkpoint_during_forwarding.set_result(app.state.hub.checkpoint_id)
+        return await build_frames(loader, database, events)
+
+    monkeypatch.setattr(FrameLoader, "build_frames", record_checkpoint)
+
+    # One transaction makes both notifications arrive in one batch.
     async with session_factory.begin() as session:
-        checkpoint = await session.get(Checkpoint, await create_checkpoint(session))
+        await publish_to_users(session, [recruiter.id], event)
+        later_checkpoint_id = await create_checkpoint(session)
 
-    async def has_newer_checkpoint():
-        await socket.send_frame(type="ping")
-        pong_id = (await socket.receive_event("pong"))["checkpointId"]
-        async with session_factory() as session:
-            latest = pong_id and await session.get(Checkpoint, UUID(pong_id))
-        return latest and latest.next_transaction_id >= checkpoint.next_transaction_id
-
-    await wait_until(has_newer_checkpoint, "a pong has the checkpoint")
-    assert await has_newer_checkpoint()
+    assert await checkpoint_during_forwarding != later_checkpoint_id

@@ -83,6 +83,16 @@ test('a later ready frame replaces a delayed refetch', async () => {
   expect(queryFn).toHaveBeenCalledTimes(1);
 });
 
+test('a second delay does not postpone the refetch', async () => {
+  const { queryFn } = await renderWithCachedQuery();
+  await receiveReady(DELAY_MS);
+
+  await receiveReady(2 * DELAY_MS);
+  await jest.advanceTimersByTimeAsync(DELAY_MS);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
+});
+
 test('unmounting cancels a delayed refetch', async () => {
   const { queryFn, unmount } = await renderWithCachedQuery();
   await receiveReady(DELAY_MS);

@@ -10,7 +10,8 @@ const refetchListeners = new Set<() => void>();
 
 /**
  * Refetches every query after `ready`, which covers each change for which no event will arrive.
- * When many apps reconnect at once, the server delays those that missed no event. Mount it once.
+ * When many apps reconnect at once, the server replays the missed events and delays the refetch.
+ * Mount it once.
  */
 export function useReadyRefetch(): void {
   const queryClient = useQueryClient();
@@ -30,15 +31,16 @@ export function useReadyRefetch(): void {
   useEffect(() => () => clearTimeout(timer.current), []);
 
   function refetchQueries(): void {
+    clearTimeout(timer.current);
+    timer.current = undefined;
     hasFailedFetch.current = false;
     refetchListeners.forEach((listener) => listener());
     void refreshQueries(queryClient);
   }
 
   useRealtimeEvent('ready', ({ refetchDelayMs }) => {
-    clearTimeout(timer.current);
     if (refetchDelayMs > 0 && !hasFailedFetch.current) {
-      timer.current = setTimeout(refetchQueries, refetchDelayMs);
+      timer.current ??= setTimeout(refetchQueries, refetchDelayMs);
     } else {
       refetchQueries();
     }

@@ -24,7 +24,7 @@ export class RealtimeConnection {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isClosed = false;
-  // Lets the server tell whether an event was missed between two sockets.
+  // Lets the server replay the events that were missed between two sockets.
   private checkpointId: string | undefined;
 
   constructor(private readonly options: RealtimeConnectionOptions) {

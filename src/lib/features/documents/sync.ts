@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { refreshQueries } from '@/lib/core/queryClient';
 import { useRealtimeEvent } from '@/lib/core/realtime';
@@ -10,9 +11,14 @@ import { documentKeys } from './queries';
 export function useDocumentSync(): void {
   const queryClient = useQueryClient();
   const isClient = useIsClient();
+  // A reconnection can repeat an event.
+  const announcedIds = useRef(new Set<string>());
 
-  useRealtimeEvent('document.created', ({ clientId }) => {
+  useRealtimeEvent('document.created', ({ clientId, documentId }) => {
     void refreshQueries(queryClient, documentKeys.lists(clientId));
-    if (isClient) showSuccessToast('Your team added a document');
+    if (isClient && !announcedIds.current.has(documentId)) {
+      announcedIds.current.add(documentId);
+      showSuccessToast('Your team added a document');
+    }
   });
 }
