@@ -22,7 +22,7 @@ _WORKDAY_PATH = re.compile(r".*?/(?:job|details)/(?:[^/]+/)?[^/_]*_([^/]+)(?:/ap
 _WORKDAY_SITE_TENANT = re.compile(r".*?/recruiting/([^/]+)")
 # A segment that is a number other than a year, or a long number in the last segment.
 _POSTING_PATH = re.compile(
-    r"/(?:jobs?|positions?|openings?|details)/(?!20\d\d/)\d+/|/(?!20\d\d$)\d+$|\d{6}[^/]*$"
+    r"/(?:jobs?|positions?|openings?|details)/(?!20\d\d/)\d+/|/(?!20\d\d$)\d+$|/(?=[^/]*$).*\d{6}"
 )
 _POSTING_PARAMETER = re.compile(r"(?:job|req|requisition|posting|position|vacancy)[_-]?id")
 _COMPANY_PAGE_PATH = re.compile(

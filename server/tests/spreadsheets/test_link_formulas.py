@@ -13,6 +13,7 @@ from tests.support.spreadsheets import build_csv, build_workbook, parse_applicat
 URL = "https://example.com/jobs/7"
 HEADER = ["Company", "Role", "Link", "Notes", "Address", "Number"]
 LOOKUP_FORMULA = '=HYPERLINK(VLOOKUP(A2,E:F,2,FALSE),"Open")'
+ESCAPED_REFERENCE = "Jobs[[#This Row],[Address '[old]]"
 
 
 def build_rows(company="Acme", role="Analyst", link=None, notes=None, address=URL):
@@ -112,6 +113,60 @@ def test_shared_formula_uses_the_address_in_each_row():
     job_urls = [application.job_url for application in parse_applications(content)]
 
     assert job_urls == [URL, "https://example.com/jobs/8"]
+
+
+@pytest.mark.parametrize("references", [["C2"], ["2"], ["1", "2", "A2", "B2", "C2"]])
+def test_formula_without_r_attributes_gives_the_job_url(references):
+    content = build_cached_workbook(LITERAL_FORMULAS[0], "Open")
+    for reference in references:
+        content = replace_xml(content, f' r="{reference}"', "")
+
+    assert parse_applications(content)[0].job_url == URL
+
+
+@pytest.mark.parametrize(
+    "element",
+    [
+        f'<f t="shared" ref="E2:E3" si="0">{ESCAPED_REFERENCE}</f>',
+        '<f t="shared" si="4"/>',
+        '<f t="array" ref="E:E">A:A</f>',
+        '<f t="array">A2</f>',
+    ],
+)
+def test_formula_in_another_column_does_not_affect_the_link(element):
+    content = build_cached_workbook(LITERAL_FORMULAS[0], "Open", address="=OTHER")
+
+    assert parse_applications(replace_xml(content, "<f>OTHER</f>", element))[0].job_url == URL
+
+
+def test_shared_formula_that_cannot_be_tokenized_is_flagged():
+    element = f'<f t="shared" ref="C2:C3" si="0">HYPERLINK({ESCAPED_REFERENCE})</f>'
+    content = replace_xml(build_cached_workbook("=LINK", "Open"), "<f>LINK</f>", element)
+
+    assert parse_content(content).rows[0].has_unreadable_link
+
+
+def test_reference_to_a_sheet_with_too_many_columns_is_flagged():
+    rows = build_rows(link='=HYPERLINK(Links!A1,"Open")')
+    workbook = load_workbook(io.BytesIO(build_workbook(Jobs=rows, Links=[[URL] * 101])))
+    workbook["Links"].sheet_state = "hidden"
+
+    assert parse_content(save_workbook(workbook)).rows[0].has_unreadable_link
+
+
+def test_concatenation_over_the_link_length_limit_is_flagged():
+    rows = build_rows(link="=HYPERLINK(E2&E2)", address="x" * 1_025)
+
+    assert parse_content(build_workbook(Jobs=rows)).rows[0].has_unreadable_link
+
+
+def test_array_formula_below_the_last_application_adds_no_rows():
+    workbook = load_workbook(io.BytesIO(build_workbook(Jobs=build_rows())))
+    workbook["Jobs"]["C2"] = ArrayFormula("C2:C20000", '=HYPERLINK(E2:E20000,"Open")')
+
+    parsed = parse_content(save_workbook(workbook))
+
+    assert (len(parsed.rows), parsed.errors) == (1, [])
 
 
 def test_url_can_come_from_another_sheet():

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from openpyxl.formula.tokenizer import Token, Tokenizer, TokenizerError
 
+from behalfly.core.fields import MAX_LINK_LENGTH
 from behalfly.spreadsheets.parsing.tables import TableRow
 
 CONCATENATION_FUNCTIONS = {"CONCATENATE(", "CONCAT(", "_XLFN.CONCAT("}
@@ -86,7 +87,8 @@ def evaluate_text(tokens: list[Token], resolve_reference: ReferenceResolver) -> 
     for token in tokens:
         if token.type == Token.OPERAND:
             value = evaluate_operand(token, resolve_reference)
-            if value is None:
+            # Without a bound, a chain of cells could double the text at each step.
+            if value is None or len(text) + len(value) > MAX_LINK_LENGTH:
                 return None
             text += value
         elif not is_concatenation_token(token):

@@ -49,9 +49,9 @@ def read_sheet(content: bytes, sheet_name: str | None) -> Table:
         raise UnreadableFileError(
             "import_unknown_sheet", f"Workbook has no such sheet: sheet_name={name!r}"
         )
-    sheet = sheets[name]
-    formulas = find_text_formulas(rows_by_name[name]) | read_formulas(content, sheet.name)
-    rows = apply_link_formulas(rows_by_name[name], formulas, workbook)
+    sheet, rows = sheets[name], rows_by_name[name]
+    formulas = find_text_formulas(rows) | read_formulas(content, sheet.name, rows[-1].line)
+    rows = apply_link_formulas(rows, formulas, workbook)
     apply_hyperlinks(rows, sheet)
     fill_merged_cells(rows, sheet)
     return Table(rows, sheet_name=name, sheet_names=names)
@@ -92,10 +92,11 @@ def apply_link_formulas(
 
     @cache
     def read_other_sheet(name: str) -> RowsByLine:
-        if name not in workbook.sheet_names:
+        try:
+            sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
+            return {row.line: row for row in read_sheet_rows(sheet)}
+        except (CalamineError, UnreadableFileError):
             return {}
-        sheet = workbook.get_sheet_by_name(name, load_merged_cells=False)
-        return {row.line: row for row in read_sheet_rows(sheet)}
 
     rows_by_line = {row.line: row for row in rows}
     references = SheetReferences(rows_by_line, find_header(rows).cells, formulas, read_other_sheet)
