@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Hashable, Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date
 from itertools import product
 from uuid import UUID
@@ -20,6 +20,10 @@ class JobIdentity:
     has_board_id: bool = False
     # A link without a posting id may be a careers page, which many applications share.
     has_posting_id: bool = False
+    # The keys of the link's label and of an id in the free text of the notes. An earlier import
+    # that lacked the link formula or the requisition column has stored these instead.
+    label_posting_key: UUID | None = field(default=None, compare=False)
+    text_requisition_key: str | None = field(default=None, compare=False)
 
     @property
     def details(self) -> tuple[UUID | None, date | None, str | None]:
@@ -83,11 +87,14 @@ def _list_posting_keys(job: JobIdentity) -> list[Hashable]:
 
 def _list_partial_keys(job: JobIdentity) -> list[Hashable]:
     """Match by company and role where each detail is equal or missing on either side."""
-    return list(product([job.company_role_key], *map(_list_compatible_values, job.details)))
+    posting_keys = _list_compatible_values(job.posting_key, job.label_posting_key)
+    dates = _list_compatible_values(job.applied_at)
+    requisition_keys = _list_compatible_values(job.requisition_key, job.text_requisition_key)
+    return list(product([job.company_role_key], posting_keys, dates, requisition_keys))
 
 
-def _list_compatible_values(value: Hashable) -> list[Hashable]:
-    return [_ANY] if value is None else [value, None]
+def _list_compatible_values(value: Hashable, *alternatives: Hashable) -> list[Hashable]:
+    return [_ANY] if value is None else [value, *alternatives, None]
 
 
 class _UnpairedJobs:

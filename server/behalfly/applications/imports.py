@@ -17,7 +17,7 @@ from behalfly.applications.events import ApplicationsImported
 from behalfly.applications.import_matching import JobIdentity, flag_new_jobs
 from behalfly.applications.job_urls import has_board_id, has_posting_id
 from behalfly.applications.models import Application, StatusChange
-from behalfly.applications.requisition_ids import extract_requisition_key
+from behalfly.applications.requisition_ids import extract_requisition_key, remove_requisition_note
 from behalfly.applications.statuses import ApplicationStatus, get_initial_stage
 from behalfly.applications.writes import lock_client_applications
 from behalfly.core.dates import get_day_start, get_now, to_local_date
@@ -37,11 +37,16 @@ class ImportedApplication:
     notes: str = ""
     salary_note: str | None = None
     status_date: date | None = None
+    # The label of the link to `job_url`, if it is a URL too.
+    label_url: str | None = None
     keys: LookupKeys = field(init=False, repr=False)
     identity: JobIdentity = field(init=False, repr=False)
 
     def __post_init__(self) -> None:
         self.keys = compute_lookup_keys(self.company, self.role_title, self.job_url)
+        label_keys = self.keys
+        if self.label_url:
+            label_keys = compute_lookup_keys(self.company, self.role_title, self.label_url)
         self.identity = JobIdentity(
             self.keys["company_role_key"],
             self.keys["posting_key"],
@@ -49,6 +54,8 @@ class ImportedApplication:
             extract_requisition_key(self.notes),
             has_board_id=self.job_url is not None and has_board_id(self.job_url),
             has_posting_id=self.job_url is not None and has_posting_id(self.job_url),
+            label_posting_key=label_keys["posting_key"],
+            text_requisition_key=extract_requisition_key(remove_requisition_note(self.notes)),
         )
 
 

@@ -22,6 +22,10 @@ def format_requisition_note(requisition_id: str) -> str:
     return f"{_NOTE_LABEL}{requisition_id}"
 
 
+def remove_requisition_note(notes: str) -> str:
+    return _NOTE_LINE.sub("", notes)
+
+
 def has_requisition_id(text: str) -> bool:
     return extract_requisition_key(text) is not None
 

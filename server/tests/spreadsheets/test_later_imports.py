@@ -59,10 +59,36 @@ async def test_own_export_adds_nothing(import_file, recruiter_api, client):
     assert list_added_lines(await import_file(export.content)) == []
 
 
-async def test_renumbered_row_is_already_there(import_file):
-    await import_file(build_file("ID", "101"))
+@pytest.mark.parametrize("column", ["ID", "Ref"])
+async def test_renumbered_row_is_already_there(import_file, column):
+    await import_file(build_file(column, "101"))
 
-    assert list_added_lines(await import_file(build_file("ID", "102"))) == []
+    assert list_added_lines(await import_file(build_file(column, "102"))) == []
+
+
+async def test_row_matches_an_application_whose_url_is_its_link_label(import_file):
+    await import_file(build_file("Link", "acme.com"))
+
+    response = await import_file(build_file("Link", '=HYPERLINK("acme.com/jobs/7","acme.com")'))
+
+    assert list_added_lines(response) == []
+
+
+async def test_row_matches_an_application_imported_without_its_requisition_column(import_file):
+    await import_file("Company,Role,Notes\nAcme,Analyst,Confirmation ref 88120\n")
+
+    response = await import_file(
+        "Company,Role,Notes,Req ID\nAcme,Analyst,Confirmation ref 88120,4471\n"
+    )
+
+    assert list_added_lines(response) == []
+
+
+async def test_roles_that_share_the_link_behind_their_company_are_both_added(import_file):
+    company = '=HYPERLINK("https://linkedin.com/jobs/view/1","Acme")'
+    content = build_csv([["Company", "Role"], [company, "Analyst"], [company, "Lead"]])
+
+    assert list_added_lines(await import_file(content)) == [2, 3]
 
 
 async def test_allow_duplicate_lines_adds_a_row_that_matches(import_file, list_details):

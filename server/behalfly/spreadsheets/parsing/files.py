@@ -1,5 +1,6 @@
 """Converts a whole file to applications and row errors."""
 
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 
@@ -60,7 +61,8 @@ def parse_file(content: bytes, options: ImportOptions, max_date: date) -> Parsed
     layout.date_order = options.date_order or detect_date_order(
         (line, values[field]) for line, values in values_by_line.items() for field in DATE_FIELDS
     )
-    rules = RowRules(layout.date_order, max_date, options.statuses or {})
+    shared_company_links = find_shared_company_links(data_rows, layout.columns)
+    rules = RowRules(layout.date_order, max_date, options.statuses or {}, shared_company_links)
     rows, errors = [], list_errors_above_header(table, layout)
     for row in data_rows:
         try:
@@ -111,6 +113,15 @@ def extract_values(row: TableRow, columns: ColumnIndexes, is_own_export: bool) -
         field: read_cell(row.get_cell(columns[field])) if field in columns else ""
         for field in ImportField
     }
+
+
+def find_shared_company_links(rows: list[TableRow], columns: ColumnIndexes) -> set[str | None]:
+    """Return the company cells' links that occur with several roles, and so name no one posting."""
+    roles_by_link = defaultdict(set)
+    for row in rows:
+        link = row.hyperlinks.get(columns[ImportField.COMPANY])
+        roles_by_link[link].add(row.get_cell(columns[ImportField.ROLE_TITLE]))
+    return {link for link, roles in roles_by_link.items() if len(roles) > 1}
 
 
 def extract_hyperlinks(row: TableRow, columns: ColumnIndexes) -> RowHyperlinks:

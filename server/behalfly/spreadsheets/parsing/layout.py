@@ -42,7 +42,7 @@ def detect_columns(header: TableRow, file_columns: list[FileColumn]) -> ColumnIn
     columns = recognize_columns(header.cells)
     for column in file_columns:
         # Such a column may instead hold row numbers or referees, so its content decides.
-        is_id_column = normalize_keyword(column.header) in ("id", "reference")
+        is_id_column = normalize_keyword(column.header) in ("id", "ref", "reference")
         if is_id_column and has_requisition_id(column.example):
             columns.setdefault(ImportField.REQUISITION_ID, column.index)
     return columns

@@ -24,13 +24,16 @@ class RowLinks:
     other_links: list[str]
 
 
-def select_links(link_text: str, hyperlinks: RowHyperlinks) -> RowLinks:
+def select_links(
+    link_text: str, hyperlinks: RowHyperlinks, shared_company_links: set[str | None]
+) -> RowLinks:
     """Take the job link from the link cell, or else the role's cell, or else the company's."""
     link = hyperlinks.get(ImportField.JOB_URL) or link_text
     link_url = parse_link(link)
     role_url = parse_link(hyperlinks.get(ImportField.ROLE_TITLE) or "")
-    company_url = parse_link(hyperlinks.get(ImportField.COMPANY) or "")
-    if company_url and is_company_page(company_url):
+    company_link = hyperlinks.get(ImportField.COMPANY) or ""
+    company_url = parse_link(company_link)
+    if company_url and (company_link in shared_company_links or is_company_page(company_url)):
         company_url = None
     job_url = link_url or role_url or company_url
     other_links = [
@@ -38,10 +41,9 @@ def select_links(link_text: str, hyperlinks: RowHyperlinks) -> RowLinks:
         for hyperlink in dict.fromkeys(hyperlinks.values())
         if hyperlink and hyperlink != link and (parse_link(hyperlink) or hyperlink) != job_url
     ]
-    has_label = link_text != link and parse_link(link_text) is None
     return RowLinks(
         job_url,
-        label=link_text if has_label else "",
+        label=link_text if link_text != link else "",
         invalid_link="" if link_url else link,
         other_links=other_links,
     )

@@ -14,7 +14,7 @@ from behalfly.core.schemas import Schema
 from behalfly.spreadsheets.limits import MAX_EXCERPT_LENGTH
 from behalfly.spreadsheets.parsing.dates import parse_date
 from behalfly.spreadsheets.parsing.errors import UnreadableRowError
-from behalfly.spreadsheets.parsing.links import RowHyperlinks, RowLinks, select_links
+from behalfly.spreadsheets.parsing.links import RowHyperlinks, RowLinks, parse_link, select_links
 from behalfly.spreadsheets.parsing.vocabulary import (
     EMPTY_PLACEHOLDERS,
     STATUS_BY_KEYWORD,
@@ -38,6 +38,7 @@ class RowRules:
     date_order: DateOrder | None
     max_date: date
     custom_statuses: dict[str, ApplicationStatus]
+    shared_company_links: set[str | None]
 
 
 class TextFields(Schema):
@@ -57,7 +58,7 @@ def normalize_cell(text: str) -> str:
 def parse_row(
     line: int, values: RowValues, hyperlinks: RowHyperlinks, rules: RowRules
 ) -> ParsedRow:
-    links = select_links(values[ImportField.JOB_URL], hyperlinks)
+    links = select_links(values[ImportField.JOB_URL], hyperlinks, rules.shared_company_links)
     notes = build_notes(values, links)
     text_fields = parse_text_fields({**values, ImportField.NOTES: notes})
     applied_at, status_date = (
@@ -72,6 +73,7 @@ def parse_row(
         company=text_fields.company,
         role_title=text_fields.role_title,
         job_url=links.job_url,
+        label_url=parse_link(links.label),
         status=status,
         applied_at=applied_at,
         status_date=status_date,
@@ -91,7 +93,7 @@ def build_notes(values: RowValues, links: RowLinks) -> str:
     lines = [values[ImportField.NOTES]]
     if requisition_id := values[ImportField.REQUISITION_ID]:
         lines.append(format_requisition_note(requisition_id))
-    if has_requisition_id(links.label):
+    if has_requisition_id(links.label) and not parse_link(links.label):
         lines.append(links.label)
     lines += [f"Link: {link}" for link in (links.invalid_link, *links.other_links) if link]
     return "\n".join(lines)

@@ -25,7 +25,7 @@ FIELD_HEADERS = {
     ImportField.REQUISITION_ID: "requisition id, requisition number, requisition no, requisition, "
     "job requisition id, job req id, req id, req number, req no, req, job id, job number, job no, "
     "job code, job reference, job ref, posting id, position id, vacancy id, reference number, "
-    "reference no, reference id, ref number, ref no, ref id, ref",
+    "reference no, reference id, ref number, ref no, ref id",
 }
 
 STATUS_WORDS = {
