@@ -6,6 +6,9 @@ import { launchApp } from '../support/app';
 import { createApplication } from '../support/applications';
 import { enterText, openTab, pressButton } from '../support/interactions';
 
+const REPEATED_ROW_CSV =
+  'Company,Role,Link,City\nAcme,Analyst,acme.com/jobs,Leeds\nAcme,Analyst,acme.com/jobs,York\n';
+
 async function previewImport(content: string) {
   const { client, recruiter } = await createClientWithRecruiter();
   const app = await launchApp({ account: recruiter });
@@ -13,10 +16,11 @@ async function previewImport(content: string) {
   await app.navigate('ApplicationImport', { clientId: client.id });
   await pressButton('Choose a file');
 
-  return async function listApplications() {
+  async function listApplications() {
     const path = { client_id: client.id };
     return (await client.api.get('/clients/{client_id}/applications', { path })).items;
-  };
+  }
+  return { app, listApplications };
 }
 
 async function createClientWithApplications() {
@@ -27,7 +31,7 @@ async function createClientWithApplications() {
 }
 
 test('an import asks for the date order and stores the answer’s dates', async () => {
-  const listApplications = await previewImport('Company,Role,Date\nAcme,Analyst,03/02/2026\n');
+  const { listApplications } = await previewImport('Company,Role,Date\nAcme,Analyst,03/02/2026\n');
 
   await pressButton('Day first (31/12)');
   await pressButton('Add 1 application');
@@ -73,15 +77,28 @@ test('the preview warns of a link that a formula hides', async () => {
 });
 
 test('a row that is already there can be added anyway', async () => {
-  const listApplications = await previewImport(
-    'Company,Role,Link,City\nAcme,Analyst,acme.com/jobs,Leeds\nAcme,Analyst,acme.com/jobs,York\n',
-  );
+  const { listApplications } = await previewImport(REPEATED_ROW_CSV);
   await fireEvent.press(await screen.findByText('Already there (1)'));
 
   await fireEvent.press(await screen.findByText('Add anyway'));
   await pressButton('Add 2 applications');
 
   await screen.findByText('2 applications added');
+  expect(await listApplications()).toHaveLength(2);
+});
+
+test('a retry after a lost response adds an allowed duplicate once', async () => {
+  const { app, listApplications } = await previewImport(REPEATED_ROW_CSV);
+  await fireEvent.press(await screen.findByText('Already there (1)'));
+  await fireEvent.press(await screen.findByText('Add anyway'));
+  const restoreResponses = app.network.dropResponses(/POST .*application-imports/);
+  await pressButton('Add 2 applications');
+  await screen.findByText(/Check your connection/);
+
+  restoreResponses();
+  await pressButton('Add 2 applications');
+
+  await screen.findByText(/applications? added/);
   expect(await listApplications()).toHaveLength(2);
 });
 

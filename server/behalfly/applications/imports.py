@@ -1,15 +1,15 @@
 """Bulk insertion of a client's earlier applications."""
 
 import asyncio
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime, timedelta
-from itertools import compress
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Insert, Text, cast, column, func, insert, literal, select
+from sqlalchemy import JSON, Insert, Text, cast, column, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.applications.duplicates import LookupKeys, compute_lookup_keys
@@ -67,13 +67,14 @@ async def import_applications(
     *,
     dry_run: bool = False,
     keep_repeats: bool = False,
-    allowed_duplicate_indexes: Collection[int] = (),
+    allowed_duplicate_ids: Mapping[int, UUID] | None = None,
 ) -> list[bool]:
     """Insert the rows that the client does not have yet, and return whether each row is new.
 
     The rows are history: exclusion and approval do not apply, and none counts as sent by the team.
     With `keep_repeats`, a row is compared only with stored applications, not with earlier rows.
-    The rows at `allowed_duplicate_indexes` count as new even if they match.
+    `allowed_duplicate_ids` holds an application id by row index. Those rows count as new even if
+    they match, and are inserted unless that id exists.
     """
     if not dry_run:
         await lock_client_applications(session, client.id)
@@ -93,13 +94,14 @@ async def import_applications(
     new_flags = await asyncio.to_thread(
         flag_new_jobs, [row.identity for row in rows], stored_jobs, keep_repeats=keep_repeats
     )
-    for index in allowed_duplicate_indexes:
-        new_flags[index] = True
-    if any(new_flags) and not dry_run:
-        statement = await asyncio.to_thread(_build_insert, compress(rows, new_flags), user, client)
+    new_ids = {index: uuid4() for index, is_new in enumerate(new_flags) if is_new}
+    new_ids.update(allowed_duplicate_ids or {})
+    if new_ids and not dry_run:
+        rows_by_id = {new_id: rows[index] for index, new_id in new_ids.items()}
+        statement = await asyncio.to_thread(_build_insert, rows_by_id, user, client)
         await session.execute(statement)
         await publish_to_client(session, client.id, ApplicationsImported(client_id=client.id))
-    return new_flags
+    return [index in new_ids for index in range(len(rows))]
 
 
 def _build_record(row: ImportedApplication, client: User, now: datetime) -> dict[str, Any]:
@@ -108,7 +110,6 @@ def _build_record(row: ImportedApplication, client: User, now: datetime) -> dict
         # Noon falls on the same date for viewers in most other time zones.
         updated_at = min(get_day_start(changed_on, client.timezone) + timedelta(hours=12), now)
     return {
-        "id": uuid4(),
         "client_id": client.id,
         "company": row.company,
         "role_title": row.role_title,
@@ -125,10 +126,10 @@ def _build_record(row: ImportedApplication, client: User, now: datetime) -> dict
     }
 
 
-def _build_insert(rows: Iterable[ImportedApplication], user: User, client: User) -> Insert:
+def _build_insert(rows: Mapping[UUID, ImportedApplication], user: User, client: User) -> Insert:
     """Build one statement that inserts `rows` and the first status change of each."""
     now = get_now()
-    records = [_build_record(row, client, now) for row in rows]
+    records = [{"id": row_id, **_build_record(row, client, now)} for row_id, row in rows.items()]
     columns = [column(name, Application.__table__.c[name].type) for name in records[0]]
     source = (
         func.json_to_recordset(cast(literal(to_json(records).decode(), Text), JSON))
@@ -138,6 +139,7 @@ def _build_insert(rows: Iterable[ImportedApplication], user: User, client: User)
     inserted = (
         insert(Application)
         .from_select(list(records[0]), select(source))
+        .on_conflict_do_nothing(index_elements=[Application.id])
         .returning(Application.id, Application.version, Application.status, Application.updated_at)
         .cte()
     )

@@ -1,3 +1,5 @@
+from uuid import uuid4, uuid5
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from behalfly.applications.imports import import_applications
@@ -20,6 +22,7 @@ async def import_file(
             code="import_missing_columns",
         )
     allowed_lines = set(options.allow_duplicate_lines or [])
+    import_id = options.id or uuid4()
     is_new_by_row = await import_applications(
         session,
         user,
@@ -28,9 +31,11 @@ async def import_file(
         dry_run=options.dry_run,
         # Repeats in an export are applications that the team saved with `allowDuplicate`.
         keep_repeats=parsed.is_own_export,
-        allowed_duplicate_indexes=[
-            index for index, row in enumerate(parsed.rows) if row.line in allowed_lines
-        ],
+        allowed_duplicate_ids={
+            index: uuid5(import_id, f"{client.id}/{parsed.layout.sheet_name}/{row.line}")
+            for index, row in enumerate(parsed.rows)
+            if row.line in allowed_lines
+        },
     )
     result = ImportResult(layout=parsed.layout, added=[], existing=[], errors=parsed.errors)
     for row, is_new in zip(parsed.rows, is_new_by_row, strict=True):

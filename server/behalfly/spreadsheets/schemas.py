@@ -1,6 +1,7 @@
 from datetime import date
 from enum import StrEnum
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field, Json
 
@@ -67,7 +68,7 @@ ColumnIndexes = dict[ImportField, Annotated[int, Field(ge=0, lt=MAX_COLUMN_COUNT
 
 
 class ImportOptions(Schema):
-    """Every option but `dry_run` overrides what the server detects."""
+    """Every option but `dry_run` and `id` overrides what the server detects."""
 
     dry_run: bool = False
     date_order: DateOrder | None = None
@@ -80,6 +81,9 @@ class ImportOptions(Schema):
     code_page: CodePage | None = None
     allow_duplicate_lines: Json[list[int]] | None = Field(
         default=None, description="The lines to add even if they match a stored application."
+    )
+    id: UUID | None = Field(
+        default=None, description="A retry with the same id adds each allowed duplicate only once."
     )
 
 

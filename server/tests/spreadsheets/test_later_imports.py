@@ -1,5 +1,7 @@
 """A second file, imported after the client already has applications."""
 
+from uuid import uuid4
+
 import pytest
 
 from tests.support.spreadsheets import build_csv, parse_applications
@@ -97,6 +99,25 @@ async def test_allow_duplicate_lines_adds_a_row_that_matches(import_file, list_d
     await import_file(build_file("Location", "York", "Leeds"), allowDuplicateLines="[2]")
 
     assert len(await list_details()) == 2
+
+
+async def test_repeated_import_id_adds_an_allowed_duplicate_once(import_file, list_details):
+    content = build_file("Location", "York", "Leeds")
+    fields = {"allowDuplicateLines": "[3]", "id": str(uuid4())}
+    await import_file(content, **fields)
+
+    response = await import_file(content, **fields)
+
+    assert (response.status_code, len(await list_details())) == (201, 2)
+
+
+async def test_new_import_id_adds_an_allowed_duplicate_again(import_file, list_details):
+    content = build_file("Location", "York", "Leeds")
+    await import_file(content, allowDuplicateLines="[3]", id=str(uuid4()))
+
+    await import_file(content, allowDuplicateLines="[3]", id=str(uuid4()))
+
+    assert len(await list_details()) == 3
 
 
 def test_requisition_id_column_is_kept_in_the_notes():

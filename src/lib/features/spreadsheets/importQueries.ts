@@ -1,4 +1,5 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { api } from '@/lib/api/client';
 import type { Schema } from '@/lib/api/types';
@@ -41,12 +42,13 @@ export function useImportPreviewQuery(request: ImportRequest) {
 }
 
 export function useImportMutation(request: ImportRequest) {
-  const { files } = useDeviceServices();
+  const { files, generateUuid } = useDeviceServices();
   const queryClient = useQueryClient();
+  const [id] = useState(generateUuid);
 
   return useMutation({
     mutationFn: (allowDuplicateLines: number[]) =>
-      uploadImport(files, request, { dryRun: false, allowDuplicateLines }),
+      uploadImport(files, request, { dryRun: false, allowDuplicateLines, id }),
     onSuccess: () => void reloadApplications(queryClient, request.clientId),
   });
 }
@@ -54,7 +56,11 @@ export function useImportMutation(request: ImportRequest) {
 async function uploadImport(
   files: FileService,
   { clientId, file, options }: ImportRequest,
-  { dryRun, allowDuplicateLines }: { dryRun: boolean; allowDuplicateLines?: number[] },
+  {
+    dryRun,
+    allowDuplicateLines,
+    id,
+  }: { dryRun: boolean; allowDuplicateLines?: number[]; id?: string },
 ): Promise<ImportResult> {
   return api.upload('/clients/{client_id}/application-imports', {
     path: { client_id: clientId },
@@ -65,6 +71,7 @@ async function uploadImport(
       statuses: options.statuses && JSON.stringify(options.statuses),
       allowDuplicateLines: allowDuplicateLines && JSON.stringify(allowDuplicateLines),
       dryRun,
+      id,
     },
   });
 }
