@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import type { AppDriver } from '../support/AppDriver';
 import { test } from '../support/fixtures';
+import { getViewport } from '../support/settings';
 
 const LIST_PATH = /\/applications$/;
 
@@ -103,11 +104,17 @@ test('team form', async ({ app, page }) => {
   await app.captureScreen('form-preferences');
 });
 
-test('preferences', async ({ app }) => {
+test('preferences', async ({ app, page }) => {
   await app.signIn('priya');
   await app.pressButton(/Maya Chen.*sent this week/);
   await app.pressButton(/preferences/i);
   await app.captureScreen('preferences');
+  await app.fillField('Excluded companies', 'Skidmore, Owings & Merrill');
+  await app.pressButton(/^Save/);
+  // The scroll offset for the shortest viewport suits the taller ones too.
+  await page.setViewportSize(getViewport(320));
+  await page.getByRole('button', { name: 'One company' }).scrollIntoViewIfNeeded();
+  await app.captureScreen('preferences-exclusion-question');
 });
 
 test('edit after sending', async ({ app, page }) => {
