@@ -82,6 +82,14 @@ def test_formula_in_a_csv_file_gives_the_job_url(formula):
     assert (application.job_url, application.notes) == (URL, "")
 
 
+def test_note_that_only_mentions_a_formula_keeps_its_text():
+    notes = "=> ask why HYPERLINK() was removed"
+
+    [application] = parse_applications(build_csv(build_rows(notes=notes)))
+
+    assert application.notes == notes
+
+
 def test_array_formula_gives_the_job_url():
     workbook = load_workbook(io.BytesIO(build_workbook(Jobs=build_rows())))
     workbook["Jobs"]["C2"] = ArrayFormula("C2", '=HYPERLINK(E2,"Open")')

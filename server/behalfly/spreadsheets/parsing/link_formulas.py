@@ -1,5 +1,6 @@
 """Evaluates the HYPERLINK formulas whose arguments join text and cell references."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
@@ -8,6 +9,7 @@ from openpyxl.formula.tokenizer import Token, Tokenizer, TokenizerError
 from behalfly.core.fields import MAX_LINK_LENGTH
 from behalfly.spreadsheets.parsing.tables import TableRow
 
+FORMULA_START = re.compile(r"= ?[\w.]+\(")
 CONCATENATION_FUNCTIONS = {"CONCATENATE(", "CONCAT(", "_XLFN.CONCAT("}
 
 # Returns the text of a reference such as `$D2` or `Links!A1`, or None if it is unknown.
@@ -22,7 +24,7 @@ class LinkCell:
 
 
 def is_link_formula(text: str) -> bool:
-    return text.startswith("=") and "HYPERLINK(" in text.upper()
+    return FORMULA_START.match(text) is not None and "HYPERLINK(" in text.upper()
 
 
 def apply_link_formula(
