@@ -135,6 +135,21 @@ async def test_message_is_not_replayed_to_a_member_who_has_lost_access(
     assert [frame["type"] for frame in frames] == ["ready", "assignment.updated", "pong"]
 
 
+async def test_replay_checks_access_to_each_messages_own_conversation(
+    client, client_api, reconnect, checkpoint_id, create_user
+):
+    for conversation in (await client_api.get("/conversations")).json()["items"]:
+        body = {"id": str(uuid4()), "text": conversation["section"]}
+        await client_api.post(f"/conversations/{conversation['id']}/messages", json=body)
+    # A writer replaces the recruiter in Resume Updates.
+    await create_user(role="team", team_type="writer", clients=[client])
+
+    socket = await reconnect(checkpoint_id)
+
+    frames = await socket.receive_until("pong")
+    assert [frame["message"]["text"] for frame in frames if "message" in frame] == ["general"]
+
+
 async def test_event_during_admission_makes_the_app_refetch_at_once(
     reconnect, checkpoint_id, send_message, wait_for_listener, run_before_ready
 ):
