@@ -14,6 +14,7 @@ async function previewImport(content: string) {
   const app = await launchApp({ account: recruiter });
   app.services.files.pickedFile = createFakeFile('jobs.csv', 'text/csv', Buffer.from(content));
   await app.navigate('ApplicationImport', { clientId: client.id });
+  await app.waitForSync();
   await pressButton('Choose a file');
 
   async function listApplications() {
