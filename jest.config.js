@@ -29,8 +29,8 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch,
     setupFilesAfterEnv: ['<rootDir>/test/setup/index.ts'],
-    globalSetup: '<rootDir>/test/setup/startServer.ts',
-    globalTeardown: '<rootDir>/test/setup/stopServer.ts',
+    globalSetup: '<rootDir>/test/setup/startServers.ts',
+    globalTeardown: '<rootDir>/test/setup/stopServers.ts',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/setup/emptyModule.ts',
       // The React Native build of axios would use Expo's stubbed fetch instead of real HTTP.

@@ -96,7 +96,7 @@ describe('announcement banner', () => {
     };
   }
 
-  // A real announcement would reach the users of every test that shares the server.
+  // A real announcement would stay in the banner of every later test on this server.
   async function launchWithHome(getOverrides: () => Partial<ClientHome>) {
     const app = await launchApp();
     app.network.intercept(/^GET \/home$/, async (send) => {

@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+import { API_URL } from '../support/accounts';
+
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
@@ -16,7 +18,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 test('the production entry launches to Welcome on the native services', async () => {
-  process.env.EXPO_PUBLIC_API_URL = process.env.TEST_API_URL;
+  process.env.EXPO_PUBLIC_API_URL = API_URL;
   const registerSpy = jest.spyOn(AppRegistry, 'registerComponent').mockReturnValue('main');
   jest.requireActual('../../index');
   const RootComponent = registerSpy.mock.lastCall![1]();

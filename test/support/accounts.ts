@@ -4,7 +4,8 @@ import { type ApiClient, createApiClient } from '@/lib/api/createApiClient';
 import { toApiError } from '@/lib/api/http';
 import type { CurrentUser, Schema } from '@/lib/api/types';
 
-export const API_URL = process.env.TEST_API_URL!;
+const workerIndex = Number(process.env.JEST_WORKER_ID) - 1;
+export const API_URL = process.env.TEST_API_URLS!.split(',')[workerIndex]!;
 
 export interface TestAccount extends CurrentUser {
   password: string;

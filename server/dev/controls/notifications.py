@@ -1,7 +1,5 @@
 """Runs the worker's delivery step on request, and returns what it has sent so far."""
 
-import asyncio
-
 from fastapi import APIRouter, Request
 
 from behalfly.chat.unread import get_unread_totals
@@ -15,8 +13,6 @@ from dev.gateways import RecordingMailer, RecordingPushGateway, build_payload
 router = APIRouter()
 mailer = RecordingMailer()
 push_gateway = RecordingPushGateway()
-# Without it, one test could claim another's rows and record them after the other has returned.
-delivery_lock = asyncio.Lock()
 
 
 @router.get("/pushes")
@@ -24,9 +20,8 @@ async def list_push_payloads(token: str, request: Request) -> list[Payload]:
     """Return the APNs or FCM request bodies for the device `token`, oldest first."""
     gateways = dict.fromkeys(DevicePlatform, push_gateway)
     delivery = PushDelivery(request.app.state.session_factory, gateways, get_unread_totals)
-    async with delivery_lock:
-        await delivery.send_due_pushes()
-        await delivery.send_due_bulk_pushes()
+    await delivery.send_due_pushes()
+    await delivery.send_due_bulk_pushes()
     return [
         build_payload(device, alert)
         for device, alert in push_gateway.pushes
@@ -36,6 +31,5 @@ async def list_push_payloads(token: str, request: Request) -> list[Payload]:
 
 @router.get("/mail")
 async def list_mail(to: str, request: Request) -> list[Mail]:
-    async with delivery_lock:
-        await send_due_mail(request.app.state.session_factory, mailer)
+    await send_due_mail(request.app.state.session_factory, mailer)
     return [mail for mail in mailer.mails if mail.to == to]
