@@ -7,7 +7,8 @@ export default async function stopServers(): Promise<void> {
 
 /** The server drops its database when its standard input closes. */
 async function stopServer(serverProcess: ChildProcess): Promise<void> {
-  if (serverProcess.exitCode !== null) return;
+  // Awaiting an exit that has happened would end Jest with status 0, even after a failed test.
+  if (serverProcess.exitCode !== null || serverProcess.signalCode !== null) return;
   serverProcess.stdin?.end();
   await once(serverProcess, 'exit');
 }
