@@ -14,7 +14,9 @@ from websockets.exceptions import WebSocketException
 from dev.processes import WAIT_TIMEOUT_SECONDS
 from dev.settings import TEST_PASSWORD
 
-RETRY_DELAY_SECONDS = 0.2
+RECONNECT_DELAY_SECONDS = 0.2
+# Each retry of an upload counts toward the limit of 60 a minute.
+RETRY_DELAY_SECONDS = 1.1
 
 
 class AppClient:
@@ -90,7 +92,7 @@ class AppClient:
                 ) as socket:
                     async for frame in socket:
                         await self._apply_event(json.loads(frame))
-            await asyncio.sleep(RETRY_DELAY_SECONDS)
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _apply_event(self, event):
         self._checkpoint_id = event.get("checkpointId") or self._checkpoint_id

@@ -39,6 +39,7 @@ beforeEach(resetEnvironment);
 async function openConnectedChat() {
   const { result } = await renderChatHooks(chat);
   await waitFor(() => expect(result.current.isConnected && result.current.messages).toBeTruthy());
+  await waitFor(() => expect(network.pendingRequestCount).toBe(0));
   return result;
 }
 
