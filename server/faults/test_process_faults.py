@@ -18,12 +18,15 @@ async def test_other_api_process_takes_over_from_a_killed_one(deployment, worklo
     assert all(app_client.connection_count > 1 for app_client in workload.app_clients)
 
 
-async def test_reads_succeed_while_an_api_process_hangs(deployment, sign_in_pair):
+# The list of documents shares its path with an upload, for which the proxy waits longer.
+@pytest.mark.parametrize("path_template", ["/me", "/clients/{client_id}/documents"])
+async def test_reads_succeed_while_an_api_process_hangs(deployment, sign_in_pair, path_template):
     client, _ = await sign_in_pair()
+    path = path_template.format(client_id=client.client_id)
 
     with deployment.apis[0].suspend():
         responses = await asyncio.gather(
-            *(client.http.get("/me", timeout=APP_REQUEST_TIMEOUT_SECONDS) for _ in range(4))
+            *(client.http.get(path, timeout=APP_REQUEST_TIMEOUT_SECONDS) for _ in range(4))
         )
 
     assert [response.status_code for response in responses] == [200] * 4
