@@ -44,6 +44,17 @@ async def test_restore_gives_back_every_record_and_file(deployment, workload, bu
     await assert_recovered(deployment, workload)
 
 
+async def test_restore_refuses_a_store_with_a_file_that_the_backup_lacks(
+    deployment, workload, tmp_path
+):
+    backup_directory = tmp_path / "backup"
+    await deployment.run_command(BACKUP_SCRIPT, BUCKET_PATH, backup_directory)
+    await workload.wait_for_writes()
+
+    with pytest.raises(RuntimeError, match="FILES must hold no file that the backup lacks"):
+        await deployment.run_command(RESTORE_SCRIPT, backup_directory, BUCKET_PATH)
+
+
 async def test_backup_of_a_live_system_has_earlier_messages_and_every_referenced_file(
     deployment, workload, tmp_path
 ):
