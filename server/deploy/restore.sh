@@ -5,6 +5,11 @@ set -eu
 backup_directory=$1
 files=$2
 
+if [ ! -d "$backup_directory/files" ]; then
+  echo "The backup has no files directory: BACKUP_DIRECTORY=$backup_directory" >&2
+  exit 1
+fi
+
 # A file that is newer than the backup would have no record, so delete-user could not remove it.
 rclone mkdir "$files"
 if ! rclone check --one-way --size-only "$files" "$backup_directory/files"; then
