@@ -6,7 +6,7 @@ from dev.databases import create_temporary_database
 from dev.seed.runner import seed_database
 from tests.support.records import read_all_records
 
-RELEASED_REVISIONS = ["0010"]
+RELEASED_REVISIONS = ["0010", "0011"]
 
 
 def test_schema_matches_the_models_after_a_downgrade_and_an_upgrade():
