@@ -1,6 +1,6 @@
 #!/bin/sh
 # Usage: restore.sh BACKUP_DIRECTORY FILES
-# FILES is the file store as an rclone path. DATABASE_URL must name an empty database.
+# FILES is an empty file store as an rclone path. DATABASE_URL must name an empty database.
 set -eu
 backup_directory=$1
 files=$2
